@@ -1,0 +1,2 @@
+// Each area words its own API error codes under its `errors` key.
+export { common } from './common';

@@ -1,0 +1,22 @@
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function firstName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
+
+/** The first letters of the first and the last word: `Ana de Lima` gives `AL`. */
+export function initials(name: string): string {
+  const letters = name
+    .split(' ')
+    .flatMap((word) => /[\p{L}\d]/u.exec(word)?.[0] ?? []);
+  return [letters.shift(), letters.pop()].join('').toUpperCase();
+}
+
+/** `Corte, Barba e Sobrancelha` */
+export function formatList(items: readonly string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)]
+    .filter(Boolean)
+    .join(' e ');
+}
