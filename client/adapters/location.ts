@@ -1,0 +1,39 @@
+import * as Location from 'expo-location';
+import type { Located, LocationService } from '../services/location';
+
+const PATIENCE_MS = 8000;
+const RECENT_FIX = { maxAge: 60_000, requiredAccuracy: 100 };
+
+async function position(): Promise<Located> {
+  try {
+    const { coords } =
+      (await Location.getLastKnownPositionAsync(RECENT_FIX)) ??
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+      }));
+    return { point: { lat: coords.latitude, lng: coords.longitude } };
+  } catch {
+    return { failure: 'off' };
+  }
+}
+
+export const location: LocationService = {
+  async isAllowed() {
+    return (await Location.getForegroundPermissionsAsync()).granted;
+  },
+
+  async locate() {
+    const { granted, canAskAgain } =
+      await Location.requestForegroundPermissionsAsync();
+    if (!granted) return { failure: canAskAgain ? 'denied' : 'blocked' };
+
+    // The library has no timeout, and indoors a fix may never come.
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve({ failure: 'slow' }), PATIENCE_MS);
+      void position().then((located) => {
+        clearTimeout(timer);
+        resolve(located);
+      });
+    });
+  },
+};

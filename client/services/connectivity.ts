@@ -1,0 +1,6 @@
+export interface ConnectivityService {
+  /** Reports whether the API can be reached, once known and on each change. */
+  subscribe(listener: (online: boolean) => void): () => void;
+  /** Checks again now, as after a request that got no answer. */
+  refresh(): void;
+}

@@ -1,0 +1,4 @@
+export interface HapticsService {
+  /** Something that matters went through: a booking, a completion, a payout. */
+  success(): void;
+}

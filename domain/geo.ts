@@ -1,0 +1,29 @@
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_KM = 6371;
+
+const radians = (degrees: number): number => (degrees * Math.PI) / 180;
+const KM_PER_DEGREE = radians(1) * EARTH_RADIUS_KM;
+
+/** A displacement on flat ground, which a city is near enough to. */
+export interface Offset {
+  eastKm: number;
+  northKm: number;
+}
+
+export function offsetBetween(from: Point, to: Point): Offset {
+  return {
+    eastKm: (to.lng - from.lng) * KM_PER_DEGREE * Math.cos(radians(from.lat)),
+    northKm: (to.lat - from.lat) * KM_PER_DEGREE,
+  };
+}
+
+export function movedBy(from: Point, { eastKm, northKm }: Offset): Point {
+  return {
+    lat: from.lat + northKm / KM_PER_DEGREE,
+    lng: from.lng + eastKm / KM_PER_DEGREE / Math.cos(radians(from.lat)),
+  };
+}
