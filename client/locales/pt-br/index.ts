@@ -1,2 +1,3 @@
 // Each area words its own API error codes under its `errors` key.
 export { common } from './common';
+export { device } from './device';

@@ -1,0 +1,4 @@
+export const device = {
+  notificationChannel: 'Agendamentos e lembretes',
+  chooseDate: 'Escolher data',
+} as const;
