@@ -1,0 +1,125 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, gradients, radii, space } from '../theme/tokens';
+import { Button } from './button';
+import { Card } from './card';
+import { Icon, IconCircle } from './icon';
+import { Row, Stack } from './layout';
+import { Empty } from './states';
+import { Text } from './text';
+
+const BENEFITS = [
+  ['finance', 'dollar-sign'],
+  ['commissions', 'percent'],
+  ['reports', 'bar-chart-2'],
+  ['link', 'link'],
+] as const;
+
+export function PremiumBenefits(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card gap="sm">
+      {BENEFITS.map(([benefit, icon]) => (
+        <Row key={benefit}>
+          <IconCircle name={icon} tone="shop" size={32} />
+          <Text weight="medium">{t(`common.premium.${benefit}`)}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+interface PremiumLockProps {
+  /** Left out for a barber, who is never asked to upgrade. */
+  onUpgrade?: () => void;
+  /** What the locked feature offers. */
+  message?: string;
+  /** A card among others, where only a part of the screen is locked. */
+  compact?: boolean;
+}
+
+export function PremiumLock({
+  onUpgrade,
+  message,
+  compact,
+}: PremiumLockProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t('common.premium.title');
+  if (!onUpgrade)
+    return (
+      <Empty
+        icon="lock"
+        title={title}
+        message={t('common.premium.forBarber')}
+      />
+    );
+
+  const offer = message ?? t('common.premium.offer');
+  const upgrade = (
+    <Button
+      label={t('common.premium.upgrade')}
+      icon="star"
+      tone="shop"
+      small={compact}
+      onPress={onUpgrade}
+    />
+  );
+  if (compact) {
+    return (
+      <Card>
+        <Row>
+          <IconCircle name="lock" tone="shop" />
+          <Stack gap="xxs" grow>
+            <Text variant="card">{title}</Text>
+            <Text color="secondary">{offer}</Text>
+          </Stack>
+        </Row>
+        {upgrade}
+      </Card>
+    );
+  }
+  return (
+    <Stack>
+      <LinearGradient
+        colors={gradients.shop}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.hero}
+      >
+        <View style={styles.lock}>
+          <Icon name="lock" size={24} color="inverse" />
+        </View>
+        <Text
+          variant="title"
+          role="heading"
+          aria-level={2}
+          color="inverse"
+          align="center"
+        >
+          {title}
+        </Text>
+        <Text color="inverseSoft" align="center">
+          {offer}
+        </Text>
+      </LinearGradient>
+      <PremiumBenefits />
+      {upgrade}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.gutter,
+    borderRadius: radii.lg,
+  },
+  lock: {
+    padding: space.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.glass,
+  },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette, type Tone } from '../theme/accent';
+import { colors, radii } from '../theme/tokens';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  value: number;
+  tone?: Tone;
+}
+
+export function ProgressBar({
+  label,
+  value,
+  tone,
+}: ProgressBarProps): ReactElement {
+  const { main } = usePalette(tone);
+  const percent = Math.round(Math.min(value, 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.bar}
+    >
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: main }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    height: 6,
+    alignSelf: 'stretch',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+});

@@ -1,0 +1,7 @@
+import { createContext, type ReactNode } from 'react';
+
+/** What an inner screen's back button does. The navigator or the site gives it. */
+export const BackContext = createContext<(() => void) | undefined>(undefined);
+
+/** Drawn under every screen's header, such as the offline banner. */
+export const BannerContext = createContext<ReactNode>(null);

@@ -1,0 +1,57 @@
+import { formatAmount } from '@aprumo/domain/format/numbers';
+import { parseMoney } from '@aprumo/domain/typed/numbers';
+import { parseTime } from '@aprumo/domain/typed/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField, type TextFieldProps } from './text-field';
+
+// These hold text as it was typed. On leaving, they show how it was understood.
+type Props = Omit<TextFieldProps, 'onBlur'>;
+
+export function MoneyField(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const tidy = (): void => {
+    const cents = parseMoney(props.value);
+    if (cents.ok) props.onChangeText(formatAmount(cents.value));
+  };
+  return (
+    <TextField
+      prefix={t('common.currency')}
+      placeholder={formatAmount(0)}
+      inputMode="decimal"
+      selectTextOnFocus
+      {...props}
+      onBlur={tidy}
+    />
+  );
+}
+
+export function TimeField(props: Props): ReactElement {
+  const tidy = (): void => {
+    const time = parseTime(props.value);
+    if (time.ok) props.onChangeText(time.value);
+  };
+  return (
+    <TextField
+      placeholder="--:--"
+      inputMode="numeric"
+      selectTextOnFocus
+      {...props}
+      onBlur={tidy}
+    />
+  );
+}
+
+/** The server reads the number, in whatever spelling. */
+export function PhoneField(props: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      icon="phone"
+      placeholder={t('common.phoneExample')}
+      inputMode="tel"
+      autoComplete="tel"
+      {...props}
+    />
+  );
+}
