@@ -16,6 +16,8 @@ const {
 /** The server also hosts the pages that booking and invite links point to. */
 const linkHosts = serverUrl ? [new URL(serverUrl).hostname] : [];
 
+const hasFirebase = Boolean(androidFirebaseFile || iosFirebaseFile);
+
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 /** Left alone, these plugins ask for much that is never used, in English. */
@@ -52,13 +54,12 @@ const permissionPlugins: Plugins = [
 ];
 
 /** These refuse to run without their files. */
-const firebasePlugins: Plugins =
-  androidFirebaseFile || iosFirebaseFile
-    ? [
-        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-        '@react-native-firebase/crashlytics',
-      ]
-    : [];
+const firebasePlugins: Plugins = hasFirebase
+  ? [
+      ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+      '@react-native-firebase/crashlytics',
+    ]
+  : [];
 
 const config: ExpoConfig = {
   name: 'Aprumo',
@@ -78,6 +79,10 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleDevelopmentRegion: 'pt-BR',
       CFBundleLocalizations: ['pt-BR'],
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
     },
   },
   android: {
@@ -142,6 +147,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
+    hasFirebase,
     hasMapsKey: { android: Boolean(androidMapsKey), ios: Boolean(iosMapsKey) },
   },
 };

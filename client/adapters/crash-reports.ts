@@ -1,9 +1,4 @@
-import { getApps } from '@react-native-firebase/app';
-import {
-  getCrashlytics,
-  recordError,
-  setUserId,
-} from '@react-native-firebase/crashlytics';
+import type * as Firebase from '@react-native-firebase/crashlytics';
 import type { CrashReports } from '../services/crash-reports';
 
 const EMAIL_OR_PHONE = /[^\s"'<>]+@[^\s"'<>]+|\+?\(?\d[\d\s().-]{7,}\d/g;
@@ -18,18 +13,16 @@ function withoutContacts(thrown: unknown): Error {
   });
 }
 
-export function createCrashReports(): CrashReports {
-  // A build without the Firebase files has no app. Getting the instance is
-  // also what starts the reporting of uncaught errors.
-  const crashlytics = getApps().length > 0 ? getCrashlytics() : null;
+export function createCrashReports(hasFirebase: boolean): CrashReports {
+  if (!hasFirebase) return { setUser() {}, record() {} };
 
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it throws in a build that does not link Firebase
+  const firebase: typeof Firebase = require('@react-native-firebase/crashlytics');
+  // Getting the instance is also what starts the reporting of uncaught errors.
+  const crashlytics = firebase.getCrashlytics();
   return {
-    setUser(userId) {
-      if (crashlytics) void setUserId(crashlytics, userId ?? '');
-    },
-
-    record(error) {
-      if (crashlytics) recordError(crashlytics, withoutContacts(error));
-    },
+    setUser: (userId) => void firebase.setUserId(crashlytics, userId ?? ''),
+    record: (error) =>
+      firebase.recordError(crashlytics, withoutContacts(error)),
   };
 }

@@ -9,13 +9,12 @@ import { systemServices } from './system-services';
 
 /** Every real adapter, for a build that goes to the stores. */
 export function phoneServices(serverUrl: string): Services {
+  const built = Constants.expoConfig?.extra;
   return {
     ...systemServices(serverUrl),
     billing: createStoreBilling(),
-    crashReports: createCrashReports(),
-    MapView: Constants.expoConfig?.extra?.hasMapsKey[Platform.OS]
-      ? GoogleMap
-      : null,
+    crashReports: createCrashReports(built?.hasFirebase),
+    MapView: built?.hasMapsKey[Platform.OS] ? GoogleMap : null,
     push: createLocalPush(),
   };
 }

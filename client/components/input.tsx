@@ -102,3 +102,6 @@ const styles = StyleSheet.create({
   },
   right: { marginRight: -space.sm },
 });
+
+/** For a control that looks like a field but is tapped instead of typed in. */
+export const inputBox = styles.box;

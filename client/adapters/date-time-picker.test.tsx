@@ -1,0 +1,51 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { DateField } from '../components/date-field';
+import { startI18n } from '../locales/i18n';
+import * as areas from '../locales/pt-br';
+import { ServicesContext } from '../services/services';
+import { SystemPicker } from './date-time-picker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'Picker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+startI18n(areas);
+
+const onIos = Platform.OS === 'ios';
+const onChange = jest.fn();
+
+/** Gives what the library's picker was opened with. */
+async function openField(props) {
+  render(
+    <ServicesContext value={{ DateTimePicker: SystemPicker }}>
+      <DateField label="Data" onChange={onChange} {...props} />
+    </ServicesContext>,
+  );
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Data' })),
+  );
+  return onIos
+    ? screen.UNSAFE_getByType('Picker').props
+    : jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
+}
+
+test.each([0, 23])(
+  'a day picked at %i o’clock stays that day',
+  async (hour) => {
+    const picker = await openField({ value: '2027-03-01' });
+    expect(picker.value).toEqual(new Date(2027, 2, 1, 12));
+    act(() => picker.onValueChange({}, new Date(2027, 2, 31, hour, 30)));
+    if (onIos) fireEvent.press(screen.getByText('Confirmar'));
+    expect(onChange.mock.calls).toEqual([['2027-03-31']]);
+  },
+);
+
+test('an empty field opens inside its bounds, and closing it changes nothing', async () => {
+  const picker = await openField({ value: null, min: '2090-05-10' });
+  expect(picker.value).toEqual(new Date(2090, 4, 10));
+  if (onIos) fireEvent.press(screen.getByRole('button', { name: 'Fechar' }));
+  expect(onChange).not.toHaveBeenCalled();
+});
