@@ -65,3 +65,8 @@ export function instantAtOffset(
 ): Date {
   return new Date((minute - utcOffsetMin) * MINUTE_MS);
 }
+
+/** The `start` that the API takes for a time that it offered on a day. */
+export function startAt(day: Day, time: string, utcOffsetMin: number): string {
+  return instantAtOffset(wallMinuteAt(day, time), utcOffsetMin).toISOString();
+}

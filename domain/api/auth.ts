@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { tiers } from '../premium';
 import { parseIdentifier } from '../typed/identifier';
+import { roles } from '../visit';
 import type { Calls, Errors } from './call';
 import * as f from './fields';
 
@@ -19,7 +21,7 @@ const workplace = z.object({
   id: z.string(),
   name: z.string(),
   published: z.boolean(),
-  tier: z.enum(['free', 'premium']),
+  tier: z.enum(tiers),
   premiumUntil: z.string().nullable(),
   /** Minutes east of UTC, from which the app finds the shop's today. */
   utcOffsetMin: z.int(),
@@ -35,7 +37,7 @@ export const me = z.object({
   phone: z.string().nullable(),
   provedPhone: z.string().nullable(),
   email: z.string().nullable(),
-  roles: z.array(z.enum(['customer', 'owner', 'barber'])),
+  roles: z.array(z.enum(roles)),
   ownedShop: workplace.nullable(),
   /** The active membership, or else the latest one. */
   membership: z
