@@ -1,0 +1,49 @@
+import type {
+  Api,
+  CallName,
+  Params,
+  Read,
+  Reply,
+} from '@aprumo/domain/api/types';
+import type { Context, StaffContext, UserContext } from '../context';
+
+interface ContextByAccess {
+  public: Context;
+  user: UserContext;
+  formerStaff: StaffContext;
+  staff: StaffContext;
+  owner: StaffContext;
+}
+
+type ContextFor<Name extends CallName> = ContextByAccess[Api[Name]['access']];
+
+export interface Input<Name extends CallName> {
+  params: Params<Name>;
+  query: Read<Name, 'query'>;
+  body: Api[Name] extends { upload: true } ? Buffer : Read<Name, 'body'>;
+  /** The caller's network address, for rate limits. */
+  address: string;
+}
+
+type Answer<Name extends CallName> =
+  Reply<Name> extends undefined
+    ? Promise<void>
+    : Reply<Name> | Promise<Reply<Name>>;
+
+/**
+ * A call's handler, given checked input and an authorised context. A write runs
+ * in one transaction. Work that must stay outside it (slow, or kept even when
+ * the call is refused) goes in `first`, which returns the rest.
+ */
+export type Route<Name extends CallName> =
+  | ((ctx: ContextFor<Name>, input: Input<Name>) => Answer<Name>)
+  | {
+      first: (
+        ctx: ContextFor<Name>,
+        input: Input<Name>,
+      ) => Promise<(ctx: ContextFor<Name>) => Answer<Name>>;
+    };
+
+export type Routes<Declared> = {
+  [Name in keyof Declared & CallName]: Route<Name>;
+};

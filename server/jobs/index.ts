@@ -1,0 +1,5 @@
+import { sweepExpired } from './sweep-expired';
+
+export const jobs = {
+  sweepExpired,
+};

@@ -1,0 +1,119 @@
+import { absences } from '@aprumo/domain/schedule/workday';
+import {
+  cancellers,
+  paymentMethods,
+  roles,
+  visitSources,
+  visitStatuses,
+  type VisitService,
+} from '@aprumo/domain/visit';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { barberId } from './barbers';
+import { id, instant } from './columns';
+import { shopId } from './shops';
+import { users } from './users';
+
+/**
+ * The migration adds what Drizzle cannot declare: `appointments_no_overlap`,
+ * which excludes two `booked` visits of one barber at the same time.
+ */
+export const appointments = pgTable(
+  'appointments',
+  {
+    id: id(),
+    shopId: shopId(),
+    barberId: barberId(),
+    customerId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    start: instant().notNull(),
+    end: instant().notNull(),
+    /** `start` on the shop's wall, so that no query converts time zones. */
+    day: date().notNull(),
+    startMinute: integer().notNull(),
+    durationMin: integer().notNull(),
+    /** The total of `services`. */
+    priceCents: integer().notNull(),
+    status: text({ enum: visitStatuses }).notNull().default('booked'),
+    source: text({ enum: visitSources }).notNull(),
+    services: jsonb().$type<VisitService[]>().notNull(),
+    /** While completed with other services or prices: what had been booked. */
+    bookedServices: jsonb().$type<VisitService[]>(),
+    paymentMethod: text({ enum: paymentMethods }),
+    completedAt: instant(),
+    /** The barber's rate at completion, in hundredths of a percent. */
+    commissionBp: integer(),
+    cancelledBy: text({ enum: cancellers }),
+    walkInName: text(),
+    walkInPhone: text(),
+    guestName: text(),
+    note: text(),
+    /** The person had their data deleted. */
+    anonymised: boolean().notNull().default(false),
+    /** Why a booked visit needs the owner's attention. */
+    flag: text({ enum: absences }),
+    /** The absence that staff chose to book over. */
+    waivedAbsence: text({ enum: absences }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('appointments_shop_day').on(table.shopId, table.day),
+    index('appointments_booked')
+      .on(table.shopId, table.day)
+      .where(sql`status = 'booked'`),
+    index('appointments_customer')
+      .on(table.customerId, table.start)
+      .where(sql`customer_id is not null`),
+    index('appointments_walk_in_phone')
+      .on(table.walkInPhone)
+      .where(sql`walk_in_phone is not null`),
+    check('appointments_span', sql`"end" > start`),
+    check(
+      'appointments_completion',
+      sql`(status = 'completed') = (completed_at is not null)`,
+    ),
+  ],
+);
+
+export type Visit = typeof appointments.$inferSelect;
+
+export const eventKinds = [
+  'booked',
+  'moved',
+  'reassigned',
+  'cancelled',
+  'completed',
+  'no_show',
+  'reverted',
+] as const;
+
+/** Who changed a visit and when, with the visit as the change left it. */
+export const appointmentEvents = pgTable(
+  'appointment_events',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    appointmentId: uuid()
+      .notNull()
+      .references(() => appointments.id),
+    kind: text({ enum: eventKinds }).notNull(),
+    at: instant().notNull(),
+    /** No foreign key: the event outlives the account, and then has no name. */
+    actorId: uuid().notNull(),
+    actorRole: text({ enum: roles }).notNull(),
+    barberId: uuid().notNull(),
+    day: date().notNull(),
+    startMinute: integer().notNull(),
+    priceCents: integer().notNull(),
+  },
+  (table) => [index('appointment_events_visit').on(table.appointmentId)],
+);

@@ -1,0 +1,15 @@
+import { MINUTE_MS, type WallMinute } from '@aprumo/domain/days';
+import { customType, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const id = () => uuid().primaryKey().defaultRandom();
+
+export const instant = () => timestamp({ withTimezone: true, precision: 3 });
+
+/** A time on the shop's wall, which stays put when the shop's zone changes. */
+export const wallTime = customType<{ data: WallMinute; driverData: string }>({
+  dataType: () => 'timestamp',
+  toDriver: (minute) => new Date(minute * MINUTE_MS).toISOString().slice(0, 16),
+  fromDriver: (text) => Date.parse(`${text}Z`) / MINUTE_MS,
+});
+
+export const cube = customType<{ data: string }>({ dataType: () => 'cube' });

@@ -1,0 +1,15 @@
+import type { Api } from '@aprumo/domain/api/types';
+import type { Routes } from '../http/route';
+import { appointmentRoutes } from './appointments';
+import { authRoutes } from './auth';
+import { serviceRoutes } from './services';
+import { shopRoutes } from './shops';
+import { slotRoutes } from './slots';
+
+export const routes: Routes<Api> = {
+  ...authRoutes,
+  ...shopRoutes,
+  ...serviceRoutes,
+  ...slotRoutes,
+  ...appointmentRoutes,
+};

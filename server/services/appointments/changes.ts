@@ -1,0 +1,71 @@
+import type { Role } from '@aprumo/domain/visit';
+import { eq } from 'drizzle-orm';
+import type { UserContext } from '../../context';
+import {
+  appointmentEvents,
+  appointments,
+  type Visit,
+  type eventKinds,
+} from '../../models/appointments';
+import type { Shop } from '../../models/shops';
+import { loadVisitRow, type VisitRow } from './queries';
+
+export interface VisitChange {
+  kind: (typeof eventKinds)[number];
+  /** Locked by the caller. */
+  shop: Shop;
+  /** What `ctx.user` acted as. */
+  role: Role;
+  /** Null for a new visit. */
+  before: Visit | null;
+}
+
+/** Every change to a visit ends here, in its transaction, for all that follows from it. */
+export async function visitChanged(
+  ctx: UserContext,
+  id: string,
+  change: VisitChange,
+): Promise<VisitRow> {
+  const row = await loadVisitRow(ctx, id);
+  const { barberId, day, startMinute, priceCents } = row.visit;
+  await ctx.db.insert(appointmentEvents).values({
+    appointmentId: id,
+    kind: change.kind,
+    at: ctx.now,
+    actorId: ctx.user.id,
+    actorRole: change.role,
+    barberId,
+    day,
+    startMinute,
+    priceCents,
+  });
+  return row;
+}
+
+/** Whatever the change, it settles the visit's flag unless it sets one. */
+export async function changeVisit(
+  ctx: UserContext,
+  change: VisitChange & { before: Visit },
+  columns: Partial<Visit>,
+): Promise<VisitRow> {
+  const { id } = change.before;
+  await ctx.db
+    .update(appointments)
+    .set({ flag: null, ...columns })
+    .where(eq(appointments.id, id));
+  return visitChanged(ctx, id, change);
+}
+
+export function cancelVisit(
+  ctx: UserContext,
+  shop: Shop,
+  before: Visit,
+  role: Role,
+): Promise<VisitRow> {
+  const cancelledBy = before.customerId === ctx.user.id ? 'customer' : 'shop';
+  return changeVisit(
+    ctx,
+    { kind: 'cancelled', shop, role, before },
+    { status: 'cancelled', cancelledBy },
+  );
+}

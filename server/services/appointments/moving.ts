@@ -1,0 +1,61 @@
+import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
+import type { Availability } from '@aprumo/domain/api/slots';
+import type { Read } from '@aprumo/domain/api/types';
+import { dayAt } from '@aprumo/domain/zone';
+import type { UserContext } from '../../context';
+import { lockUser } from '../auth/me';
+import { loadSchedule } from '../schedule/load';
+import { place } from '../schedule/placing';
+import { moveAvailability } from '../schedule/slots';
+import { moveWish } from '../schedule/wishes';
+import { changeVisit } from './changes';
+import { checkCustomerCanHold } from './customer-rules';
+import { actAs, openVisit, openVisitToChange } from './opening';
+import { visitWithShopView } from './views';
+
+/** Gives a visit another time, barber or both. It keeps its id and its prices. */
+export async function moveVisit(
+  ctx: UserContext,
+  id: string,
+  move: Read<'POST /appointments/:appointmentId/reschedule', 'body'>,
+): Promise<AppointmentWithShop> {
+  await lockUser(ctx);
+  const open = await openVisitToChange(ctx, id);
+  const { visit, shop } = open;
+  const role = actAs(open, 'move');
+  const { barberId = visit.barberId } = move;
+  // Customers choose their barber; among staff, only the owner does.
+  if (role !== 'customer' && barberId !== visit.barberId)
+    actAs(open, 'reassign');
+
+  const day = dayAt(shop.timezone, move.start);
+  const schedule = await loadSchedule(ctx, {
+    shopId: shop.id,
+    from: day,
+    to: day,
+    ignoreVisitId: id,
+  });
+  const placed = place(ctx, schedule, moveWish(schedule, visit, barberId), {
+    ...move,
+    role,
+  });
+  await checkCustomerCanHold(ctx, { ...visit, ...placed });
+
+  const sameTime = placed.start.getTime() === visit.start.getTime();
+  const sameBarber = placed.barberId === visit.barberId;
+  const kind = sameTime && !sameBarber ? 'reassigned' : 'moved';
+  const unchanged = sameTime && sameBarber && !visit.flag;
+  const row = unchanged
+    ? open
+    : await changeVisit(ctx, { kind, shop, role, before: visit }, placed);
+  return visitWithShopView(row, shop, open.viewer);
+}
+
+export async function timesToMoveTo(
+  ctx: UserContext,
+  id: string,
+  barberId?: string,
+): Promise<Availability> {
+  const open = await openVisit(ctx, id);
+  return moveAvailability(ctx, open.visit, actAs(open, 'move'), barberId);
+}
