@@ -1,3 +1,5 @@
 // Each area words its own API error codes under its `errors` key.
 export { common } from './common';
 export { device } from './device';
+export { periods } from './periods';
+export { visit } from './visit';
