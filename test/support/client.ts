@@ -44,3 +44,10 @@ export function apiClient(origin, token = '') {
 /** An answer in short: `200`, or `409 slot_taken`. */
 export const outcome = ({ status, body }) =>
   body?.error ? `${status} ${body.error.code}` : String(status);
+
+/** How many answers had each outcome. */
+export function tally(answers) {
+  const counts = {};
+  for (const key of answers.map(outcome)) counts[key] = (counts[key] ?? 0) + 1;
+  return counts;
+}

@@ -1,0 +1,185 @@
+import { describe, expect, test } from 'vitest';
+import { serverForFile } from '../support/api-suite';
+import {
+  book,
+  hireBarber,
+  move,
+  openShop,
+  setStatus,
+  signUp,
+  walkIn,
+} from '../support/builders';
+import { outcome } from '../support/client';
+import { TOMORROW, at } from '../support/time';
+
+const server = await serverForFile();
+
+/** A customer's noon visit with a hired barber. */
+async function noonVisit() {
+  const shop = await openShop(server);
+  const barber = await hireBarber(server, shop);
+  const customer = await signUp(server);
+  const visit = await book(customer.must, shop, '12:00', {
+    barberId: barber.barberId,
+  });
+  return { shop, visit, owner: shop.owner, barber, customer };
+}
+
+const NOT_THEIRS = '404 not_found';
+const FINAL = '422 status_not_allowed';
+const EARLY = '422 not_started';
+const LATE = '422 cancel_deadline_passed';
+const PAST_REVERT = '422 revert_window_passed';
+
+// A visit that starts from another status got it at 13:00.
+describe.each`
+  from           | to             | when                            | customer      | barber         | owner
+  ${'booked'}    | ${'cancelled'} | ${at('10:00')}                  | ${'200'}      | ${NOT_THEIRS}  | ${'200'}
+  ${'booked'}    | ${'cancelled'} | ${at('10:00:00.001')}           | ${LATE}       | ${NOT_THEIRS}  | ${'200'}
+  ${'booked'}    | ${'cancelled'} | ${at('15:00')}                  | ${LATE}       | ${NOT_THEIRS}  | ${'200'}
+  ${'booked'}    | ${'completed'} | ${at('11:59:59.999')}           | ${NOT_THEIRS} | ${EARLY}       | ${EARLY}
+  ${'booked'}    | ${'completed'} | ${at('12:00')}                  | ${NOT_THEIRS} | ${'200'}       | ${'200'}
+  ${'booked'}    | ${'no_show'}   | ${at('11:59:59.999')}           | ${NOT_THEIRS} | ${EARLY}       | ${EARLY}
+  ${'booked'}    | ${'no_show'}   | ${at('12:00')}                  | ${NOT_THEIRS} | ${'200'}       | ${'200'}
+  ${'booked'}    | ${'booked'}    | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'completed'} | ${'booked'}    | ${at('13:00', TOMORROW)}        | ${NOT_THEIRS} | ${'200'}       | ${'200'}
+  ${'completed'} | ${'booked'}    | ${at('13:00:00.001', TOMORROW)} | ${NOT_THEIRS} | ${PAST_REVERT} | ${PAST_REVERT}
+  ${'completed'} | ${'completed'} | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'completed'} | ${'cancelled'} | ${at('13:00')}                  | ${FINAL}      | ${NOT_THEIRS}  | ${FINAL}
+  ${'completed'} | ${'no_show'}   | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'no_show'}   | ${'booked'}    | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'no_show'}   | ${'completed'} | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'no_show'}   | ${'cancelled'} | ${at('13:00')}                  | ${FINAL}      | ${NOT_THEIRS}  | ${FINAL}
+  ${'cancelled'} | ${'booked'}    | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'cancelled'} | ${'completed'} | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+  ${'cancelled'} | ${'no_show'}   | ${at('13:00')}                  | ${NOT_THEIRS} | ${FINAL}       | ${FINAL}
+`('$from to $to at $when', ({ from, to, when, ...expected }) => {
+  test.each(Object.entries(expected))('by the %s: %s', async (role, answer) => {
+    const scene = await noonVisit();
+    server.clock.hold(at('13:00'));
+    if (from !== 'booked') await setStatus(scene.owner.must, scene.visit, from);
+    server.clock.hold(when);
+
+    const action = {
+      booked: 'revert',
+      cancelled: 'cancel',
+      completed: 'complete',
+      no_show: 'no_show',
+    }[to];
+    const { actions } = await scene[role].must.get(
+      `/appointments/${scene.visit.id}`,
+    );
+    expect(actions.includes(action)).toBe(answer === '200');
+    expect(outcome(await setStatus(scene[role], scene.visit, to))).toBe(answer);
+  });
+});
+
+describe('completing', () => {
+  test('takes a method, an added service and a price; reverting restores what was booked', async () => {
+    const { shop, owner, visit } = await noonVisit();
+    server.clock.hold(at('12:30'));
+    const done = await setStatus(owner.must, visit, 'completed', {
+      paymentMethod: 'pix',
+      addedServiceIds: [shop.services[1].id],
+      prices: [{ serviceId: shop.serviceId, priceCents: 4000 }],
+    });
+    expect(done).toMatchObject({
+      priceCents: 7000,
+      bookedPriceCents: 4500,
+      paymentMethod: 'pix',
+    });
+    expect(await setStatus(owner.must, visit, 'booked')).toMatchObject({
+      priceCents: 4500,
+      services: visit.services,
+      paymentMethod: null,
+    });
+  });
+
+  test('lets a barber add a service but change no price', async () => {
+    const { shop, barber, visit } = await noonVisit();
+    server.clock.hold(at('12:30'));
+    const prices = [{ serviceId: shop.serviceId, priceCents: 1 }];
+    expect(
+      outcome(await setStatus(barber, visit, 'completed', { prices })),
+    ).toBe(NOT_THEIRS);
+    expect(
+      (
+        await setStatus(barber.must, visit, 'completed', {
+          addedServiceIds: [shop.services[1].id],
+        })
+      ).priceCents,
+    ).toBe(7500);
+  });
+
+  test('cannot be reverted over a visit booked since', async () => {
+    const { shop, owner, visit } = await noonVisit();
+    server.clock.hold(at('12:15'));
+    await setStatus(owner.must, visit, 'completed');
+    await walkIn(owner.must, shop, '12:15', { barberId: visit.barberId });
+    expect(outcome(await setStatus(owner, visit, 'booked'))).toBe(
+      '409 revert_overlaps',
+    );
+  });
+});
+
+describe('moving', () => {
+  test('keeps the id and price of a visit whose service was since archived, and it completes at that price', async () => {
+    const { shop, owner, customer, visit } = await noonVisit();
+    await server.sql(
+      'update services set archived = true, price_cents = 9900 where id = $1',
+      [shop.serviceId],
+    );
+    const { days } = await customer.must.get(
+      `/appointments/${visit.id}/availability`,
+      { barberId: visit.barberId },
+    );
+    expect(days[0].times).toContain('12:15');
+    expect(await move(customer.must, visit, '12:15')).toMatchObject({
+      id: visit.id,
+      time: '12:15',
+      barberId: visit.barberId,
+    });
+    expect(outcome(await book(customer, shop, '15:00'))).toBe(
+      '422 service_archived',
+    );
+    server.clock.hold(at('13:00'));
+    expect((await setStatus(owner.must, visit, 'completed')).priceCents).toBe(
+      4500,
+    );
+  });
+
+  test('that fails leaves the visit as it was', async () => {
+    const { shop, barber, customer, visit } = await noonVisit();
+    await walkIn(barber.must, shop, '15:00', { barberId: barber.barberId });
+    expect(outcome(await move(customer, visit, '15:00'))).toBe(
+      '409 slot_taken',
+    );
+    expect(await customer.must.get(`/appointments/${visit.id}`)).toEqual(visit);
+    expect(
+      (await move(customer.must, visit, '15:00', { barberId: null })).barberId,
+    ).toBe(shop.barberId);
+  });
+
+  test('closes for the customer 2 hours ahead, but not for the owner', async () => {
+    const { owner, customer, visit } = await noonVisit();
+    server.clock.hold(at('10:00:01'));
+    expect(outcome(await move(customer, visit, '16:00'))).toBe(LATE);
+    expect(outcome(await move(owner, visit, '16:05'))).toBe('200');
+  });
+
+  test("is a barber's only for their own walk-ins, within their own column", async () => {
+    const { shop, barber, visit } = await noonVisit();
+    const own = await walkIn(barber.must, shop, '09:00', {
+      barberId: barber.barberId,
+    });
+    expect(outcome(await move(barber, visit, '16:00'))).toBe(NOT_THEIRS);
+    expect(
+      outcome(await move(barber, own, '16:00', { barberId: shop.barberId })),
+    ).toBe(NOT_THEIRS);
+    expect(outcome(await walkIn(barber, shop, '16:00'))).toBe(NOT_THEIRS);
+    expect(outcome(await move(barber, own, '16:00'))).toBe('200');
+    expect((await setStatus(barber.must, own, 'cancelled')).cancelledBy).toBe(
+      'shop',
+    );
+  });
+});
