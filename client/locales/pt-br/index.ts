@@ -3,3 +3,4 @@ export { common } from './common';
 export { device } from './device';
 export { periods } from './periods';
 export { visit } from './visit';
+export { print } from './print';
