@@ -30,5 +30,6 @@ export const limits = {
   recentSignInMin: 10,
   sessionIdleDays: 90,
   inviteLifeDays: 7,
+  comingTimeOff: 200,
   pageSize: 20,
 } as const;

@@ -1,9 +1,11 @@
 import { appointmentCalls, appointmentErrors } from './appointments';
 import { authCalls, authErrors } from './auth';
 import { commonErrors } from './common';
+import { inviteCalls, inviteErrors } from './invites';
 import { serviceCalls, serviceErrors } from './services';
 import { shopCalls, shopErrors } from './shops';
 import { slotCalls } from './slots';
+import { teamCalls, teamErrors } from './team';
 
 /** The whole API, under `/api/v1`. */
 export const calls = {
@@ -12,6 +14,8 @@ export const calls = {
   ...serviceCalls,
   ...slotCalls,
   ...appointmentCalls,
+  ...inviteCalls,
+  ...teamCalls,
 };
 
 export const errors = {
@@ -20,4 +24,6 @@ export const errors = {
   ...shopErrors,
   ...serviceErrors,
   ...appointmentErrors,
+  ...inviteErrors,
+  ...teamErrors,
 };

@@ -10,6 +10,7 @@ export const fieldProblems = {
   repeated: 'holds the same item twice',
   email_invalid: 'is not an e-mail address',
   code_invalid: 'must have 6 digits',
+  invite_code_invalid: 'is not an invite code of 8 letters and digits',
   phone_invalid: 'is not a Brazilian phone number',
   phone_missing_ddd: 'lacks the area code (DDD)',
   phone_missing_ninth_digit: 'lacks the ninth digit (the 9 after the DDD)',

@@ -54,6 +54,7 @@ CREATE TABLE "barbers" (
 	"photo_file_id" uuid,
 	"active" boolean NOT NULL,
 	"joined_at" timestamp (3) with time zone,
+	"left_at" timestamp (3) with time zone,
 	"commission_bp" integer,
 	"service_ids" uuid[],
 	"hours" jsonb,
@@ -67,6 +68,13 @@ CREATE TABLE "time_off" (
 	"start" timestamp NOT NULL,
 	"end" timestamp NOT NULL,
 	"reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"code" text PRIMARY KEY NOT NULL,
+	"barber_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"ended_as" text
 );
 --> statement-breakpoint
 CREATE TABLE "shop_photos" (
@@ -170,6 +178,7 @@ ALTER TABLE "appointments" ADD CONSTRAINT "appointments_customer_id_users_id_fk"
 ALTER TABLE "barbers" ADD CONSTRAINT "barbers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "barbers" ADD CONSTRAINT "barbers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_photos" ADD CONSTRAINT "shop_photos_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -184,6 +193,7 @@ CREATE UNIQUE INDEX "barbers_shop_user" ON "barbers" USING btree ("shop_id","use
 CREATE UNIQUE INDEX "barbers_one_active_per_user" ON "barbers" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "barbers_user" ON "barbers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "time_off_barber" ON "time_off" USING btree ("barber_id","end");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_one_open_per_barber" ON "invites" USING btree ("barber_id") WHERE ended_as is null;--> statement-breakpoint
 CREATE INDEX "shop_photos_shop" ON "shop_photos" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "services_shop" ON "services" USING btree ("shop_id","archived","price_cents");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -31,6 +31,8 @@ export const barbers = pgTable(
     active: boolean().notNull(),
     /** Null while the invite is pending. */
     joinedAt: instant(),
+    /** They left by their own choice, so the owner cannot reactivate them. */
+    leftAt: instant(),
     /** Hundredths of a percent; null until the owner sets a rate. */
     commissionBp: integer(),
     /** Null: every service of the shop. */

@@ -2,9 +2,11 @@ import type { Api } from '@aprumo/domain/api/types';
 import type { Routes } from '../http/route';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
+import { inviteRoutes } from './invites';
 import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
+import { teamRoutes } from './team';
 
 export const routes: Routes<Api> = {
   ...authRoutes,
@@ -12,4 +14,6 @@ export const routes: Routes<Api> = {
   ...serviceRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
+  ...inviteRoutes,
+  ...teamRoutes,
 };

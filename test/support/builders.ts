@@ -81,6 +81,9 @@ export async function openShop(server, options = {}) {
 export const setPlan = (server, shop, state) =>
   server.guest.must.post(`/dev/shops/${shop.id}/plan`, { state });
 
+export const invite = (shop, displayName = 'Bruno Barbeiro') =>
+  shop.owner.must.post(`${shop.path}/invites`, { displayName });
+
 /** A signed-in barber of the shop, with their `barberId`. */
 export async function hireBarber(
   server,
@@ -89,11 +92,9 @@ export async function hireBarber(
   identifier = newPhone(),
 ) {
   const barber = await signUp(server, name, identifier);
-  const [{ id }] = await server.sql(
-    'insert into barbers (shop_id, user_id, display_name, active, joined_at) values ($1, $2, $3, true, $4) returning id',
-    [shop.id, barber.id, name, server.clock.now()],
-  );
-  return { ...barber, barberId: id };
+  const { barberId, code } = await invite(shop, name);
+  await barber.must.post(`/invites/${code}/accept`);
+  return { ...barber, barberId };
 }
 
 /** The body that books the shop's first service at a time of today, or of `day`. */

@@ -58,6 +58,8 @@ export const common = {
     repeated: 'Há um item repetido.',
     email_invalid: 'Confira o e-mail. Exemplo: nome@email.com',
     code_invalid: 'O código tem 6 dígitos.',
+    invite_code_invalid:
+      'O código tem 8 letras e números, sem 0, 1, I, L ou O.',
     phone_invalid: 'Confira o número. Exemplo: (11) 98765-4321',
     phone_missing_ddd: 'Falta o DDD. Exemplo: (11) 98765-4321',
     phone_missing_ninth_digit: 'Falta o nono dígito: o 9 depois do DDD.',

@@ -21,7 +21,7 @@ export async function seatOwner({
       })
       .onConflictDoUpdate({
         target: [barbers.shopId, barbers.userId],
-        set: { active: true },
+        set: { active: true, leftAt: null },
       })
       .returning(),
   );
