@@ -19,6 +19,24 @@ interface IconButtonProps extends Omit<TapProps, 'children' | 'onPress'> {
 
 const LARGEST_COUNT = 99;
 
+/** Sits on the top right corner of its parent. */
+export function CountBubble({ count }: { count: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <View style={styles.count}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="inverse"
+        tabular
+        maxFontSizeMultiplier={1.2}
+      >
+        {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
 export function IconButton({
   icon,
   label,
@@ -51,19 +69,7 @@ export function IconButton({
         size={variant === 'plain' ? 22 : 20}
         color={onLight ? tone : 'inverse'}
       />
-      {count > 0 && (
-        <View style={styles.count}>
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="inverse"
-            tabular
-            maxFontSizeMultiplier={1.2}
-          >
-            {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
-          </Text>
-        </View>
-      )}
+      <CountBubble count={count} />
     </Tap>
   );
 }

@@ -31,6 +31,14 @@ export const common = {
   withCount_one: '{{label}}, {{count}} novo',
   withCount_other: '{{label}}, {{count}} novos',
   loadFailed: 'Não foi possível carregar',
+  offline: {
+    plain: 'Sem conexão',
+    saved: 'Sem conexão. Dados salvos em {{day}} às {{time}}.',
+  },
+  crash: {
+    title: 'Algo deu errado',
+    message: 'O que você já tinha salvado continua guardado.',
+  },
   discard: {
     title: 'Descartar alterações?',
     message: 'O que você preencheu ainda não foi salvo.',

@@ -4,3 +4,5 @@ export { device } from './device';
 export { periods } from './periods';
 export { visit } from './visit';
 export { print } from './print';
+export { auth } from './auth';
+export { navigation } from './navigation';

@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useMe } from '../hooks/use-me';
+import { useService } from '../services/services';
+import { onSessionEnd } from '../services/session';
+
+/** A change of plan locks or unlocks screens that were read before it. */
+function useRereadOnPlanChange(plans: string | undefined): void {
+  const queries = useQueryClient();
+  const last = useRef(plans);
+  useEffect(() => {
+    const changed = plans && last.current && plans !== last.current;
+    last.current = plans;
+    if (!changed) return;
+    queries.removeQueries({ type: 'inactive' });
+    void queries.invalidateQueries();
+  }, [plans, queries]);
+}
+
+/** What follows the signed-in account for as long as the app is open. */
+export function AccountEffects(): null {
+  const { data: me } = useMe();
+  const crashReports = useService('crashReports');
+  const push = useService('push');
+  const userId = me?.id ?? null;
+
+  useEffect(() => crashReports.setUser(userId), [crashReports, userId]);
+  useEffect(() => onSessionEnd(() => void push.clear()), [push]);
+  useRereadOnPlanChange(
+    me && [me.ownedShop?.tier, me.membership?.shop.tier].join(),
+  );
+  return null;
+}

@@ -1,0 +1,1 @@
+export const AppointmentScreen = (): null => null;

@@ -1,0 +1,54 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { useSession } from '../../services/session';
+import {
+  portals,
+  routes,
+  stackedRoutes,
+  tabsOf,
+  type RootParams,
+  type RouteName,
+} from './routes';
+
+const listParams = {
+  parse: { serviceIds: (ids: string): string[] => (ids ? ids.split(',') : []) },
+  stringify: { serviceIds: (ids?: string[]): string => ids?.join(',') ?? '' },
+};
+
+const pathsOf = (names: RouteName[]): Record<string, { path: string }> =>
+  Object.fromEntries(
+    names.map((name) => [name, { path: routes[name].path, ...listParams }]),
+  );
+
+const screens = {
+  ...pathsOf(stackedRoutes),
+  ...Object.fromEntries(
+    portals.map((portal) => [portal, { screens: pathsOf(tabsOf(portal)) }]),
+  ),
+};
+
+/** What lies beneath a screen opened by a link, for back to return to. */
+function beneath(name: RouteName): keyof RootParams | null {
+  if (name === 'Welcome') return null;
+  return routes[name].portal ?? useSession.getState().portal ?? 'Welcome';
+}
+
+/** Gives every screen a URL, and opens the app's links at a cold or warm start. */
+export function createLinking(serverUrl: string): LinkingOptions<RootParams> {
+  return {
+    prefixes: [createURL('/'), serverUrl],
+    config: { screens },
+    getStateFromPath(path, config) {
+      const state = getStateFromPath(path, config);
+      const [top] = state?.routes ?? [];
+      const stacked = stackedRoutes.find((name) => name === top?.name);
+      const base = stacked && beneath(stacked);
+      return top && base ? { index: 1, routes: [{ name: base }, top] } : state;
+    },
+    // With no action, a link replaces the stack instead of piling on top of it.
+    getActionFromState: () => undefined,
+  };
+}

@@ -1,0 +1,88 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/icon';
+import { CountBubble } from '../../components/icon-button';
+import { frame } from '../../components/screen-styles';
+import { Tap } from '../../components/tap';
+import { Text } from '../../components/text';
+import { space } from '../../theme/tokens';
+import { routes, type RouteName, type Tab } from './routes';
+
+const icons: Record<Tab, IconName> = {
+  discover: 'search',
+  appointments: 'calendar',
+  notices: 'bell',
+  account: 'user',
+  home: 'home',
+  agenda: 'calendar',
+  team: 'users',
+  finance: 'dollar-sign',
+  more: 'menu',
+  history: 'clock',
+  commissions: 'percent',
+};
+
+interface TabBarProps extends BottomTabBarProps {
+  counts?: Partial<Record<Tab, number>>;
+}
+
+/** Tabs take the width of their labels: "Agendamentos" is long. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  counts,
+}: TabBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[frame.footer, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[frame.column, styles.tabs]}>
+        {state.routes.map(({ key, name, params }, index) => {
+          const { tab = 'more' } = routes[name as RouteName];
+          const label = t(`navigation.tabs.${tab}`);
+          const count = counts?.[tab] ?? 0;
+          const selected = index === state.index;
+          const color = selected ? 'accent' : 'secondary';
+          return (
+            <Tap
+              key={key}
+              role="tab"
+              aria-selected={selected}
+              aria-label={t('common.withCount', { label, count })}
+              onPress={() => navigation.navigate(name, params)}
+              style={styles.tab}
+            >
+              <View style={styles.icon}>
+                <Icon name={icons[tab]} size={24} color={color} />
+                <CountBubble count={count} />
+              </View>
+              <Text
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    gap: space.xxs,
+    paddingVertical: space.sm,
+  },
+  icon: { paddingHorizontal: space.sm },
+});

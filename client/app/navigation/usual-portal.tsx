@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { Loading } from '../../components/states';
+import { useMe } from '../../hooks/use-me';
+import { usualPortal } from '../../hooks/use-workplace';
+import { nav } from './nav';
+
+/** Sends a signed-in account to where it belongs. */
+export function UsualPortal(): ReactElement {
+  const { data: me, isFetching } = useMe();
+  // A role that was gained a moment ago may still be on its way.
+  const known = useIsFocused() && !isFetching && me;
+  useEffect(() => {
+    if (known) nav.restart(usualPortal(known));
+  }, [known]);
+  return <Loading />;
+}

@@ -1,0 +1,1 @@
+export const ClientScreen = (): null => null;

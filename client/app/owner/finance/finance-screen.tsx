@@ -1,0 +1,1 @@
+export const FinanceScreen = (): null => null;

@@ -1,0 +1,138 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { lastCode } from '../../support/builders';
+import { exportedApp, startTestServer } from '../../support/server';
+import { NOW } from '../../support/time';
+import { appFolder } from './export-app';
+import { inspect } from './inspect';
+
+type Server = Awaited<ReturnType<typeof startTestServer>>;
+
+interface Fixtures {
+  server: Server;
+  /** Opens a path or a URL in a browser of its own, as a guest or as someone. */
+  open: (
+    path: string,
+    options?: BrowserContextOptions & { as?: { token: string } },
+  ) => Promise<Page>;
+  inspect: typeof inspect;
+}
+
+// Chromium logs this for each refusal and each lost connection, which the app
+// is meant to meet.
+const EXPECTED = /^Failed to load resource: (net::|.* status of 4\d\d)/;
+
+async function empty(server: Server) {
+  const tables = await server.sql(
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
+  await server.sql(
+    `truncate graphile_worker._private_jobs, ${tables.map(({ tablename }) => tablename)}`,
+  );
+}
+
+function signedInStorage(origin: string, token: string) {
+  const value = JSON.stringify({ state: { token }, version: 0 });
+  return { origin, localStorage: [{ name: 'aprumo.session', value }] };
+}
+
+function prepareWindow() {
+  if (!location.host) return;
+  localStorage.setItem('aprumo.dev.panel', 'off');
+  Object.assign(window, { taps: 0 });
+  addEventListener(
+    'pointerdown',
+    ({ target }) => {
+      if (!(target as Element).matches('input, textarea')) window['taps'] += 1;
+    },
+    { capture: true },
+  );
+}
+
+export const test = base.extend<Fixtures, { workerServer: Server }>({
+  workerServer: [
+    async ({}, use) => {
+      const server = await startTestServer({ pages: exportedApp(appFolder) });
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ workerServer }, use) {
+    await empty(workerServer);
+    workerServer.clock.hold(NOW);
+    await use(workerServer);
+  },
+
+  async open({ browser, server }, use) {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+
+    await use(async (path, { as, ...options } = {}) => {
+      const { origin, href } = new URL(path, server.url);
+      const context = await browser.newContext({
+        baseURL: origin,
+        storageState: {
+          cookies: [],
+          origins: as ? [signedInStorage(origin, as.token)] : [],
+        },
+        ...options,
+      });
+      contexts.push(context);
+      context.on('weberror', (thrown) => errors.push(thrown.error().stack));
+      context.on('console', (message) => {
+        if (message.type() === 'error' && !EXPECTED.test(message.text())) {
+          errors.push(message.text());
+        }
+      });
+      await context.addInitScript(prepareWindow);
+      // The phone's clock starts where the server's is held, and runs on.
+      await context.clock.install({ time: server.clock.now() });
+      const page = await context.newPage();
+      await page.goto(href);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors, 'console errors').toEqual([]);
+  },
+
+  inspect: ({}, use) => use(inspect),
+});
+
+export { expect };
+
+/** Taps since the page was loaded, not counting those that focus a field. */
+export const taps = (page: Page): Promise<number> =>
+  page.evaluate(() => window['taps']);
+
+/** Goes through the open sign-in form. A new account also takes a name. */
+export async function signIn(
+  page: Page,
+  server: Pick<Server, 'outbox'>,
+  identifier: string,
+  name?: string,
+) {
+  await page.getByLabel(/^(Celular ou e-mail|E-mail)$/).fill(identifier);
+  await page.getByRole('button', { name: 'Enviar código' }).click();
+  await enterCode(page, server, identifier);
+  if (!name) return;
+  await page.getByLabel('Seu nome').fill(name);
+  await page.getByRole('button', { name: 'Continuar' }).click();
+}
+
+export async function enterCode(
+  page: Page,
+  server: Pick<Server, 'outbox'>,
+  identifier: string,
+) {
+  const field = page.getByRole('textbox', { name: 'Código', exact: true });
+  await field.waitFor();
+  await field.fill(lastCode(server, identifier));
+}
