@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { FileStore } from './adapters/files';
 import type { Mailer } from './adapters/mailer';
 import type { SmsSender } from './adapters/sms';
+import type { Stores } from './adapters/stores/store';
 import type { Db } from './database/connection';
 import type { Shop } from './models/shops';
 
@@ -13,6 +14,7 @@ export interface Adapters {
   /** Null where no SMS server is set. */
   sms: SmsSender | null;
   files: FileStore;
+  stores: Stores;
 }
 
 export interface Config {

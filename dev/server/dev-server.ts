@@ -50,6 +50,7 @@ export async function startDevServer(
         mailer: outbox,
         sms: outbox,
         files: diskFileStore(options.photoDirectory),
+        stores: {},
         ...options.adapters,
       },
       config: {

@@ -1,8 +1,5 @@
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { loopbackCertificate } from '../../test/support/certificates';
-import { listen } from '../../test/support/listen';
+import { startSmtp } from '../../test/support/message-servers';
 import { isLoopback } from './loopback';
 import { smtpMailer } from './mailer';
 
@@ -11,23 +8,8 @@ vi.mock('./loopback', { spy: true });
 const mail = { to: 'ana@example.com', subject: 'Aviso', text: 'Código 123456' };
 
 async function setUp(options = {}) {
-  const received = [];
-  const smtp = new SMTPServer({
-    ...loopbackCertificate(),
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    onAuth: ({ username, password }, _, done) =>
-      done(null, { user: `${username}:${password}` }),
-    async onData(stream, { envelope, user }, done) {
-      const to = envelope.rcptTo.map(({ address }) => address);
-      received.push({ user, to, raw: await text(stream) });
-      done();
-    },
-    ...options,
-  });
-  smtp.on('error', () => {});
-  onTestFinished(() => smtp.close());
-  const url = `smtp://aprumo:p%40ss@${await listen(smtp.server)}`;
+  const { url, received, stop } = await startSmtp(options);
+  onTestFinished(stop);
   return { received, mailer: smtpMailer({ url, from: 'oi@example.com' }) };
 }
 

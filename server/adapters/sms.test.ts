@@ -1,7 +1,6 @@
-import smpp from 'smpp';
 import { expect, onTestFinished, test } from 'vitest';
 import { loopbackCertificate } from '../../test/support/certificates';
-import { listen } from '../../test/support/listen';
+import { startSmpp } from '../../test/support/message-servers';
 import { isSafeSmppUrl, smppSender } from './sms';
 
 const sms = {
@@ -9,27 +8,11 @@ const sms = {
   text: 'Seu código é 123456 – R$\u00a045 💈',
 };
 
-async function setUp({
-  password = 'secret',
-  tls = false,
-  hangUp = false,
-} = {}) {
-  const received = [];
-  const gateway = smpp.createServer(
-    tls ? loopbackCertificate() : {},
-    (session) => {
-      session.on('error', () => {});
-      session.on('pdu', (pdu) => {
-        received.push(pdu);
-        const refused = pdu.password && pdu.password !== 'secret';
-        if (hangUp) session.destroy();
-        else session.send(pdu.response({ command_status: refused ? 14 : 0 }));
-      });
-    },
-  );
-  onTestFinished(() => void gateway.close());
-  const url = `${tls ? 'ssmpp' : 'smpp'}://aprumo:${password}@${await listen(gateway)}`;
-  return { received, sender: smppSender({ url, from: 'Aprumo' }) };
+async function setUp({ password = 'secret', ...options } = {}) {
+  const gateway = await startSmpp(options);
+  onTestFinished(gateway.stop);
+  const url = gateway.url.replace('secret', password);
+  return { ...gateway, sender: smppSender({ url, from: 'Aprumo' }) };
 }
 
 test('binds as SMPP 3.4, submits text that any carrier shows, and unbinds', async () => {
@@ -55,7 +38,11 @@ test('binds as SMPP 3.4, submits text that any carrier shows, and unbinds', asyn
 test.each([
   ['a wrong password', { password: 'wrong' }, /status 14/],
   ['a dropped connection', { hangUp: true }, /closed|ECONNRESET/],
-  ['an untrusted certificate', { tls: true }, /self.signed/],
+  [
+    'an untrusted certificate',
+    { certificate: loopbackCertificate() },
+    /self.signed/,
+  ],
 ])('%s is an error and submits nothing', async (_, options, reason) => {
   const { sender, received } = await setUp(options);
   await expect(sender.send(sms)).rejects.toThrow(reason);

@@ -12,7 +12,6 @@ import {
   type LastTransactionsItem,
 } from '@apple/app-store-server-library';
 import pTimeout from 'p-timeout';
-import { z } from 'zod';
 import { STORE_TIMEOUT_MS, type Store, type StoreSubscription } from './store';
 
 export interface AppleSettings {
@@ -46,8 +45,6 @@ export function appleEnvironments(settings: AppleSettings): AppleEnvironment[] {
     ),
   }));
 }
-
-const notificationBody = z.object({ signedPayload: z.string() });
 
 function isForgery(error: unknown): boolean {
   return (
@@ -134,12 +131,12 @@ export function appleStore(environments: AppleEnvironment[]): Store {
     verifyReceipt: (token) =>
       inAnyEnvironment((environment) => idIn(environment, token)),
 
-    async verifyNotification({ body }): Promise<{ id?: string } | undefined> {
-      const signed = notificationBody.safeParse(body).data?.signedPayload;
-      if (!signed) return undefined;
+    async verifyNotification({
+      payload,
+    }): Promise<{ id?: string } | undefined> {
       return inAnyEnvironment(async (environment) => {
         const { data } =
-          await environment.verifier.verifyAndDecodeNotification(signed);
+          await environment.verifier.verifyAndDecodeNotification(payload);
         return data?.signedTransactionInfo
           ? idIn(environment, data.signedTransactionInfo)
           : {};

@@ -14,19 +14,25 @@ export interface GoogleSettings {
   pushAccount: string;
 }
 
+export interface ServiceAccount {
+  client_email: string;
+  private_key: string;
+}
+
 export interface GoogleClients {
   publisher: androidpublisher_v3.Androidpublisher;
   pushVerifier: OAuth2Client;
 }
 
 /** Credentials are always explicit: the library would otherwise go looking for some. */
-export function googleClients(serviceAccountFile: string): GoogleClients {
+export function googleClients(account: ServiceAccount): GoogleClients {
   return {
     publisher: androidpublisher({
       version: 'v3',
       timeout: STORE_TIMEOUT_MS,
       auth: new auth.JWT({
-        keyFile: serviceAccountFile,
+        email: account.client_email,
+        key: account.private_key,
         scopes: 'https://www.googleapis.com/auth/androidpublisher',
       }),
     }),
@@ -50,7 +56,6 @@ const UNPAID: Access = ['pending', false];
 const UNKNOWN_TOKEN = [400, 404, 410];
 
 const purchase = z.object({ purchaseToken: z.string() }).optional();
-const pushBody = z.object({ message: z.object({ data: z.base64() }) });
 const pushData = z.object({
   packageName: z.string(),
   subscriptionNotification: purchase,
@@ -90,13 +95,12 @@ export function googleStore(
     verifyReceipt: (token) => Promise.resolve({ id: token }),
 
     async verifyNotification({
-      body,
+      payload,
       authorization,
     }): Promise<{ id?: string } | undefined> {
-      const encoded = pushBody.safeParse(body).data?.message.data;
-      if (!encoded || !(await isOurPush(authorization))) return undefined;
+      if (!(await isOurPush(authorization))) return undefined;
       const { data } = pushData.safeParse(
-        JSON.parse(Buffer.from(encoded, 'base64').toString()),
+        JSON.parse(Buffer.from(payload, 'base64').toString()),
       );
       if (data?.packageName !== packageName) return {};
       const about =

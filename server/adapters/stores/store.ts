@@ -14,7 +14,7 @@ export interface StoreSubscription {
 }
 
 export interface StoreNotification {
-  body: unknown;
+  payload: string;
   authorization?: string;
 }
 
