@@ -31,5 +31,8 @@ export const limits = {
   sessionIdleDays: 90,
   inviteLifeDays: 7,
   comingTimeOff: 200,
+  waitingEntries: 10,
+  noticeLifeDays: 90,
+  pushTokenLength: 500,
   pageSize: 20,
 } as const;

@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { FileStore } from './adapters/files';
 import type { Mailer } from './adapters/mailer';
+import type { PushService } from './adapters/push';
 import type { SmsSender } from './adapters/sms';
 import type { Stores } from './adapters/stores/store';
 import type { Db } from './database/connection';
@@ -10,6 +11,7 @@ import type { Shop } from './models/shops';
 /** The outside world, as an entry point hands it in. */
 export interface Adapters {
   clock: () => Date;
+  push: PushService;
   mailer: Mailer;
   /** Null where no SMS server is set. */
   sms: SmsSender | null;

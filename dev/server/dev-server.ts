@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { diskFileStore } from '@aprumo/server/adapters/files';
+import { inboxPush } from '@aprumo/server/adapters/push';
 import type { Adapters, Config, Runtime } from '@aprumo/server/context';
 import { createApp, type Surroundings } from '@aprumo/server/http/app';
 import { closeRuntime, openRuntime } from '@aprumo/server/runtime';
@@ -47,6 +48,7 @@ export async function startDevServer(
       log: options.log,
       adapters: {
         clock: clock.now,
+        push: inboxPush,
         mailer: outbox,
         sms: outbox,
         files: diskFileStore(options.photoDirectory),

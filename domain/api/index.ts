@@ -2,9 +2,11 @@ import { appointmentCalls, appointmentErrors } from './appointments';
 import { authCalls, authErrors } from './auth';
 import { commonErrors } from './common';
 import { inviteCalls, inviteErrors } from './invites';
+import { noticeCalls } from './notices';
 import { serviceCalls, serviceErrors } from './services';
 import { shopCalls, shopErrors } from './shops';
 import { slotCalls } from './slots';
+import { waitingListCalls, waitingListErrors } from './waiting-list';
 import { teamCalls, teamErrors } from './team';
 
 /** The whole API, under `/api/v1`. */
@@ -14,6 +16,8 @@ export const calls = {
   ...serviceCalls,
   ...slotCalls,
   ...appointmentCalls,
+  ...waitingListCalls,
+  ...noticeCalls,
   ...inviteCalls,
   ...teamCalls,
 };
@@ -24,6 +28,7 @@ export const errors = {
   ...shopErrors,
   ...serviceErrors,
   ...appointmentErrors,
+  ...waitingListErrors,
   ...inviteErrors,
   ...teamErrors,
 };

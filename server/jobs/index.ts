@@ -1,5 +1,9 @@
+import { releaseReminders, sendNoticeCopy, sweepNotices } from './notices';
 import { sweepExpired } from './sweep-expired';
 
 export const jobs = {
+  releaseReminders,
+  sendNoticeCopy,
   sweepExpired,
+  sweepNotices,
 };

@@ -1,4 +1,8 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  defaultNotificationSettings,
+  type NotificationSettings,
+} from '@aprumo/domain/notices';
+import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from './columns';
 
 export const users = pgTable('users', {
@@ -11,6 +15,10 @@ export const users = pgTable('users', {
   provedPhone: text().unique('users_proved_phone'),
   email: text().unique('users_email'),
   pushToken: text(),
+  notificationSettings: jsonb()
+    .$type<NotificationSettings>()
+    .notNull()
+    .default(defaultNotificationSettings),
   createdAt: instant().notNull(),
   deletionRequestedAt: instant(),
 });

@@ -3,9 +3,11 @@ import type { Routes } from '../http/route';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
 import { inviteRoutes } from './invites';
+import { noticeRoutes } from './notices';
 import { serviceRoutes } from './services';
 import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
+import { waitingListRoutes } from './waiting-list';
 import { teamRoutes } from './team';
 
 export const routes: Routes<Api> = {
@@ -14,6 +16,8 @@ export const routes: Routes<Api> = {
   ...serviceRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
+  ...waitingListRoutes,
+  ...noticeRoutes,
   ...inviteRoutes,
   ...teamRoutes,
 };

@@ -1,5 +1,6 @@
 import { diskFileStore } from '../adapters/files';
 import { smtpMailer } from '../adapters/mailer';
+import { inboxPush } from '../adapters/push';
 import { smppSender } from '../adapters/sms';
 import { appleEnvironments, appleStore } from '../adapters/stores/apple';
 import { googleClients, googleStore } from '../adapters/stores/google';
@@ -10,6 +11,7 @@ export function realAdapters(settings: Settings): Adapters {
   const { smpp, apple, google } = settings;
   return {
     clock: () => new Date(),
+    push: inboxPush,
     mailer: smtpMailer(settings.smtp),
     sms: smpp ? smppSender(smpp) : null,
     files: diskFileStore(settings.photoDirectory),

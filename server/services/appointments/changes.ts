@@ -8,6 +8,9 @@ import {
   type eventKinds,
 } from '../../models/appointments';
 import type { Shop } from '../../models/shops';
+import { planReminders } from '../notices/reminders';
+import { announceChange } from '../notices/visit-notices';
+import { settleWaitingList } from '../waiting-list/openings';
 import { loadVisitRow, type VisitRow } from './queries';
 
 export interface VisitChange {
@@ -39,6 +42,9 @@ export async function visitChanged(
     startMinute,
     priceCents,
   });
+  await announceChange(ctx, row, change);
+  await planReminders(ctx, row.visit, change.before);
+  await settleWaitingList(ctx, row.visit, change.before);
   return row;
 }
 

@@ -11,6 +11,7 @@ import { users } from '../../models/users';
 export interface VisitRow {
   visit: Visit;
   barberName: string;
+  barberUserId: string | null;
   accountName: string | null;
   accountPhone: string | null;
 }
@@ -22,6 +23,7 @@ export const selectVisits = (db: Db) =>
     .select({
       visit: appointments,
       barberName: barbers.displayName,
+      barberUserId: barbers.userId,
       accountName: users.name,
       accountPhone: users.phone,
     })

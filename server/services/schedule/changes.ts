@@ -8,6 +8,7 @@ import { and, eq, gt, gte } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { appointments, type Visit } from '../../models/appointments';
 import type { Shop } from '../../models/shops';
+import { offerOpenings } from '../waiting-list/openings';
 import { loadSchedule } from './load';
 import { wallSpan } from './placing';
 import { bookableRange } from './slots';
@@ -52,5 +53,6 @@ export async function scheduleChanged(
       .set({ flag })
       .where(eq(appointments.id, visit.id));
   }
+  await offerOpenings(ctx, { shopId: shop.id, ...range });
   return flagged;
 }

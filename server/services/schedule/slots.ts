@@ -78,7 +78,7 @@ function availability(
   return { days };
 }
 
-async function publicSchedule(
+export async function publicSchedule(
   ctx: Context,
   request: ScheduleRequest,
 ): Promise<ShopSchedule> {
