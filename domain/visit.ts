@@ -14,6 +14,16 @@ export type PaymentMethod = (typeof paymentMethods)[number];
 
 export const cancellers = ['customer', 'shop'] as const;
 
+export const eventKinds = [
+  'booked',
+  'moved',
+  'reassigned',
+  'cancelled',
+  'completed',
+  'no_show',
+  'reverted',
+] as const;
+
 export const roles = ['customer', 'owner', 'barber'] as const;
 export type Role = (typeof roles)[number];
 

@@ -1,6 +1,8 @@
 import { appointmentCalls, appointmentErrors } from './appointments';
 import { authCalls, authErrors } from './auth';
+import { clientCalls } from './clients';
 import { commonErrors } from './common';
+import { homeCalls } from './home';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
 import { serviceCalls, serviceErrors } from './services';
@@ -20,6 +22,8 @@ export const calls = {
   ...noticeCalls,
   ...inviteCalls,
   ...teamCalls,
+  ...homeCalls,
+  ...clientCalls,
 };
 
 export const errors = {

@@ -1,5 +1,5 @@
 import { limits } from '@aprumo/domain/limits';
-import { sql, type AnyColumn, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { Refusal } from '../refusal';
 
 /** The one row that a query gives, or 404. */
@@ -12,7 +12,7 @@ export type Cursor = [at: Date, id: string];
 
 /** The rows past a cursor, in a list ordered by these two columns. */
 export function pastCursor(
-  [at, id]: [AnyColumn, AnyColumn],
+  [at, id]: [SQLWrapper, SQLWrapper],
   order: 'asc' | 'desc',
   cursor: Cursor | undefined,
 ): SQL | undefined {

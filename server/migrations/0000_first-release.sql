@@ -38,6 +38,7 @@ CREATE TABLE "appointments" (
 	"guest_name" text,
 	"note" text,
 	"anonymised" boolean DEFAULT false NOT NULL,
+	"client_id" uuid GENERATED ALWAYS AS (case when anonymised then md5('')::uuid else coalesce(customer_id, md5(coalesce(lower(translate(walk_in_name, $$áàâãäéèêëíìîïóòôõöúùûüçñÁÀÂÃÄÉÈÊËÍÌÎÏÓÒÔÕÖÚÙÛÜÇÑ'’$$, $$aaaaaeeeeiiiiooooouuuucnaaaaaeeeeiiiiooooouuuucn$$)), '') || coalesce(walk_in_phone, ''))::uuid) end) STORED,
 	"flag" text,
 	"waived_absence" text,
 	"created_at" timestamp (3) with time zone NOT NULL,

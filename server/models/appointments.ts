@@ -1,6 +1,7 @@
 import { absences } from '@aprumo/domain/schedule/workday';
 import {
   cancellers,
+  eventKinds,
   paymentMethods,
   roles,
   visitSources,
@@ -20,6 +21,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { folded } from '../database/text';
 import { barberId } from './barbers';
 import { id, instant } from './columns';
 import { shopId } from './shops';
@@ -60,6 +62,13 @@ export const appointments = pgTable(
     note: text(),
     /** The person had their data deleted. */
     anonymised: boolean().notNull().default(false),
+    /**
+     * Who the shop's client list counts it for: the account, the walk-ins of
+     * that name and phone, or all deleted customers.
+     */
+    clientId: uuid().generatedAlwaysAs(
+      sql`case when anonymised then md5('')::uuid else coalesce(customer_id, md5(coalesce(${folded(sql`walk_in_name`)}, '') || coalesce(walk_in_phone, ''))::uuid) end`,
+    ),
     /** Why a booked visit needs the owner's attention. */
     flag: text({ enum: absences }),
     /** The absence that staff chose to book over. */
@@ -86,16 +95,6 @@ export const appointments = pgTable(
 );
 
 export type Visit = typeof appointments.$inferSelect;
-
-export const eventKinds = [
-  'booked',
-  'moved',
-  'reassigned',
-  'cancelled',
-  'completed',
-  'no_show',
-  'reverted',
-] as const;
 
 /** Who changed a visit and when, with the visit as the change left it. */
 export const appointmentEvents = pgTable(

@@ -2,6 +2,8 @@ import type { Api } from '@aprumo/domain/api/types';
 import type { Routes } from '../http/route';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
+import { clientRoutes } from './clients';
+import { homeRoutes } from './home';
 import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
 import { serviceRoutes } from './services';
@@ -20,4 +22,6 @@ export const routes: Routes<Api> = {
   ...noticeRoutes,
   ...inviteRoutes,
   ...teamRoutes,
+  ...homeRoutes,
+  ...clientRoutes,
 };

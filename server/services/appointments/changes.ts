@@ -1,11 +1,10 @@
-import type { Role } from '@aprumo/domain/visit';
+import type { Role, eventKinds } from '@aprumo/domain/visit';
 import { eq } from 'drizzle-orm';
 import type { UserContext } from '../../context';
 import {
   appointmentEvents,
   appointments,
   type Visit,
-  type eventKinds,
 } from '../../models/appointments';
 import type { Shop } from '../../models/shops';
 import { planReminders } from '../notices/reminders';
