@@ -6,3 +6,4 @@ export { visit } from './visit';
 export { print } from './print';
 export { auth } from './auth';
 export { navigation } from './navigation';
+export { team } from './team';

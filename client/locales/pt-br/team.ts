@@ -1,0 +1,135 @@
+import type { teamErrors } from '@aprumo/domain/api/team';
+
+export const team = {
+  title: 'Equipe',
+  working_zero: 'Ninguém atendendo',
+  working_one: '{{count}} barbeiro ativo',
+  working_other: '{{count}} barbeiros ativos',
+  you: 'Você',
+  invites: 'Convites',
+  former: 'Fora da equipe',
+  state: {
+    active: 'Ativo',
+    invited: 'Convite pendente',
+    expired: 'Convite expirado',
+    inactive: 'Desativado',
+    left: 'Saiu da equipe',
+  },
+  load: {
+    visits_zero: 'Nenhum atendimento hoje',
+    visits_one: '{{count}} atendimento hoje',
+    visits_other: '{{count}} atendimentos hoje',
+    away: 'Não trabalha hoje',
+    occupancy: 'Ocupação de hoje',
+  },
+  empty: {
+    title: 'Monte sua equipe',
+    message:
+      'Cada barbeiro entra com o próprio login e vê só a própria agenda.',
+  },
+  ownChair: {
+    title: 'Eu também atendo',
+    hint: 'Os clientes podem agendar com você.',
+    started: 'Você já aparece para os clientes',
+    start: 'Voltar a atender',
+    stop: 'Parar de atender',
+    stopTitle: 'Parar de atender?',
+    stopMessage:
+      'Os clientes deixam de agendar com você. A barbearia continua sendo sua.',
+    stopped: 'Você não recebe mais agendamentos',
+  },
+  barber: {
+    title: 'Barbeiro',
+    gone: 'Este barbeiro não está na equipe',
+    seeTeam: 'Ver a equipe',
+    photo: 'Foto',
+    name: 'Nome na agenda',
+    nameHint: 'É assim que os clientes veem na hora de agendar.',
+    deactivate: 'Desativar barbeiro',
+    deactivateTitle: 'Desativar {{name}}?',
+    deactivateMessage:
+      'Os clientes deixam de agendar com essa pessoa. O histórico fica guardado, e você pode reativar quando quiser.',
+    deactivateConfirm: 'Desativar',
+    deactivated: 'Barbeiro desativado',
+    reactivate: 'Reativar barbeiro',
+    reactivated: 'De volta à agenda',
+    inviteAgain: 'Convidar de novo',
+    leftHint:
+      'Quem sai da equipe só volta aceitando um novo convite. O histórico continua guardado.',
+  },
+  services: {
+    title: 'Serviços que faz',
+    all: 'Todos os serviços',
+    allHint: 'Inclui os que você criar depois.',
+    none: 'Nenhum serviço ativo',
+    chooseOne: 'Escolha pelo menos um serviço.',
+  },
+  hours: {
+    title: 'Horário de trabalho',
+    shop: 'O mesmo da barbearia',
+    ownHint: 'Só vale dentro do horário em que a barbearia abre.',
+    own: 'Horário próprio: {{days}}',
+    none: 'Nenhum dia de trabalho',
+  },
+  commission: {
+    title: 'Comissão',
+    label: 'Comissão por atendimento',
+    unset: 'Ainda não definida',
+    rate: '{{percent}} de cada atendimento',
+    hint: 'Vale para os atendimentos concluídos daqui em diante. Os anteriores não mudam.',
+    locked: 'Defina a comissão de cada barbeiro e saiba quanto pagar.',
+  },
+  timeOff: {
+    section: 'Folgas e bloqueios',
+    none: 'Nada marcado. Bloqueie de uma hora a umas férias inteiras.',
+    title: 'Bloquear horário',
+    hours: 'Algumas horas',
+    days: 'Dias inteiros',
+    day: 'Dia',
+    from: 'Primeiro dia',
+    to: 'Último dia',
+    startTime: 'Início',
+    endTime: 'Fim',
+    reason: 'Motivo',
+    reasonExample: 'Almoço, médico, férias…',
+    reasonHint: 'Os clientes não veem o motivo.',
+    submit: 'Bloquear',
+    saved: 'Horário bloqueado',
+    wholeDays_one: 'Dia inteiro',
+    wholeDays_other: '{{count}} dias',
+    between: '{{startTime}} às {{endTime}}',
+    free: 'Liberar',
+    freeNamed: 'Liberar {{what}}',
+    freeTitle: 'Liberar este horário?',
+    freeMessage: 'Os clientes voltam a poder agendar nele.',
+    freed: 'Horário liberado',
+  },
+  affected: {
+    title_one: '{{count}} agendamento será afetado',
+    title_other: '{{count}} agendamentos serão afetados',
+    owner_one:
+      '{{count}} agendamento fica pendente até você trocar o barbeiro, remarcar ou cancelar. Nada é cancelado agora.',
+    owner_other:
+      '{{count}} agendamentos ficam pendentes até você trocar o barbeiro, remarcar ou cancelar. Nada é cancelado agora.',
+    barber_one:
+      '{{count}} agendamento seu fica pendente para a barbearia resolver. Nada é cancelado agora.',
+    barber_other:
+      '{{count}} agendamentos seus ficam pendentes para a barbearia resolver. Nada é cancelado agora.',
+    confirm: 'Salvar mesmo assim',
+  },
+  leave: {
+    row: 'Sair da equipe',
+    title: 'Sair da equipe de {{shop}}?',
+    message:
+      'Você deixa de receber agendamentos e continua vendo seu histórico. Para voltar, só com um novo convite.',
+    done: 'Você saiu da equipe',
+  },
+  errors: {
+    too_many_barbers:
+      'A equipe comporta até 50 barbeiros, contando os convites em aberto.',
+    barber_needs_invite: 'Essa pessoa só entra na equipe aceitando um convite.',
+    barber_elsewhere: 'Esse barbeiro agora atende em outra barbearia.',
+    time_off_past: 'Esse horário já passou.',
+    too_much_time_off: 'Cada barbeiro pode ter até 200 bloqueios futuros.',
+  } satisfies Record<keyof typeof teamErrors, string>,
+} as const;
