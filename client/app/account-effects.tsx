@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useMe } from '../hooks/use-me';
 import { useService } from '../services/services';
-import { onSessionEnd } from '../services/session';
+import { useNoticeSync } from './notices/use-notice-sync';
 
 /** A change of plan locks or unlocks screens that were read before it. */
 function useRereadOnPlanChange(plans: string | undefined): void {
@@ -21,11 +21,10 @@ function useRereadOnPlanChange(plans: string | undefined): void {
 export function AccountEffects(): null {
   const { data: me } = useMe();
   const crashReports = useService('crashReports');
-  const push = useService('push');
   const userId = me?.id ?? null;
 
   useEffect(() => crashReports.setUser(userId), [crashReports, userId]);
-  useEffect(() => onSessionEnd(() => void push.clear()), [push]);
+  useNoticeSync();
   useRereadOnPlanChange(
     me && [me.ownedShop?.tier, me.membership?.shop.tier].join(),
   );

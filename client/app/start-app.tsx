@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
+import { syncInbox } from '../services/notice-sync';
 import { App, type AppProps } from './app';
 
 export interface FrameProps {
@@ -14,6 +15,10 @@ export function startApp(
   Frame?: ComponentType<FrameProps>,
 ): void {
   void preventAutoHideAsync();
+  const { push, crashReports } = props.services;
+  push
+    .syncInBackground(() => syncInbox(push, props))
+    .catch((error) => crashReports.record(error));
   const app = <App {...props} />;
   registerRootComponent(() =>
     Frame ? <Frame apiUrl={props.apiUrl}>{app}</Frame> : app,

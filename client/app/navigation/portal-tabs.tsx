@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useMe } from '../../hooks/use-me';
+import { useUnreadCount } from '../../hooks/use-notices';
 import { postOf } from '../../hooks/use-workplace';
 import { useSession, type Portal } from '../../services/session';
 import { Gate } from './gate';
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator<RouteParams>();
 
 export function PortalTabs({ portal }: { portal: Portal }): ReactElement {
   const { data: me } = useMe();
+  const counts = { notices: useUnreadCount() };
   // Until then the tabs stay mounted, with no bar, and so keep their place.
   const admitted = portal === 'customer' || Boolean(me && postOf(me, portal));
   const free = me?.membership?.shop.tier === 'free';
@@ -23,7 +25,7 @@ export function PortalTabs({ portal }: { portal: Portal }): ReactElement {
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       backBehavior="history"
-      tabBar={(props) => admitted && <TabBar {...props} />}
+      tabBar={(props) => admitted && <TabBar {...props} counts={counts} />}
     >
       {tabsOf(portal)
         .filter((name) => !(free && name === 'BarberCommissions'))

@@ -23,6 +23,7 @@ export type RouteParams = {
     serviceIds?: string[];
     barberId?: string;
     date?: Day;
+    time?: string;
     /** The visit that is being moved. */
     rescheduleId?: string;
     /** The earlier visit that is being booked again. */

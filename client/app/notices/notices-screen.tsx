@@ -1,1 +1,75 @@
-export const NoticesScreen = (): null => null;
+import type { Notice } from '@aprumo/domain/api/notices';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/icon-button';
+import { PagedList } from '../../components/paged-list';
+import { QueryView } from '../../components/query-view';
+import { Screen, TabScreen } from '../../components/screen';
+import { Empty } from '../../components/states';
+import { toast } from '../../components/toast';
+import { usePagedQuery } from '../../hooks/use-api-query';
+import { useMarkRead, useUnreadCount } from '../../hooks/use-notices';
+import { wordError } from '../../locales/wording';
+import type { ScreenProps } from '../navigation/routes';
+import { NoticeCard } from './notice-card';
+import { kindsOfNotice } from './notice-kinds';
+import { useReachHints } from './use-reach-hints';
+
+export function NoticesScreen({
+  route,
+}: ScreenProps<'Notices' | 'CustomerNotices'>): ReactElement {
+  const { t } = useTranslation();
+  const inbox = usePagedQuery('GET /notices', {}, { saved: true });
+  const markRead = useMarkRead();
+  const hints = useReachHints();
+
+  function open(notice: Notice): void {
+    if (!notice.read) markRead.mutate({ body: { ids: [notice.id] } });
+    kindsOfNotice[notice.kind].open(notice);
+  }
+
+  const markAll = useUnreadCount() > 0 && (
+    <IconButton
+      icon="check-circle"
+      tone="accent"
+      label={t('notices.markAllRead')}
+      onPress={() =>
+        markRead.mutate(
+          { body: {} },
+          { onError: (error) => toast.error(wordError(error)) },
+        )
+      }
+    />
+  );
+  const list = (
+    <QueryView query={inbox} fill>
+      {(notices) => (
+        <PagedList
+          items={notices}
+          {...inbox.paging}
+          header={hints.length > 0 && hints}
+          renderItem={(notice) => (
+            <NoticeCard notice={notice} onPress={() => open(notice)} />
+          )}
+          empty={
+            <Empty
+              icon="bell"
+              title={t('notices.empty.title')}
+              message={t('notices.empty.message')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+
+  return route.name === 'CustomerNotices' ? (
+    <TabScreen title={t('notices.title')} actions={markAll} scroll={false}>
+      {list}
+    </TabScreen>
+  ) : (
+    <Screen title={t('notices.title')} action={markAll} scroll={false}>
+      {list}
+    </Screen>
+  );
+}

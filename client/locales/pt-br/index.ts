@@ -7,3 +7,4 @@ export { print } from './print';
 export { auth } from './auth';
 export { navigation } from './navigation';
 export { team } from './team';
+export { notices } from './notices';

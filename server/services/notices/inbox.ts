@@ -59,9 +59,10 @@ const unreadCount = prepared('unread_count', (db) =>
     .from(users)
     .where(eq(users.id, callerId)),
 );
-const latestUnread = prepared('latest_unread', (db) =>
+// Read ones hold their place, or reading would bring old ones up as news.
+const latestNotices = prepared('latest_notices', (db) =>
   selectNotices(db)
-    .where(unreadByCaller)
+    .where(eq(notices.userId, callerId))
     .orderBy(desc(notices.sort))
     .limit(MOST_ALERTS),
 );
@@ -69,13 +70,13 @@ const latestUnread = prepared('latest_unread', (db) =>
 export async function inboxState(ctx: UserContext): Promise<InboxState> {
   const { id } = ctx.user;
   const { unread, settings } = found(await unreadCount(ctx.db).execute({ id }));
-  const latest = unread > 0 ? await latestUnread(ctx.db).execute({ id }) : [];
+  const latest = unread > 0 ? await latestNotices(ctx.db).execute({ id }) : [];
   return {
     unread,
     alerts: latest
       // The phone has rung its own reminder by then.
       .filter(({ notice }) => notice.kind !== 'reminder')
-      .filter(({ notice }) => !isMuted(notice, settings))
+      .filter(({ notice }) => !notice.read && !isMuted(notice, settings))
       .map((row) => noticeView(row, ctx.now)),
     reminders: await comingReminders(ctx),
   };
