@@ -3,7 +3,7 @@ export interface Point {
   lng: number;
 }
 
-export const EARTH_RADIUS_KM = 6371;
+const EARTH_RADIUS_KM = 6371;
 
 const radians = (degrees: number): number => (degrees * Math.PI) / 180;
 const KM_PER_DEGREE = radians(1) * EARTH_RADIUS_KM;
@@ -26,4 +26,20 @@ export function movedBy(from: Point, { eastKm, northKm }: Offset): Point {
     lat: from.lat + northKm / KM_PER_DEGREE,
     lng: from.lng + eastKm / KM_PER_DEGREE / Math.cos(radians(from.lat)),
   };
+}
+
+/** A point as x, y, z in km from the Earth's centre, as the search index holds it. */
+export function inSpace({ lat, lng }: Point): [number, number, number] {
+  const fromAxis = EARTH_RADIUS_KM * Math.cos(radians(lat));
+  return [
+    fromAxis * Math.cos(radians(lng)),
+    fromAxis * Math.sin(radians(lng)),
+    EARTH_RADIUS_KM * Math.sin(radians(lat)),
+  ];
+}
+
+/** The way over the ground between two points this far apart in space. */
+export function overGroundKm(straightKm: number): number {
+  const diameter = 2 * EARTH_RADIUS_KM;
+  return diameter * Math.asin(Math.min(1, straightKm / diameter));
 }

@@ -35,4 +35,6 @@ export const limits = {
   noticeLifeDays: 90,
   pushTokenLength: 500,
   pageSize: 20,
+  nearbyKm: 10,
+  searchDepth: 20_000,
 } as const;

@@ -6,6 +6,7 @@ import { homeCalls } from './home';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
 import { serviceCalls, serviceErrors } from './services';
+import { shopSearchCalls } from './shop-search';
 import { shopCalls, shopErrors } from './shops';
 import { slotCalls } from './slots';
 import { waitingListCalls, waitingListErrors } from './waiting-list';
@@ -15,6 +16,7 @@ import { teamCalls, teamErrors } from './team';
 export const calls = {
   ...authCalls,
   ...shopCalls,
+  ...shopSearchCalls,
   ...serviceCalls,
   ...slotCalls,
   ...appointmentCalls,

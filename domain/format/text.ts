@@ -20,3 +20,8 @@ export function formatList(items: readonly string[]): string {
     .filter(Boolean)
     .join(' e ');
 }
+
+/** With its state, since many names repeat: `Manaus – AM`. */
+export function formatCity({ name, uf }: { name: string; uf: string }): string {
+  return `${name} – ${uf}`;
+}

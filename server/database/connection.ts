@@ -20,8 +20,10 @@ export function dbOn(connection: pg.Pool | pg.PoolClient): Db {
 export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: 10_000,
-    // Compiling a query costs more than running any of ours.
-    options: '-c jit=off -c timezone=UTC',
+    // Compiling a query costs more than running any of ours. The threshold is
+    // how loosely the name search forgives typos.
+    options:
+      '-c jit=off -c timezone=UTC -c pg_trgm.word_similarity_threshold=0.4',
     ...config,
   });
   // A cut connection emits an error, idle or in use, which unheard ends the process.

@@ -23,6 +23,7 @@ export const shops = pgTable(
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     name: text().notNull(),
     searchName: text().notNull(),
+    foldedName: text().notNull(),
     slug: text().unique('shops_slug'),
     description: text().notNull().default(''),
     address: text().notNull().default(''),
@@ -54,6 +55,9 @@ export const shops = pgTable(
       .where(sql`published`),
     index('shops_point')
       .using('gist', table.point)
+      .where(sql`published`),
+    index('shops_folded_name')
+      .using('gin', table.foldedName.op('gin_trgm_ops'))
       .where(sql`published`),
     index('shops_search_name')
       .using('gin', table.searchName.op('gin_trgm_ops'))

@@ -7,6 +7,7 @@ import { homeRoutes } from './home';
 import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
 import { serviceRoutes } from './services';
+import { shopSearchRoutes } from './shop-search';
 import { shopRoutes } from './shops';
 import { slotRoutes } from './slots';
 import { waitingListRoutes } from './waiting-list';
@@ -15,6 +16,7 @@ import { teamRoutes } from './team';
 export const routes: Routes<Api> = {
   ...authRoutes,
   ...shopRoutes,
+  ...shopSearchRoutes,
   ...serviceRoutes,
   ...slotRoutes,
   ...appointmentRoutes,

@@ -1,6 +1,6 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import type { Read, Reply } from '@aprumo/domain/api/types';
-import { searchNameOf } from '@aprumo/domain/shop-name';
+import { searchableNames } from '@aprumo/domain/shop-name';
 import { eq } from 'drizzle-orm';
 import type { StaffContext, UserContext } from '../../context';
 import { found } from '../../database/rows';
@@ -47,7 +47,7 @@ export async function createShop(
     .values({
       ...fields,
       ...placeColumns(fields, null),
-      searchName: searchNameOf(fields.name),
+      ...searchableNames(fields.name),
       ownerId: ctx.user.id,
       createdAt: ctx.now,
     })
@@ -65,7 +65,7 @@ export async function updateShop(
       .set({
         ...changes,
         ...placeColumns(changes, ctx.shop.cityId),
-        searchName: searchNameOf(changes.name ?? ctx.shop.name),
+        ...searchableNames(changes.name ?? ctx.shop.name),
       })
       .where(eq(shops.id, ctx.shop.id))
       .returning(),
