@@ -158,6 +158,7 @@ CREATE TABLE "shops" (
 	"owner_id" uuid,
 	"name" text NOT NULL,
 	"search_name" text NOT NULL,
+	"folded_name" text NOT NULL,
 	"slug" text,
 	"description" text DEFAULT '' NOT NULL,
 	"address" text DEFAULT '' NOT NULL,
@@ -239,6 +240,7 @@ CREATE UNIQUE INDEX "closures_shop_date" ON "closures" USING btree ("shop_id","d
 CREATE UNIQUE INDEX "shops_one_open_per_owner" ON "shops" USING btree ("owner_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "shops_city" ON "shops" USING btree ("city_id") WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_point" ON "shops" USING gist ("point") WHERE published;--> statement-breakpoint
+CREATE INDEX "shops_folded_name" ON "shops" USING gin ("folded_name" gin_trgm_ops) WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_search_name" ON "shops" USING gin ("search_name" gin_trgm_ops) WHERE published;--> statement-breakpoint
 CREATE UNIQUE INDEX "waiting_entries_day" ON "waiting_entries" USING btree ("shop_id","day","user_id");--> statement-breakpoint
 CREATE INDEX "waiting_entries_user" ON "waiting_entries" USING btree ("user_id");--> statement-breakpoint
