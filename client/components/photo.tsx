@@ -17,6 +17,8 @@ export const PhotoOriginContext = createContext('');
 
 interface PhotoProps {
   photo: PhotoUrls | null | undefined;
+  /** A file on the phone, shown instead of `photo`. */
+  localUri?: string;
   /** The side of a square; otherwise `style` gives the shape. */
   size?: number;
   large?: boolean;
@@ -34,6 +36,7 @@ interface PhotoProps {
 
 export function Photo({
   photo,
+  localUri,
   size,
   large,
   radius = 'md',
@@ -45,8 +48,9 @@ export function Photo({
   style,
 }: PhotoProps): ReactElement {
   const origin = use(PhotoOriginContext);
-  const [brokenPath, setBrokenPath] = useState<string>();
+  const [brokenUri, setBrokenUri] = useState<string>();
   const path = large ? photo?.largeUrl : photo?.smallUrl;
+  const uri = localUri ?? (path && origin + path);
   return (
     <View
       aria-hidden={label === ''}
@@ -58,13 +62,13 @@ export function Photo({
         style,
       ]}
     >
-      {path && path !== brokenPath ? (
+      {uri && uri !== brokenUri ? (
         <Image
-          source={{ uri: origin + path }}
-          recyclingKey={path}
+          source={{ uri }}
+          recyclingKey={uri}
           accessibilityLabel={label}
           contentFit={fit}
-          onError={() => setBrokenPath(path)}
+          onError={() => setBrokenUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { breakFits, closesAfterOpening } from '../schedule/week';
 import * as f from './fields';
 
 export const dayHours = z.object({
@@ -17,19 +18,10 @@ const checkedDay = dayHours
     closed: z.boolean().default(false),
   })
   .refine(
-    ({ closed, opens, closes }) => closed || opens < closes,
+    closesAfterOpening,
     f.problem('closes_before_opening', { path: 'closes' }),
   )
-  .refine(
-    ({ closed, opens, closes, breakStarts, breakEnds }) => {
-      if (closed || (!breakStarts && !breakEnds)) return true;
-      if (!breakStarts || !breakEnds) return false;
-      return (
-        opens < breakStarts && breakStarts < breakEnds && breakEnds < closes
-      );
-    },
-    f.problem('break_outside_hours', { path: 'breakEnds' }),
-  );
+  .refine(breakFits, f.problem('break_outside_hours', { path: 'breakEnds' }));
 
 /** A weekday left out is closed. */
 export const weekHours = z

@@ -1,10 +1,12 @@
 import { appointmentCalls, appointmentErrors } from './appointments';
 import { authCalls, authErrors } from './auth';
 import { clientCalls } from './clients';
+import { closureCalls, closureErrors } from './closures';
 import { commonErrors } from './common';
 import { homeCalls } from './home';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
+import { photoCalls, photoErrors } from './photos';
 import { serviceCalls, serviceErrors } from './services';
 import { shopSearchCalls } from './shop-search';
 import { shopCalls, shopErrors } from './shops';
@@ -18,6 +20,8 @@ export const calls = {
   ...shopCalls,
   ...shopSearchCalls,
   ...serviceCalls,
+  ...photoCalls,
+  ...closureCalls,
   ...slotCalls,
   ...appointmentCalls,
   ...waitingListCalls,
@@ -33,6 +37,8 @@ export const errors = {
   ...authErrors,
   ...shopErrors,
   ...serviceErrors,
+  ...photoErrors,
+  ...closureErrors,
   ...appointmentErrors,
   ...waitingListErrors,
   ...inviteErrors,

@@ -13,17 +13,29 @@ export const service = z.object({
 });
 export type Service = z.infer<typeof service>;
 
-const serviceFields = z.object({
+export const serviceFields = z.object({
   name: f.name,
   priceCents: f.cents(limits.priceCents),
   durationMin: z.int().min(limits.shortestVisitMin).max(limits.longestVisitMin),
 });
 
 export const serviceCalls = {
+  'GET /shops/:shopId/services': {
+    summary: 'Every service, archived ones included',
+    access: 'owner',
+    reply: f.list(service),
+  },
   'POST /shops/:shopId/services': {
     summary: 'Add a service',
     access: 'owner',
     body: serviceFields,
+    reply: service,
+  },
+  'PATCH /shops/:shopId/services/:serviceId': {
+    summary:
+      'Change, archive or restore a service; booked visits stay as they are',
+    access: 'owner',
+    body: serviceFields.extend({ archived: z.boolean() }).partial(),
     reply: service,
   },
 } as const satisfies Calls;

@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import { brazilianZones } from '../brazilian-zones';
 import { limits } from '../limits';
 import { tiers } from '../premium';
 import type { Calls, Errors } from './call';
 import * as f from './fields';
 import { dayHours, openNow, weekHours } from './hours';
-import { service } from './services';
+import { galleryPhoto } from './photos';
+import { service, serviceFields } from './services';
 
 export const city = z.object({
   id: z.int(),
@@ -14,6 +16,7 @@ export const city = z.object({
   lng: z.number(),
   timezone: z.string(),
 });
+export type City = z.infer<typeof city>;
 
 export const shopProfile = z.object({
   id: z.string(),
@@ -41,7 +44,7 @@ export const shopProfile = z.object({
     z.object({ id: z.string(), date: z.string(), reason: z.string() }),
   ),
   cover: f.photo.nullable(),
-  gallery: z.array(f.photo.extend({ id: z.string() })),
+  gallery: z.array(galleryPhoto),
   services: z.array(service),
   barbers: z.array(
     z.object({
@@ -94,13 +97,21 @@ export const shopCalls = {
     summary: 'Change a shop; says how many visits the new hours leave out',
     access: 'owner',
     query: f.previewQuery,
-    body: shopFields.partial(),
+    body: shopFields.extend({ timezone: z.enum(brazilianZones) }).partial(),
     reply: shopProfile.extend({ affectedVisits: z.int() }),
   },
   'POST /shops/:shopId/publish': {
     summary: 'Open the shop to customers',
     access: 'owner',
-    body: z.object({ ownerIsBarber: z.boolean().default(true) }),
+    body: z.object({
+      ownerIsBarber: z.boolean().default(true),
+      /** These take the place of the draft's services. */
+      services: z
+        .array(serviceFields)
+        .min(1)
+        .max(limits.activeServices)
+        .optional(),
+    }),
     reply: shopProfile,
   },
 } as const satisfies Calls;

@@ -19,6 +19,7 @@ export const fieldProblems = {
   money_too_big: 'is above the limit, in cents',
   percent_invalid: 'is not a percent from 0 to 100 with up to two decimals',
   time_invalid: 'is not a time such as 09:30',
+  duration_invalid: 'is not a number of minutes',
   closes_before_opening: 'must come after the opening time',
   break_outside_hours: 'must lie inside the day and end after it starts',
   ends_before_start: 'must not come before the start',

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseEndTime, parseTime } from './time';
+import { parseDuration, parseEndTime, parseTime } from './time';
 
 test.each([
   ['9', '09:00'],
@@ -26,4 +26,19 @@ test.each(['25', '93', '9:3', '9,5', '960', '24:01', 'nove', '-9'])(
 
 test('midnight as an end closes the day', () => {
   expect(parseEndTime('0h')).toEqual({ ok: true, value: '24:00' });
+});
+
+test('durations are read in minutes, and a fraction is refused', () => {
+  const read = ['30', '45 min', '1h', '1h30', '1:30', '1,5', 'min'].map(
+    parseDuration,
+  );
+  expect(read.map((each) => each.value ?? each.code)).toEqual([
+    30,
+    45,
+    60,
+    90,
+    90,
+    'duration_invalid',
+    'duration_invalid',
+  ]);
 });

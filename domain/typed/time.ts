@@ -19,3 +19,14 @@ export function parseEndTime(typed: string): Parsed<string> {
   const time = parseTime(typed);
   return time.ok && time.value === '00:00' ? accepted('24:00') : time;
 }
+
+/** A duration as typed (`30`, `45 min`, `1h`, `1h30`), in minutes. */
+export function parseDuration(typed: string): Parsed<number> {
+  const text = cleanLine(typed).toLowerCase();
+  if (text === '') return refused('required');
+  const match =
+    /^(?=\d)(?:(\d{1,2}) ?[h:] ?)?(\d{0,4}) ?(?:m|min|minutos)?$/.exec(text);
+  return match
+    ? accepted(Number(match[1] ?? 0) * 60 + Number(match[2]))
+    : refused('duration_invalid');
+}

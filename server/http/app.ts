@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Runtime } from '../context';
 import { Refusal } from '../refusal';
 import { errorHandler } from './errors';
+import { servePhoto } from './photos';
 import { apiRouter } from './router';
 
 /** Logs the call's declared name: paths and queries can hold codes and names. */
@@ -39,6 +40,7 @@ export function createApp(
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
 
   app.use('/api/v1', apiRouter(runtime));
+  app.get('/photos/:name', servePhoto(runtime.adapters.files));
   app.get('/health', async (_request, response) => {
     await runtime.pool.query('select 1');
     response.json({ status: 'ok' });

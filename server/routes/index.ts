@@ -4,8 +4,10 @@ import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
 import { clientRoutes } from './clients';
 import { homeRoutes } from './home';
+import { closureRoutes } from './closures';
 import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
+import { photoRoutes } from './photos';
 import { serviceRoutes } from './services';
 import { shopSearchRoutes } from './shop-search';
 import { shopRoutes } from './shops';
@@ -18,6 +20,8 @@ export const routes: Routes<Api> = {
   ...shopRoutes,
   ...shopSearchRoutes,
   ...serviceRoutes,
+  ...photoRoutes,
+  ...closureRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
   ...waitingListRoutes,

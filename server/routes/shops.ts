@@ -11,6 +11,5 @@ export const shopRoutes: Routes<typeof shopCalls> = {
   'GET /shops/:shopId': (ctx, { params }) => publicProfile(ctx, params.shopId),
   'GET /shops/:shopId/setup': (ctx) => profileOf(ctx, ctx.shop),
   'PATCH /shops/:shopId': (ctx, { body }) => updateShop(ctx, body),
-  'POST /shops/:shopId/publish': (ctx, { body }) =>
-    publishShop(ctx, body.ownerIsBarber),
+  'POST /shops/:shopId/publish': (ctx, { body }) => publishShop(ctx, body),
 };

@@ -76,6 +76,7 @@ export const common = {
     money_too_big: 'O valor máximo é {{limit}}.',
     percent_invalid: 'Digite um percentual de 0 a 100, como 40 ou 37,5.',
     time_invalid: 'Digite um horário como 09:30.',
+    duration_invalid: 'Digite os minutos, como 30.',
     closes_before_opening: 'Precisa ser depois da abertura.',
     break_outside_hours:
       'O intervalo precisa ficar dentro do expediente e terminar depois de começar.',

@@ -8,3 +8,6 @@ export { auth } from './auth';
 export { navigation } from './navigation';
 export { team } from './team';
 export { notices } from './notices';
+export { city } from './city';
+export { hours } from './hours';
+export { photos } from './photos';

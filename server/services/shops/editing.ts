@@ -10,12 +10,13 @@ import { lockUser } from '../auth/me';
 import { findCity } from '../cities/cities';
 import { scheduleChanged } from '../schedule/changes';
 import { profileOf } from './profile';
+import { keepWallHours } from './zone-change';
 
 type Changes = Read<'PATCH /shops/:shopId', 'body'>;
 
 /** A new city brings its zone and, until the owner sets a pin, its point. */
 function placeColumns(
-  { cityId, lat, lng }: Changes,
+  { cityId, lat, lng, timezone }: Changes,
   currentCityId: number | null,
 ): Partial<Shop> {
   if ((lat === undefined) !== (lng === undefined)) {
@@ -29,7 +30,7 @@ function placeColumns(
   const city = findCity(cityId);
   if (!city) throw invalidFields({ cityId: { code: 'invalid' } });
   return {
-    timezone: city.timezone,
+    timezone: timezone ?? city.timezone,
     lat: city.lat,
     lng: city.lng,
     pinExact: false,
@@ -70,6 +71,7 @@ export async function updateShop(
       .where(eq(shops.id, ctx.shop.id))
       .returning(),
   );
+  await keepWallHours(ctx, shop.timezone);
   const affectedVisits = changes.hours ? await scheduleChanged(ctx, shop) : 0;
   return { ...(await profileOf(ctx, shop)), affectedVisits };
 }

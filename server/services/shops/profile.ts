@@ -7,12 +7,12 @@ import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { prepared } from '../../database/prepared';
 import { barbers } from '../../models/barbers';
-import { shopPhotos } from '../../models/photos';
 import { services } from '../../models/services';
 import { closures, type Shop } from '../../models/shops';
 import { Refusal } from '../../refusal';
 import { findCity } from '../cities/cities';
-import { photoOf, photoUrls } from '../photos/urls';
+import { galleryOf } from '../photos/gallery';
+import { photoOf } from '../photos/urls';
 import { loadShop } from './access';
 import { serviceView } from './services';
 
@@ -29,13 +29,6 @@ const comingClosures = prepared('coming_closures', (db) =>
       ),
     )
     .orderBy(closures.date),
-);
-const galleryPhotos = prepared('gallery_photos', (db) =>
-  db
-    .select()
-    .from(shopPhotos)
-    .where(eq(shopPhotos.shopId, shopId))
-    .orderBy(shopPhotos.sort),
 );
 const offeredServices = prepared('offered_services', (db) =>
   db
@@ -59,7 +52,7 @@ export async function profileOf(
   const wallNow = wallAt(shop.timezone, now);
   const values = { shopId: shop.id, today: dayOf(wallNow) };
   const closed = await comingClosures(db).execute(values);
-  const gallery = await galleryPhotos(db).execute(values);
+  const gallery = await galleryOf({ db }, shop.id);
   const offered = await offeredServices(db).execute(values);
   const team = await activeBarbers(db).execute(values);
   return {
@@ -87,7 +80,7 @@ export async function profileOf(
     hours: shop.hours,
     closures: closed,
     cover: photoOf(shop.coverFileId),
-    gallery: gallery.map(({ id, fileId }) => ({ id, ...photoUrls(fileId) })),
+    gallery,
     services: offered.map(serviceView),
     barbers: team.map(({ id, displayName, photoFileId, serviceIds }) => ({
       id,

@@ -1,12 +1,16 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
+import type { Read } from '@aprumo/domain/api/types';
+import { missingToPublish } from '@aprumo/domain/shop-setup';
 import { slugOf } from '@aprumo/domain/shop-name';
 import { eq, sql } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { found } from '../../database/rows';
+import { services } from '../../models/services';
 import { shops } from '../../models/shops';
 import { Refusal } from '../../refusal';
 import { seatOwner } from '../team/owner-chair';
 import { profileOf } from './profile';
+import { addService } from './services';
 
 /** The name itself for the first shop to take it; namesakes add part of their id. */
 async function freeSlug({ db, shop }: StaffContext): Promise<string> {
@@ -18,20 +22,22 @@ async function freeSlug({ db, shop }: StaffContext): Promise<string> {
 
 export async function publishShop(
   ctx: StaffContext,
-  ownerIsBarber: boolean,
+  {
+    ownerIsBarber,
+    services: firstServices,
+  }: Read<'POST /shops/:shopId/publish', 'body'>,
 ): Promise<ShopProfile> {
-  const draft = await profileOf(ctx, ctx.shop);
-  const missing = Object.entries({
-    address: draft.address,
-    cityId: draft.city,
-    phone: draft.phone,
-    hours: draft.hours.some(({ closed }) => !closed),
-    services: draft.services.length,
-  }).filter(([, given]) => !given);
+  if (ctx.shop.published) return profileOf(ctx, ctx.shop);
+  if (firstServices) {
+    await ctx.db.delete(services).where(eq(services.shopId, ctx.shop.id));
+    for (const service of firstServices) await addService(ctx, service);
+  }
+
+  const missing = missingToPublish(await profileOf(ctx, ctx.shop));
   if (missing.length > 0) {
     throw new Refusal('shop_incomplete', {
       fields: Object.fromEntries(
-        missing.map(([field]) => [field, { code: 'required' }]),
+        missing.map((field) => [field, { code: 'required' }]),
       ),
     });
   }
@@ -39,7 +45,7 @@ export async function publishShop(
   if (ownerIsBarber) await seatOwner(ctx);
   const published = await ctx.db
     .update(shops)
-    .set({ published: true, slug: ctx.shop.slug ?? (await freeSlug(ctx)) })
+    .set({ published: true, slug: await freeSlug(ctx) })
     .where(eq(shops.id, ctx.shop.id))
     .returning();
   return profileOf(ctx, found(published));

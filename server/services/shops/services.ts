@@ -26,21 +26,50 @@ export function serviceView({
   };
 }
 
-export async function addService(
-  { db, shop }: StaffContext,
-  fields: Read<'POST /shops/:shopId/services', 'body'>,
-): Promise<Service> {
+export async function listServices({
+  db,
+  shop,
+}: StaffContext): Promise<Service[]> {
+  const rows = await db
+    .select()
+    .from(services)
+    .where(eq(services.shopId, shop.id))
+    .orderBy(services.sort);
+  return rows.map(serviceView);
+}
+
+async function checkRoom({ db, shop }: StaffContext): Promise<void> {
   const active = await db.$count(
     services,
     and(eq(services.shopId, shop.id), eq(services.archived, false)),
   );
   if (active >= limits.activeServices) throw new Refusal('too_many_services');
-  return serviceView(
-    found(
-      await db
-        .insert(services)
-        .values({ ...fields, shopId: shop.id })
-        .returning(),
-    ),
-  );
+}
+
+export async function addService(
+  ctx: StaffContext,
+  fields: Read<'POST /shops/:shopId/services', 'body'>,
+): Promise<Service> {
+  await checkRoom(ctx);
+  const added = await ctx.db
+    .insert(services)
+    .values({ ...fields, shopId: ctx.shop.id })
+    .returning();
+  return serviceView(found(added));
+}
+
+export async function updateService(
+  ctx: StaffContext,
+  id: string,
+  changes: Read<'PATCH /shops/:shopId/services/:serviceId', 'body'>,
+): Promise<Service> {
+  const own = and(eq(services.id, id), eq(services.shopId, ctx.shop.id));
+  const { archived } = found(await ctx.db.select().from(services).where(own));
+  if (archived && changes.archived === false) await checkRoom(ctx);
+  const updated = await ctx.db
+    .update(services)
+    .set({ archived, ...changes })
+    .where(own)
+    .returning();
+  return serviceView(found(updated));
 }

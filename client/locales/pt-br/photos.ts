@@ -1,0 +1,41 @@
+export const photos = {
+  label: 'Foto',
+  choose: 'Escolher foto',
+  change: 'Trocar foto',
+  remove: 'Remover foto',
+  sending: 'Enviando foto',
+  saved: 'Foto salva',
+  removed: 'Foto removida',
+  removeQuestion: 'Remover esta foto?',
+  removeEffect: 'Ela deixa de aparecer para os clientes.',
+  gallery: {
+    title: 'Fotos',
+    count: '{{used}} de {{most}}',
+    hint: 'A primeira foto é a capa. Toque em uma foto para mudar a ordem ou remover.',
+    add: 'Adicionar fotos',
+    added_zero: 'Nenhuma foto adicionada',
+    added_one: 'Foto adicionada',
+    added_other: '{{count}} fotos adicionadas',
+    failed_zero: 'A foto não foi enviada',
+    failed_one: 'A foto não foi enviada',
+    failed_other: '{{count}} fotos não foram enviadas',
+    giveUp: 'Desistir desta foto',
+    emptyTitle: 'Mostre o seu espaço',
+    emptyMessage:
+      'Fachada, cadeiras e cortes: adicione até {{most}} fotos ao perfil.',
+    cover: 'Capa',
+    photo: 'Foto {{number}}',
+    coverPhoto: 'Foto de capa',
+    makeCover: 'Usar como capa',
+    coverSet: 'Capa atualizada',
+    position: 'Posição {{number}} de {{total}}',
+    earlier: 'Mover para antes',
+    later: 'Mover para depois',
+  },
+  errors: {
+    photo_unreadable:
+      'Este arquivo não é uma foto. Escolha uma imagem JPEG, PNG ou WebP.',
+    gallery_full:
+      'A galeria aceita até 12 fotos. Remova uma para adicionar outra.',
+  },
+} as const;
