@@ -98,6 +98,12 @@ CREATE TABLE "reminders" (
 	CONSTRAINT "reminders_appointment_id_at_pk" PRIMARY KEY("appointment_id","at")
 );
 --> statement-breakpoint
+CREATE TABLE "photo_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"uploading_since" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "shop_photos" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"shop_id" uuid NOT NULL,
@@ -212,6 +218,7 @@ ALTER TABLE "barbers" ADD CONSTRAINT "barbers_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_files" ADD CONSTRAINT "photo_files_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_photos" ADD CONSTRAINT "shop_photos_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -233,6 +240,7 @@ CREATE UNIQUE INDEX "invites_one_open_per_barber" ON "invites" USING btree ("bar
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","sort");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","sort") WHERE not read;--> statement-breakpoint
 CREATE INDEX "reminders_at" ON "reminders" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "photo_files_shop" ON "photo_files" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "shop_photos_shop" ON "shop_photos" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "services_shop" ON "services" USING btree ("shop_id","archived","price_cents");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
