@@ -7,8 +7,17 @@ import { driverError } from './database/failures';
 export function describeError(failure: unknown): Record<string, unknown> {
   const error = driverError(failure);
   if (!(error instanceof Error)) return { type: typeof error };
-  const { code, constraint, table, column, routine, syscall, responseCode } =
-    error as Error & Record<string, unknown>;
+  const {
+    code,
+    constraint,
+    table,
+    column,
+    routine,
+    syscall,
+    responseCode,
+    httpStatusCode,
+    status,
+  } = error as Error & Record<string, unknown>;
   const frames = error.stack
     ?.replace(error.message, '')
     .split('\n')
@@ -22,7 +31,7 @@ export function describeError(failure: unknown): Record<string, unknown> {
     column,
     routine,
     syscall,
-    responseCode,
+    responseCode: responseCode ?? httpStatusCode ?? status,
     frames,
   };
 }

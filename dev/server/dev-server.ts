@@ -11,6 +11,7 @@ import type { Logger } from 'pino';
 import { ensureDatabase } from './databases';
 import { devRoutes } from './routes';
 import { HeldClock, Outbox } from './stand-ins';
+import { devStore } from './store';
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -42,6 +43,7 @@ export async function startDevServer(
   await ensureDatabase(options.databaseUrl);
   const outbox = new Outbox();
   const clock = new HeldClock();
+  const store = devStore(clock.now);
   const runtime = await openRuntime(
     { connectionString: options.databaseUrl },
     {
@@ -52,7 +54,7 @@ export async function startDevServer(
         mailer: outbox,
         sms: outbox,
         files: diskFileStore(options.photoDirectory),
-        stores: {},
+        stores: { apple: store, google: store },
         ...options.adapters,
       },
       config: {

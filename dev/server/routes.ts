@@ -1,13 +1,11 @@
 import * as f from '@aprumo/domain/api/fields';
 import type { Runtime } from '@aprumo/server/context';
 import { parseInput } from '@aprumo/server/http/input';
-import { shops } from '@aprumo/server/models/shops';
-import { addDays } from 'date-fns/addDays';
-import { eq } from 'drizzle-orm';
 import express, { type Router } from 'express';
 import { z } from 'zod';
 import { testLogins } from '../sample/logins';
 import type { HeldClock, Outbox } from './stand-ins';
+import { devPlanStates, setDevPlan } from './store';
 
 // A phone's unescaped + arrives as a space.
 const outboxQuery = z.object({
@@ -17,7 +15,7 @@ const outboxQuery = z.object({
     .optional(),
 });
 const clockBody = z.object({ now: f.instant.nullable() });
-const planBody = z.object({ state: z.enum(['active', 'lapsed']) });
+const planBody = z.object({ state: z.enum(devPlanStates) });
 
 export function devRoutes(
   runtime: Runtime,
@@ -43,12 +41,8 @@ export function devRoutes(
 
   router.post('/shops/:shopId/plan', async (request, response) => {
     const { state } = parseInput(planBody, request.body);
-    const premiumUntil = addDays(clock.now(), state === 'active' ? 30 : -1);
-    await runtime.db
-      .update(shops)
-      .set({ premiumUntil })
-      .where(eq(shops.id, parseInput(f.id, request.params.shopId)));
-    response.json({ premiumUntil });
+    const shopId = parseInput(f.id, request.params.shopId);
+    response.json({ premiumUntil: await setDevPlan(runtime, shopId, state) });
   });
 
   return router;

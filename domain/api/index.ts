@@ -4,6 +4,9 @@ import { clientCalls } from './clients';
 import { closureCalls, closureErrors } from './closures';
 import { commonErrors } from './common';
 import { homeCalls } from './home';
+import { billingCalls, billingErrors } from './billing';
+import { commonErrors } from './common';
+import { linkCalls } from './links';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
 import { photoCalls, photoErrors } from './photos';
@@ -22,6 +25,8 @@ export const calls = {
   ...serviceCalls,
   ...photoCalls,
   ...closureCalls,
+  ...billingCalls,
+  ...linkCalls,
   ...slotCalls,
   ...appointmentCalls,
   ...waitingListCalls,
@@ -39,6 +44,7 @@ export const errors = {
   ...serviceErrors,
   ...photoErrors,
   ...closureErrors,
+  ...billingErrors,
   ...appointmentErrors,
   ...waitingListErrors,
   ...inviteErrors,

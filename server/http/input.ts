@@ -30,6 +30,7 @@ export interface AnyInput {
   query?: { preview?: boolean };
   body: unknown;
   address: string;
+  authorization?: string;
 }
 
 export function readInput(call: Call, request: Request): AnyInput {
@@ -41,6 +42,7 @@ export function readInput(call: Call, request: Request): AnyInput {
     body: call.upload
       ? (request.body ?? Buffer.alloc(0))
       : call.body && parseInput(call.body, request.body ?? {}),
+    authorization: request.headers.authorization,
     get address(): string {
       return request.ip ?? '';
     },

@@ -23,6 +23,8 @@ export interface Input<Name extends CallName> {
   body: Api[Name] extends { upload: true } ? Buffer : Read<Name, 'body'>;
   /** The caller's network address, for rate limits. */
   address: string;
+  /** The raw header, for a caller that is no user: a store. */
+  authorization?: string;
 }
 
 type Answer<Name extends CallName> =

@@ -1,10 +1,12 @@
 import { releaseReminders, sendNoticeCopy, sweepNotices } from './notices';
+import { recheckSubscriptions } from './recheck-subscriptions';
 import { sweepExpired } from './sweep-expired';
 import { sweepPhotos } from './sweep-photos';
 
 export const jobs = {
   releaseReminders,
   sendNoticeCopy,
+  recheckSubscriptions,
   sweepExpired,
   sweepPhotos,
   sweepNotices,

@@ -41,6 +41,11 @@ export const shops = pgTable(
     hours: jsonb().$type<DayHours[]>().notNull().default([]),
     coverFileId: uuid(),
     premiumUntil: instant(),
+    /** Rides on a store purchase, to say which shop it pays for. */
+    billingToken: uuid()
+      .notNull()
+      .defaultRandom()
+      .unique('shops_billing_token'),
     /** Customers see a shop only while this holds. Closing clears it. */
     published: boolean().notNull().default(false),
     closedAt: instant(),

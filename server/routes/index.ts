@@ -8,6 +8,8 @@ import { closureRoutes } from './closures';
 import { inviteRoutes } from './invites';
 import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
+import { billingRoutes } from './billing';
+import { linkRoutes } from './links';
 import { serviceRoutes } from './services';
 import { shopSearchRoutes } from './shop-search';
 import { shopRoutes } from './shops';
@@ -22,6 +24,8 @@ export const routes: Routes<Api> = {
   ...serviceRoutes,
   ...photoRoutes,
   ...closureRoutes,
+  ...billingRoutes,
+  ...linkRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
   ...waitingListRoutes,

@@ -85,8 +85,7 @@ export function googleStore(
     } catch (error) {
       const { status = 0 } = error as { status?: number };
       if (UNKNOWN_TOKEN.includes(status)) return undefined;
-      // The library's own error carries the token, which must not reach the logs.
-      throw new Error(`Google Play failed with status ${status}`);
+      throw error;
     }
   }
 

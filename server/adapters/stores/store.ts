@@ -1,3 +1,8 @@
+import type {
+  StoreName,
+  SubscriptionStatus,
+} from '@aprumo/domain/subscription';
+
 /** What an app store says of one subscription, right now. */
 export interface StoreSubscription {
   productId: string;
@@ -5,7 +10,7 @@ export interface StoreSubscription {
   accountToken?: string;
   /** The earlier subscription that this one continues. */
   replacesId?: string;
-  status: 'active' | 'past_due' | 'cancelled' | 'pending';
+  status: SubscriptionStatus | 'pending';
   periodEnd: Date | null;
   /** Null when it gives no access: unpaid, paused, expired or refunded. */
   premiumUntil: Date | null;
@@ -33,9 +38,6 @@ export interface Store {
 }
 
 /** A store that is not set up sells nothing. */
-export interface Stores {
-  apple?: Store;
-  google?: Store;
-}
+export type Stores = Partial<Record<StoreName, Store>>;
 
 export const STORE_TIMEOUT_MS = 10_000;
