@@ -11,3 +11,5 @@ export { notices } from './notices';
 export { city } from './city';
 export { hours } from './hours';
 export { photos } from './photos';
+export { plan } from './plan';
+export { link } from './link';
