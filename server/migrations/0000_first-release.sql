@@ -1,6 +1,7 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS cube;--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE SEQUENCE "public"."store_readings" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "appointment_events" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "appointment_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"appointment_id" uuid NOT NULL,
@@ -179,10 +180,27 @@ CREATE TABLE "shops" (
 	"hours" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"cover_file_id" uuid,
 	"premium_until" timestamp (3) with time zone,
+	"billing_token" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"published" boolean DEFAULT false NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "shops_slug" UNIQUE("slug")
+	CONSTRAINT "shops_slug" UNIQUE("slug"),
+	CONSTRAINT "shops_billing_token" UNIQUE("billing_token")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"provider_sub_id" text NOT NULL,
+	"provider_customer_id" text NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"product_id" text NOT NULL,
+	"status" text NOT NULL,
+	"current_period_end" timestamp (3) with time zone,
+	"premium_until" timestamp (3) with time zone,
+	"replaces_id" text,
+	"reading" bigint NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_provider_sub_id_pk" PRIMARY KEY("store","provider_sub_id")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -224,6 +242,7 @@ ALTER TABLE "services" ADD CONSTRAINT "services_shop_id_shops_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "closures" ADD CONSTRAINT "closures_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shops" ADD CONSTRAINT "shops_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -250,6 +269,8 @@ CREATE INDEX "shops_city" ON "shops" USING btree ("city_id") WHERE published;-->
 CREATE INDEX "shops_point" ON "shops" USING gist ("point") WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_folded_name" ON "shops" USING gin ("folded_name" gin_trgm_ops) WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_search_name" ON "shops" USING gin ("search_name" gin_trgm_ops) WHERE published;--> statement-breakpoint
+CREATE INDEX "subscriptions_shop" ON "subscriptions" USING btree ("shop_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "waiting_entries_day" ON "waiting_entries" USING btree ("shop_id","day","user_id");--> statement-breakpoint
 CREATE INDEX "waiting_entries_user" ON "waiting_entries" USING btree ("user_id");--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_no_overlap" EXCLUDE USING gist ("barber_id" WITH =, tstzrange("start", "end") WITH &&) WHERE (status = 'booked');
