@@ -137,3 +137,14 @@ export async function freeTimes(server, shop, query = {}) {
   });
   return items.map(({ time }) => time);
 }
+
+export const changeBarber = (owner, shop, barberId, changes) =>
+  owner.patch(`${shop.path}/barbers/${barberId}`, changes);
+
+/** Today, whole, unless `entry` says otherwise. */
+export const blockTime = (staff, shop, barberId, entry) =>
+  staff.post(`${shop.path}/barbers/${barberId}/time-off`, {
+    from: TODAY,
+    to: entry?.from ?? TODAY,
+    ...entry,
+  });
