@@ -5,7 +5,6 @@ import { closureCalls, closureErrors } from './closures';
 import { commonErrors } from './common';
 import { homeCalls } from './home';
 import { billingCalls, billingErrors } from './billing';
-import { commonErrors } from './common';
 import { linkCalls } from './links';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
