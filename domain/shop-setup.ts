@@ -1,4 +1,6 @@
 import type { ShopProfile } from './api/shops';
+import { offsetBetween, type Point } from './geo';
+import { openDayCount } from './schedule/week';
 
 /** What a shop needs before it is published, in the order that it is asked. */
 export const setupParts = [
@@ -15,8 +17,17 @@ export function missingToPublish(draft: ShopProfile): SetupPart[] {
     name: draft.name,
     address: draft.address && draft.city,
     phone: draft.phone,
-    hours: draft.hours.some(({ closed }) => !closed),
+    hours: openDayCount(draft.hours),
     services: draft.services.length,
   };
   return setupParts.filter((part) => !given[part]);
+}
+
+const CITY_REACH_KM = 50;
+
+/** How far a pin lies from its city's point, when that is far enough to be a slip. */
+export function doubtfulPinKm(city: Point, pin: Point): number | null {
+  const { eastKm, northKm } = offsetBetween(city, pin);
+  const km = Math.hypot(eastKm, northKm);
+  return km > CITY_REACH_KM ? km : null;
 }

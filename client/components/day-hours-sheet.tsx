@@ -3,10 +3,10 @@ import { capitalize } from '@aprumo/domain/format/text';
 import type { DayHours } from '@aprumo/domain/schedule/hours';
 import { MONDAY_FIRST } from '@aprumo/domain/schedule/week';
 import { parseDayHours, type TypedHours } from '@aprumo/domain/typed/day-hours';
-import type { Problems } from '@aprumo/domain/typed/form';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraft } from '../hooks/use-draft';
+import { useProblems } from '../hooks/use-problems';
 import { Button } from './button';
 import { Chip } from './chip';
 import { SwitchRow } from './choice-rows';
@@ -32,7 +32,7 @@ export function DayHoursSheet({
   onClose,
 }: DayHoursSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [problems, setProblems] = useState<Problems>({});
+  const { errorOf, submit } = useProblems();
   const { draft, change, dirty } = useDraft({
     open: !day.closed,
     opens: day.opens,
@@ -46,9 +46,9 @@ export function DayHoursSheet({
 
   function apply(): void {
     if (!draft.open) return onApply({ ...day, closed: true }, weekdays);
-    const hours = parseDayHours(day.weekday, draft);
-    if (hours.ok) onApply(hours.value, weekdays);
-    else setProblems(hours.problems);
+    submit(parseDayHours(day.weekday, draft), (hours) =>
+      onApply(hours, weekdays),
+    );
   }
 
   const toggle = (weekday: number): void =>
@@ -66,7 +66,7 @@ export function DayHoursSheet({
       label={label}
       value={draft[name]}
       onChangeText={(text) => change({ [name]: text })}
-      error={problems[name]}
+      error={errorOf(name)}
       grow
     />
   );
@@ -103,7 +103,7 @@ export function DayHoursSheet({
               {timeField('breakStarts', t('hours.breakStarts'))}
               {timeField('breakEnds', t('hours.breakEnds'))}
             </Row>
-            <FieldError error={problems.break} />
+            <FieldError error={errorOf('break')} />
           </Stack>
         )}
       </RowGroup>

@@ -41,3 +41,6 @@ export function breakFits({
   if (!breakStarts || !breakEnds) return false;
   return opens < breakStarts && breakStarts < breakEnds && breakEnds < closes;
 }
+
+export const openDayCount = (week: DayHours[]): number =>
+  week.filter(({ closed }) => !closed).length;

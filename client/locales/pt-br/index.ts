@@ -13,3 +13,6 @@ export { hours } from './hours';
 export { photos } from './photos';
 export { plan } from './plan';
 export { link } from './link';
+export { services } from './services';
+export { shop } from './shop';
+export { wizard } from './wizard';
