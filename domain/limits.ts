@@ -10,6 +10,7 @@ export const limits = {
   descriptionLength: 1000,
   priceCents: 1_000_000,
   expenseCents: 100_000_000,
+  monthlyExpenses: 50,
   shortestVisitMin: 5,
   longestVisitMin: 480,
   servicesPerVisit: 4,

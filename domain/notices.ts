@@ -14,6 +14,8 @@ export const noticeKinds = [
   ...visitNoticeKinds,
   'reminder',
   'time_opened',
+  'payout_made',
+  'payout_undone',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 
@@ -25,6 +27,7 @@ export interface NoticeFacts {
   previousTime?: string;
   serviceIds?: string[];
   amountCents?: number;
+  payoutId?: string;
 }
 
 export interface NotificationSettings {

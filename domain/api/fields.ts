@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daysBetween } from '../days';
 import { limits } from '../limits';
+import { parsePercent } from '../typed/numbers';
 import type { FieldCode, Parsed } from '../typed/parsed';
 import { parsePhone } from '../typed/phone';
 import { cleanLine, cleanText } from '../typed/text';
@@ -67,6 +68,14 @@ export const cents = (max: number, min = 0): z.ZodInt =>
     .min(min)
     .refine((value) => value <= max, problem('money_too_big', { limit: max }));
 
+/** From 0 to 100, with up to two decimals. */
+export const percent = z
+  .number()
+  .refine(
+    (value) => parsePercent(String(value)).ok,
+    problem('percent_invalid'),
+  );
+
 export const period = z
   .object({ from: day, to: day })
   .refine(
@@ -86,6 +95,12 @@ export const cursor = z
   .string()
   .transform((value) => value.split('_'))
   .pipe(z.tuple([instant, id]));
+
+/** A place in a list that is ordered by a counter. */
+export const position = z
+  .string()
+  .regex(/^\d{1,15}$/)
+  .transform(Number);
 
 export const list = <Item extends z.ZodType>(
   item: Item,

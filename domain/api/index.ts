@@ -6,6 +6,10 @@ import { commonErrors } from './common';
 import { homeCalls } from './home';
 import { billingCalls, billingErrors } from './billing';
 import { linkCalls } from './links';
+import { commissionCalls, commissionErrors } from './commissions';
+import { expenseCalls, expenseErrors } from './expenses';
+import { financeCalls } from './finance';
+import { payoutCalls, payoutErrors } from './payouts';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
 import { photoCalls, photoErrors } from './photos';
@@ -28,6 +32,10 @@ export const calls = {
   ...linkCalls,
   ...slotCalls,
   ...appointmentCalls,
+  ...financeCalls,
+  ...expenseCalls,
+  ...commissionCalls,
+  ...payoutCalls,
   ...waitingListCalls,
   ...noticeCalls,
   ...inviteCalls,
@@ -45,6 +53,9 @@ export const errors = {
   ...closureErrors,
   ...billingErrors,
   ...appointmentErrors,
+  ...expenseErrors,
+  ...commissionErrors,
+  ...payoutErrors,
   ...waitingListErrors,
   ...inviteErrors,
   ...teamErrors,

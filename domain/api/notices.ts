@@ -20,6 +20,7 @@ const notice = z.object({
   date: z.string().optional(),
   time: z.string().optional(),
   serviceIds: z.array(z.string()).optional(),
+  payoutId: z.string().optional(),
 });
 export type Notice = z.infer<typeof notice>;
 

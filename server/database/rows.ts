@@ -25,7 +25,7 @@ export const PAGE_ROWS = limits.pageSize + 1;
 
 export function toPage<Item>(
   rows: Item[],
-  cursorOf: (item: Item) => [isoInstant: string, id: string],
+  cursorOf: (item: Item) => (string | number)[],
 ): { items: Item[]; nextCursor?: string } {
   const items = rows.slice(0, limits.pageSize);
   const last = rows.length > items.length ? items.at(-1) : undefined;

@@ -1,5 +1,6 @@
 import { releaseReminders, sendNoticeCopy, sweepNotices } from './notices';
 import { recheckSubscriptions } from './recheck-subscriptions';
+import { postMonthlyExpenses } from './post-monthly-expenses';
 import { sweepExpired } from './sweep-expired';
 import { sweepPhotos } from './sweep-photos';
 
@@ -7,6 +8,7 @@ export const jobs = {
   releaseReminders,
   sendNoticeCopy,
   recheckSubscriptions,
+  postMonthlyExpenses,
   sweepExpired,
   sweepPhotos,
   sweepNotices,

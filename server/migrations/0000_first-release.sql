@@ -33,6 +33,7 @@ CREATE TABLE "appointments" (
 	"payment_method" text,
 	"completed_at" timestamp (3) with time zone,
 	"commission_bp" integer,
+	"payout_id" uuid,
 	"cancelled_by" text,
 	"walk_in_name" text,
 	"walk_in_phone" text,
@@ -43,6 +44,7 @@ CREATE TABLE "appointments" (
 	"flag" text,
 	"waived_absence" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "appointments_paid" CHECK (payout_id is null or commission_bp is not null),
 	CONSTRAINT "appointments_span" CHECK ("end" > start),
 	CONSTRAINT "appointments_completion" CHECK ((status = 'completed') = (completed_at is not null))
 );
@@ -72,6 +74,52 @@ CREATE TABLE "time_off" (
 	"reason" text
 );
 --> statement-breakpoint
+CREATE TABLE "deductions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "deductions_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"shop_id" uuid NOT NULL,
+	"barber_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"open_cents" bigint NOT NULL,
+	"note" text,
+	"appointment_id" uuid,
+	"payout_id" uuid,
+	"voided" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "deductions_open_part" CHECK (open_cents between 0 and amount_cents)
+);
+--> statement-breakpoint
+CREATE TABLE "expense_repeats" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"category" text NOT NULL,
+	"note" text,
+	"payment_method" text,
+	"day_of_month" integer NOT NULL,
+	"next_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"shop_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"category" text NOT NULL,
+	"note" text,
+	"payment_method" text,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "expenses_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text DEFAULT 'manual' NOT NULL,
+	"date" date NOT NULL,
+	"repeat_id" uuid,
+	"barber_id" uuid,
+	"payout_id" uuid,
+	"advance_id" uuid,
+	CONSTRAINT "expenses_payout" UNIQUE("payout_id"),
+	CONSTRAINT "expenses_advance" UNIQUE("advance_id"),
+	CONSTRAINT "expenses_amount" CHECK (amount_cents > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "invites" (
 	"code" text PRIMARY KEY NOT NULL,
 	"barber_id" uuid NOT NULL,
@@ -97,6 +145,41 @@ CREATE TABLE "reminders" (
 	"appointment_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "reminders_appointment_id_at_pk" PRIMARY KEY("appointment_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_deductions" (
+	"payout_id" uuid NOT NULL,
+	"deduction_id" uuid NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	CONSTRAINT "payout_deductions_payout_id_deduction_id_pk" PRIMARY KEY("payout_id","deduction_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payout_visits" (
+	"payout_id" uuid NOT NULL,
+	"appointment_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"start_minute" integer NOT NULL,
+	"services" jsonb NOT NULL,
+	"price_cents" integer NOT NULL,
+	"commission_bp" integer NOT NULL,
+	"reverted" boolean NOT NULL,
+	CONSTRAINT "payout_visits_payout_id_appointment_id_pk" PRIMARY KEY("payout_id","appointment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payouts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"shop_id" uuid NOT NULL,
+	"barber_id" uuid NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"commission_cents" bigint NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"payment_method" text,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"paid_on" date NOT NULL,
+	"undone_on" date,
+	CONSTRAINT "payouts_amount" CHECK (amount_cents between 0 and commission_cents)
 );
 --> statement-breakpoint
 CREATE TABLE "photo_files" (
@@ -231,11 +314,28 @@ ALTER TABLE "appointment_events" ADD CONSTRAINT "appointment_events_appointment_
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_customer_id_users_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "barbers" ADD CONSTRAINT "barbers_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "barbers" ADD CONSTRAINT "barbers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deductions" ADD CONSTRAINT "deductions_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deductions" ADD CONSTRAINT "deductions_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deductions" ADD CONSTRAINT "deductions_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deductions" ADD CONSTRAINT "deductions_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expense_repeats" ADD CONSTRAINT "expense_repeats_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_repeat_id_expense_repeats_id_fk" FOREIGN KEY ("repeat_id") REFERENCES "public"."expense_repeats"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_advance_id_deductions_id_fk" FOREIGN KEY ("advance_id") REFERENCES "public"."deductions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_deductions" ADD CONSTRAINT "payout_deductions_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_deductions" ADD CONSTRAINT "payout_deductions_deduction_id_deductions_id_fk" FOREIGN KEY ("deduction_id") REFERENCES "public"."deductions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_visits" ADD CONSTRAINT "payout_visits_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_visits" ADD CONSTRAINT "payout_visits_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_files" ADD CONSTRAINT "photo_files_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shop_photos" ADD CONSTRAINT "shop_photos_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,16 +349,26 @@ ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_barber_id_barbers_
 CREATE INDEX "appointment_events_visit" ON "appointment_events" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "appointments_shop_day" ON "appointments" USING btree ("shop_id","day");--> statement-breakpoint
 CREATE INDEX "appointments_booked" ON "appointments" USING btree ("shop_id","day") WHERE status = 'booked';--> statement-breakpoint
+CREATE INDEX "appointments_completed" ON "appointments" USING btree ("shop_id","day","barber_id","price_cents","commission_bp","payment_method","payout_id") WHERE status = 'completed';--> statement-breakpoint
+CREATE INDEX "appointments_unpaid" ON "appointments" USING btree ("shop_id","day","barber_id") WHERE payout_id is null and commission_bp > 0 and price_cents > 0;--> statement-breakpoint
 CREATE INDEX "appointments_customer" ON "appointments" USING btree ("customer_id","start") WHERE customer_id is not null;--> statement-breakpoint
 CREATE INDEX "appointments_walk_in_phone" ON "appointments" USING btree ("walk_in_phone") WHERE walk_in_phone is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "barbers_shop_user" ON "barbers" USING btree ("shop_id","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "barbers_one_active_per_user" ON "barbers" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE INDEX "barbers_user" ON "barbers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "time_off_barber" ON "time_off" USING btree ("barber_id","end");--> statement-breakpoint
+CREATE INDEX "deductions_open" ON "deductions" USING btree ("shop_id") WHERE open_cents > 0 and not voided;--> statement-breakpoint
+CREATE INDEX "deductions_payout" ON "deductions" USING btree ("payout_id");--> statement-breakpoint
+CREATE INDEX "expense_repeats_shop" ON "expense_repeats" USING btree ("shop_id");--> statement-breakpoint
+CREATE INDEX "expense_repeats_due" ON "expense_repeats" USING btree ("next_date");--> statement-breakpoint
+CREATE INDEX "expenses_shop_date" ON "expenses" USING btree ("shop_id","date");--> statement-breakpoint
+CREATE INDEX "expenses_repeat" ON "expenses" USING btree ("repeat_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_open_per_barber" ON "invites" USING btree ("barber_id") WHERE ended_as is null;--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","sort");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","sort") WHERE not read;--> statement-breakpoint
 CREATE INDEX "reminders_at" ON "reminders" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "payouts_shop" ON "payouts" USING btree ("shop_id","position");--> statement-breakpoint
+CREATE INDEX "payouts_barber" ON "payouts" USING btree ("barber_id","position");--> statement-breakpoint
 CREATE INDEX "photo_files_shop" ON "photo_files" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "shop_photos_shop" ON "shop_photos" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "services_shop" ON "services" USING btree ("shop_id","archived","price_cents");--> statement-breakpoint

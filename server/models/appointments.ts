@@ -24,8 +24,12 @@ import {
 import { folded } from '../database/text';
 import { barberId } from './barbers';
 import { id, instant } from './columns';
+import { payouts } from './payouts';
 import { shopId } from './shops';
 import { users } from './users';
+
+/** A completed visit whose commission no payout has paid. */
+export const awaitsPayout = sql`payout_id is null and commission_bp > 0 and price_cents > 0`;
 
 /**
  * The migration adds what Drizzle cannot declare: `appointments_no_overlap`,
@@ -55,6 +59,8 @@ export const appointments = pgTable(
     completedAt: instant(),
     /** The barber's rate at completion, in hundredths of a percent. */
     commissionBp: integer(),
+    /** The payout that paid this completion. */
+    payoutId: uuid().references(() => payouts.id),
     cancelledBy: text({ enum: cancellers }),
     walkInName: text(),
     walkInPhone: text(),
@@ -80,12 +86,31 @@ export const appointments = pgTable(
     index('appointments_booked')
       .on(table.shopId, table.day)
       .where(sql`status = 'booked'`),
+    // Holds all that the money sums read, so that they never touch the table.
+    index('appointments_completed')
+      .on(
+        table.shopId,
+        table.day,
+        table.barberId,
+        table.priceCents,
+        table.commissionBp,
+        table.paymentMethod,
+        table.payoutId,
+      )
+      .where(sql`status = 'completed'`),
+    index('appointments_unpaid')
+      .on(table.shopId, table.day, table.barberId)
+      .where(awaitsPayout),
     index('appointments_customer')
       .on(table.customerId, table.start)
       .where(sql`customer_id is not null`),
     index('appointments_walk_in_phone')
       .on(table.walkInPhone)
       .where(sql`walk_in_phone is not null`),
+    check(
+      'appointments_paid',
+      sql`payout_id is null or commission_bp is not null`,
+    ),
     check('appointments_span', sql`"end" > start`),
     check(
       'appointments_completion',

@@ -10,6 +10,10 @@ import { noticeRoutes } from './notices';
 import { photoRoutes } from './photos';
 import { billingRoutes } from './billing';
 import { linkRoutes } from './links';
+import { commissionRoutes } from './commissions';
+import { expenseRoutes } from './expenses';
+import { financeRoutes } from './finance';
+import { payoutRoutes } from './payouts';
 import { serviceRoutes } from './services';
 import { shopSearchRoutes } from './shop-search';
 import { shopRoutes } from './shops';
@@ -28,6 +32,10 @@ export const routes: Routes<Api> = {
   ...linkRoutes,
   ...slotRoutes,
   ...appointmentRoutes,
+  ...financeRoutes,
+  ...expenseRoutes,
+  ...commissionRoutes,
+  ...payoutRoutes,
   ...waitingListRoutes,
   ...noticeRoutes,
   ...inviteRoutes,

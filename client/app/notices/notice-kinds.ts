@@ -26,6 +26,10 @@ function openTime({ shopId, serviceIds, barberId, date, time }: Notice): void {
   });
 }
 
+function openPayout(): void {
+  nav.go('BarberCommissions');
+}
+
 interface KindOfNotice {
   icon: IconName;
   tone: Tone;
@@ -42,5 +46,7 @@ export const kindsOfNotice: Record<NoticeKind, KindOfNotice> = {
   visit_unassigned: { icon: 'user-minus', tone: 'neutral', open: openAgenda },
   visit_cancelled: { icon: 'x-circle', tone: 'danger', open: openVisit },
   reminder: { icon: 'bell', tone: 'customer', open: openVisit },
+  payout_made: { icon: 'dollar-sign', tone: 'success', open: openPayout },
+  payout_undone: { icon: 'rotate-ccw', tone: 'warning', open: openPayout },
   time_opened: { icon: 'zap', tone: 'success', open: openTime },
 };

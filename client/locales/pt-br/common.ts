@@ -74,6 +74,11 @@ export const common = {
     phone_not_mobile: 'Telefone fixo não recebe SMS. Use um celular.',
     money_invalid: 'Digite um valor como 45,00 ou 1.250,00.',
     money_too_big: 'O valor máximo é {{limit}}.',
+    money_zero: 'Digite um valor maior que zero.',
+    pix_key_invalid:
+      'Confira a chave: CPF, CNPJ, celular com DDD, e-mail ou chave aleatória.',
+    pix_key_ambiguous:
+      'Pode ser CPF ou celular. Digite como 123.456.789-09 ou (11) 98765-4321.',
     percent_invalid: 'Digite um percentual de 0 a 100, como 40 ou 37,5.',
     time_invalid: 'Digite um horário como 09:30.',
     duration_invalid: 'Digite os minutos, como 30.',

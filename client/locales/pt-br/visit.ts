@@ -1,9 +1,6 @@
+import { methodNames } from '@aprumo/domain/format/payment';
 import type { Absence } from '@aprumo/domain/schedule/workday';
-import type {
-  PaymentMethod,
-  VisitSource,
-  VisitStatus,
-} from '@aprumo/domain/visit';
+import type { VisitSource, VisitStatus } from '@aprumo/domain/visit';
 
 export const visit = {
   status: {
@@ -12,12 +9,7 @@ export const visit = {
     no_show: 'Faltou',
     cancelled: 'Cancelado',
   } satisfies Record<VisitStatus, string>,
-  payment: {
-    pix: 'Pix',
-    cash: 'Dinheiro',
-    debit: 'Débito',
-    credit: 'Crédito',
-  } satisfies Record<PaymentMethod, string>,
+  payment: methodNames,
   source: {
     app: 'Agendado pelo app',
     link: 'Agendado pelo link',

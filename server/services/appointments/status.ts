@@ -12,6 +12,7 @@ import type { UserContext } from '../../context';
 import { found } from '../../database/rows';
 import { barbers } from '../../models/barbers';
 import { Refusal } from '../../refusal';
+import { deductIfPaid } from '../commissions/reverts';
 import { loadSchedule } from '../schedule/load';
 import { wallSpan } from '../schedule/placing';
 import { chooseServices } from '../schedule/wishes';
@@ -99,6 +100,7 @@ const revert: StatusMove = async (ctx, open) => {
   );
   if (clash) throw new Refusal('revert_overlaps');
 
+  await deductIfPaid(ctx, shop, visit);
   const services = visit.bookedServices ?? visit.services;
   return changeVisit(
     ctx,
@@ -107,6 +109,7 @@ const revert: StatusMove = async (ctx, open) => {
       status: 'booked',
       completedAt: null,
       commissionBp: null,
+      payoutId: null,
       paymentMethod: null,
       services,
       bookedServices: null,

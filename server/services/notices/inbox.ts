@@ -23,6 +23,7 @@ function noticeView(row: NoticeRow, now: Date): Notice {
     date: facts?.date,
     time: facts?.time,
     serviceIds: facts?.serviceIds,
+    payoutId: facts?.payoutId,
   };
 }
 

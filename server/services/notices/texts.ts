@@ -59,6 +59,14 @@ export const texts: Record<NoticeKind, (phrases: Phrases) => NoticeText> = {
     title: 'Lembrete do seu horário',
     body: `${services} ${when}, em ${shop}, com ${barber}.`,
   }),
+  payout_made: ({ amount, shop }) => ({
+    title: 'Comissão paga',
+    body: `Pagamento de ${amount} registrado por ${shop}. Confira o recibo.`,
+  }),
+  payout_undone: ({ amount, shop }) => ({
+    title: 'Pagamento desfeito',
+    body: `O pagamento de ${amount} foi desfeito por ${shop}. A comissão voltou a ficar em aberto.`,
+  }),
   time_opened: ({ when, shop }) => ({
     title: 'Abriu uma vaga',
     body: `Para ${when}, em ${shop}. Fica com quem confirmar primeiro.`,

@@ -1,5 +1,6 @@
 import type { TeamBarber } from '@aprumo/domain/api/team';
 import type { Read, Reply } from '@aprumo/domain/api/types';
+import { toBp } from '@aprumo/domain/money/commission';
 import { barberStateOf } from '@aprumo/domain/team';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
@@ -53,9 +54,7 @@ export async function updateBarber(
     .set({
       ...changes,
       commissionBp:
-        commissionPct === undefined
-          ? barber.commissionBp
-          : Math.round(commissionPct * 100),
+        commissionPct === undefined ? barber.commissionBp : toBp(commissionPct),
     })
     .where(eq(barbers.id, id));
   if (reactivating) await checkTeamSize(ctx);

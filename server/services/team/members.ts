@@ -1,6 +1,7 @@
 import type { Invite } from '@aprumo/domain/api/invites';
 import type { TeamBarber } from '@aprumo/domain/api/team';
 import { limits } from '@aprumo/domain/limits';
+import { toPercent } from '@aprumo/domain/money/commission';
 import { tierAt } from '@aprumo/domain/premium';
 import { barberStateOf, inviteStateAt } from '@aprumo/domain/team';
 import { dayAt } from '@aprumo/domain/zone';
@@ -52,10 +53,7 @@ async function barbersWhere(
     state: barberStateOf(barber),
     active: barber.active,
     isOwner: barber.userId === shop.ownerId,
-    commissionPct:
-      premium && barber.commissionBp !== null
-        ? barber.commissionBp / 100
-        : null,
+    commissionPct: premium ? toPercent(barber.commissionBp) : null,
     serviceIds: barber.serviceIds,
     hours: barber.hours,
     invite: invite && inviteView(ctx, invite),

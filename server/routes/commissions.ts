@@ -1,0 +1,32 @@
+import type { commissionCalls } from '@aprumo/domain/api/commissions';
+import type { Routes } from '../http/route';
+import { giveAdvance, voidAdvance } from '../services/commissions/advances';
+import { statementLines } from '../services/commissions/lines';
+import {
+  rateUnratedVisits,
+  saveOwnPixKey,
+  statementOf,
+} from '../services/commissions/statement';
+import { commissionsOf, unpaidSince } from '../services/commissions/totals';
+
+export const commissionRoutes: Routes<typeof commissionCalls> = {
+  'GET /shops/:shopId/commissions': async (ctx, { query }) => {
+    const [items, since] = await Promise.all([
+      commissionsOf(ctx, query),
+      unpaidSince(ctx, query),
+    ]);
+    return { items, unpaidSince: since };
+  },
+  'GET /shops/:shopId/commissions/:barberId': (ctx, { params, query }) =>
+    statementOf(ctx, params.barberId, query),
+  'GET /shops/:shopId/commissions/:barberId/visits': (ctx, { params, query }) =>
+    statementLines(ctx, params.barberId, query),
+  'POST /shops/:shopId/commissions/:barberId/rate': (ctx, { params, body }) =>
+    rateUnratedVisits(ctx, params.barberId, body),
+  'POST /shops/:shopId/advances': (ctx, { body }) => giveAdvance(ctx, body),
+  'DELETE /shops/:shopId/advances/:advanceId': (ctx, { params }) =>
+    voidAdvance(ctx, params.advanceId),
+  'PUT /shops/:shopId/pix-key': (ctx, { body }) =>
+    saveOwnPixKey(ctx, body.pixKey),
+  'DELETE /shops/:shopId/pix-key': (ctx) => saveOwnPixKey(ctx, null),
+};
