@@ -1,3 +1,4 @@
+import { agendaCalls } from './agenda';
 import { appointmentCalls, appointmentErrors } from './appointments';
 import { authCalls, authErrors } from './auth';
 import { clientCalls } from './clients';
@@ -31,6 +32,7 @@ export const calls = {
   ...billingCalls,
   ...linkCalls,
   ...slotCalls,
+  ...agendaCalls,
   ...appointmentCalls,
   ...financeCalls,
   ...expenseCalls,

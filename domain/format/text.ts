@@ -25,3 +25,11 @@ export function formatList(items: readonly string[]): string {
 export function formatCity({ name, uf }: { name: string; uf: string }): string {
   return `${name} – ${uf}`;
 }
+
+/** The first name, unless another of `names` has it too. */
+export function shortName(name: string, names: readonly string[]): string {
+  const namesakes = names.filter(
+    (other) => firstName(other) === firstName(name),
+  );
+  return namesakes.length > 1 ? name : firstName(name);
+}

@@ -57,6 +57,19 @@ export function intersect(first: Span[], second: Span[]): Span[] {
   );
 }
 
+export function subtract(spans: Span[], holes: Span[]): Span[] {
+  return holes.reduce(
+    (rest, hole) =>
+      rest
+        .flatMap(({ start, end }) => [
+          { start, end: Math.min(end, hole.start) },
+          { start: Math.max(start, hole.end), end },
+        ])
+        .filter(({ start, end }) => start < end),
+    spans,
+  );
+}
+
 export interface OpenState {
   open: boolean;
   /** When the shop next closes or opens; null if not within two weeks. */

@@ -1,18 +1,5 @@
-import type { Span } from './hours';
+import { subtract, type Span } from './hours';
 import type { Workday } from './workday';
-
-function subtract(spans: Span[], holes: Span[]): Span[] {
-  return holes.reduce(
-    (rest, hole) =>
-      rest
-        .flatMap(({ start, end }) => [
-          { start, end: Math.min(end, hole.start) },
-          { start: Math.max(start, hole.end), end },
-        ])
-        .filter(({ start, end }) => start < end),
-    spans,
-  );
-}
 
 const minutesIn = (spans: Span[]): number =>
   spans.reduce((sum, { start, end }) => sum + end - start, 0);

@@ -1,4 +1,4 @@
-import { DAY_MIN, startOfDay, type Day } from '../days';
+import { DAY_MIN, startOfDay, type Day, type WallMinute } from '../days';
 import {
   covers,
   intersect,
@@ -36,17 +36,25 @@ export interface Workday {
   visits: Span[];
 }
 
+export function workingSpans(
+  shopHours: DayHours[],
+  ownHours: DayHours[] | null,
+  midnight: WallMinute,
+): Span[] {
+  const shopOpen = openSpans(shopHours, midnight);
+  return ownHours
+    ? intersect(shopOpen, openSpans(ownHours, midnight))
+    : shopOpen;
+}
+
 export function workdays(schedule: Schedule, day: Day): Workday[] {
   const midnight = startOfDay(day);
   // Staff can book a visit that runs past midnight.
   const reach = { start: midnight, end: midnight + 2 * DAY_MIN };
-  const shopOpen = openSpans(schedule.hours, midnight);
   return schedule.barbers.map((barber) => ({
     barber,
     closure: schedule.closures.includes(day),
-    open: barber.hours
-      ? intersect(shopOpen, openSpans(barber.hours, midnight))
-      : shopOpen,
+    open: workingSpans(schedule.hours, barber.hours, midnight),
     timeOff: barber.timeOff.filter((span) => overlaps(span, reach)),
     visits: barber.visits.filter((span) => overlaps(span, reach)),
   }));

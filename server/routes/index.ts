@@ -1,5 +1,6 @@
 import type { Api } from '@aprumo/domain/api/types';
 import type { Routes } from '../http/route';
+import { agendaRoutes } from './agenda';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
 import { clientRoutes } from './clients';
@@ -31,6 +32,7 @@ export const routes: Routes<Api> = {
   ...billingRoutes,
   ...linkRoutes,
   ...slotRoutes,
+  ...agendaRoutes,
   ...appointmentRoutes,
   ...financeRoutes,
   ...expenseRoutes,

@@ -3,7 +3,8 @@ import type { Areas } from '../../locales/i18n';
 import type { Portal } from '../../services/session';
 import type { Accent } from '../../theme/accent';
 
-type AgendaParams = { date?: Day; appointmentId?: string } | undefined;
+type AgendaParams =
+  { date?: Day; appointmentId?: string; walkIn?: true } | undefined;
 type PeriodParams = { from?: Day; to?: Day };
 
 /** Every screen, and what it is opened with. Params also live in its URL. */
@@ -57,7 +58,7 @@ export type RouteParams = {
   ShareLink: undefined;
 
   BarberAgenda: AgendaParams;
-  BarberHistory: undefined;
+  BarberHistory: PeriodParams | undefined;
   BarberCommissions: undefined;
   BarberAccount: undefined;
 

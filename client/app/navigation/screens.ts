@@ -4,7 +4,6 @@ import { DeleteAccountScreen } from '../account/delete-account-screen';
 import { NoticeSettingsScreen } from '../account/notice-settings-screen';
 import { OwnershipScreen } from '../account/ownership-screen';
 import { WelcomeScreen } from '../auth/welcome-screen';
-import { BarberAgendaScreen } from '../barber/barber-agenda-screen';
 import { BarberCommissionsScreen } from '../barber/barber-commissions-screen';
 import { BarberHistoryScreen } from '../barber/barber-history-screen';
 import { InviteScreen } from '../barber/invite-screen';
@@ -16,7 +15,7 @@ import { ConfirmationScreen } from '../customer/booking/confirmation-screen';
 import { DiscoverScreen } from '../customer/discover/discover-screen';
 import { ShopProfileScreen } from '../customer/shop-profile/shop-profile-screen';
 import { NoticesScreen } from '../notices/notices-screen';
-import { AgendaScreen } from '../owner/agenda/agenda-screen';
+import { AgendaScreen } from '../agenda/agenda-screen';
 import { ClientScreen } from '../owner/clients/client-screen';
 import { ClientsScreen } from '../owner/clients/clients-screen';
 import { CommissionsScreen } from '../owner/finance/commissions-screen';
@@ -49,7 +48,7 @@ const screens: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   Appointments: AppointmentsScreen,
   Barber: BarberScreen,
   BarberAccount: AccountScreen,
-  BarberAgenda: BarberAgendaScreen,
+  BarberAgenda: AgendaScreen,
   BarberCommissions: BarberCommissionsScreen,
   BarberHistory: BarberHistoryScreen,
   Booking: BookingScreen,

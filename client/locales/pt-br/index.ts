@@ -16,3 +16,4 @@ export { link } from './link';
 export { services } from './services';
 export { shop } from './shop';
 export { wizard } from './wizard';
+export { agenda } from './agenda';

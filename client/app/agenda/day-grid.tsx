@@ -1,0 +1,143 @@
+import type { Agenda } from '@aprumo/domain/api/agenda';
+import { startOfDay } from '@aprumo/domain/days';
+import {
+  HOUR_MIN,
+  gridHours,
+  gridRows,
+} from '@aprumo/domain/schedule/day-grid';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useRefreshControl } from '../../components/use-refresh-control';
+import { useWorkplace } from '../../hooks/use-workplace';
+import { BarberColumn, type GridTaps } from './barber-column';
+import { styles } from './day-grid-styles';
+import { BarberNames, HourLabels } from './grid-edges';
+import { gridScale } from './grid-scale';
+
+interface DayGridProps extends GridTaps {
+  agenda: Agenda;
+  onRefresh: () => unknown;
+}
+
+function MeasuredGrid({
+  agenda: { date, columns, items },
+  width,
+  onRefresh,
+  ...taps
+}: DayGridProps & { width: number }): ReactElement {
+  const { now, today } = useWorkplace();
+  const { fontScale } = useWindowDimensions();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [sideways] = useState(() => new Animated.Value(0));
+  const scroller = useRef<ScrollView>(null);
+  const opened = useRef(false);
+
+  const visits = items.filter(({ status }) => status !== 'cancelled');
+  const hours = gridHours(columns, visits);
+  const scale = gridScale(hours, columns.length, width, fontScale);
+  const minute = now - startOfDay(date);
+  const nowShown = hours.start <= minute && minute < hours.end;
+
+  function openAtNow(): void {
+    if (opened.current || date !== today) return;
+    opened.current = true;
+    const { top } = scale.place({ start: minute - HOUR_MIN, end: minute });
+    scroller.current?.scrollTo({ y: top, animated: false });
+  }
+
+  // The names sit above the vertical scroller, and the hours undo the sideways one.
+  const pinned = [
+    styles.pinned,
+    { width: scale.hoursWidth, transform: [{ translateX: sideways }] },
+  ];
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      scrollEventThrottle={1}
+      onScroll={Animated.event(
+        [{ nativeEvent: { contentOffset: { x: sideways } } }],
+        { useNativeDriver: Platform.OS !== 'web' },
+      )}
+    >
+      <View>
+        <View style={styles.names}>
+          <Animated.View style={pinned} />
+          <BarberNames columns={columns} scale={scale} />
+        </View>
+        <ScrollView
+          ref={scroller}
+          tabIndex={0}
+          nestedScrollEnabled
+          refreshControl={refreshControl}
+          onContentSizeChange={openAtNow}
+          style={styles.grid}
+        >
+          <View style={[styles.day, { height: scale.place(hours).height }]}>
+            {gridRows(hours).map((row) => (
+              <View
+                key={row.start}
+                style={[
+                  styles.rule,
+                  row.end % HOUR_MIN > 0 && styles.halfHourRule,
+                  scale.place(row),
+                ]}
+              />
+            ))}
+            <Animated.View style={pinned}>
+              <HourLabels scale={scale} now={nowShown ? minute : null} />
+            </Animated.View>
+            {columns.map((column) => (
+              <BarberColumn
+                key={column.barberId}
+                column={column}
+                visits={visits.filter(
+                  ({ barberId }) => barberId === column.barberId,
+                )}
+                date={date}
+                now={now}
+                scale={scale}
+                {...taps}
+              />
+            ))}
+            {nowShown && (
+              <View
+                style={[
+                  styles.now,
+                  { top: scale.place({ start: minute, end: minute }).top },
+                ]}
+              />
+            )}
+          </View>
+        </ScrollView>
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+/** A day with one column per barber. Opening a sheet over it redraws none of its cells. */
+export const DayGrid = memo(function DayGrid(
+  props: DayGridProps,
+): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      style={styles.grid}
+      // A tab that is out of view measures nothing, and keeps its place.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidth(layout.width || width)
+      }
+    >
+      {width > 0 && (
+        <MeasuredGrid key={props.agenda.date} width={width} {...props} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,166 @@
+import type { Agenda } from '@aprumo/domain/api/agenda';
+import { addDays, eachDay, weekdayOf, type Day } from '@aprumo/domain/days';
+import {
+  dayOfMonth,
+  formatLongDay,
+  formatMonth,
+  weekdayShort,
+} from '@aprumo/domain/format/days';
+import { capitalize } from '@aprumo/domain/format/text';
+import { isDay, periodOf } from '@aprumo/domain/periods';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/icon';
+import { IconButton } from '../../components/icon-button';
+import { Row, Stack } from '../../components/layout';
+import { Tap } from '../../components/tap';
+import { Text } from '../../components/text';
+import { useService } from '../../services/services';
+import { colors, palettes, radii, sizes, space } from '../../theme/tokens';
+import { TEXT_GROWTH } from './grid-scale';
+
+interface DayTileProps {
+  day: Day;
+  visits?: number;
+  chosen: boolean;
+  isToday: boolean;
+  onPress: () => void;
+}
+
+function DayTile({
+  day,
+  visits,
+  chosen,
+  isToday,
+  onPress,
+}: DayTileProps): ReactElement {
+  const { t } = useTranslation();
+  const count =
+    visits === undefined ? [] : [t('agenda.visits', { count: visits })];
+  const usualInk = isToday ? 'accent' : undefined;
+  const text = {
+    color: chosen ? 'inverse' : usualInk,
+    maxFontSizeMultiplier: TEXT_GROWTH,
+  } as const;
+  return (
+    <Tap
+      role="radio"
+      aria-checked={chosen}
+      aria-label={[formatLongDay(day), ...count].join(', ')}
+      onPress={onPress}
+      style={[styles.tile, isToday && styles.today, chosen && styles.chosen]}
+    >
+      <Text variant="caption" {...text}>
+        {isToday ? t('common.today') : capitalize(weekdayShort(weekdayOf(day)))}
+      </Text>
+      <Text variant="card" weight="bold" tabular {...text}>
+        {dayOfMonth(day)}
+      </Text>
+      {visits ? (
+        <View style={styles.count}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color="accent"
+            tabular
+            allowFontScaling={false}
+          >
+            {visits}
+          </Text>
+        </View>
+      ) : null}
+    </Tap>
+  );
+}
+
+interface WeekStripProps {
+  date: Day;
+  today: Day;
+  week?: Agenda['week'];
+  onChange: (date: Day) => void;
+}
+
+export function WeekStrip({
+  date,
+  today,
+  week,
+  onChange,
+}: WeekStripProps): ReactElement {
+  const { t } = useTranslation();
+  const DateTimePicker = useService('DateTimePicker');
+  const { from, to } = periodOf('week', date);
+  return (
+    <Stack gap="none" style={styles.strip}>
+      <Row gap="none" justify="space-between">
+        <IconButton
+          icon="chevron-left"
+          variant="plain"
+          label={t('agenda.previousWeek')}
+          onPress={() => onChange(addDays(date, -7))}
+        />
+        <DateTimePicker
+          mode="date"
+          label={t('agenda.chooseDay')}
+          value={date}
+          onChange={(day) => isDay(day) && onChange(day)}
+        >
+          <Row gap="xs" style={styles.month}>
+            <Text variant="label" maxFontSizeMultiplier={TEXT_GROWTH}>
+              {capitalize(formatMonth(date))}
+            </Text>
+            <Icon name="chevron-down" size={16} />
+          </Row>
+        </DateTimePicker>
+        <IconButton
+          icon="chevron-right"
+          variant="plain"
+          label={t('agenda.nextWeek')}
+          onPress={() => onChange(addDays(date, 7))}
+        />
+      </Row>
+      <Row gap="xs" role="radiogroup" aria-label={t('agenda.week')}>
+        {eachDay(from, to).map((day) => (
+          <DayTile
+            key={day}
+            day={day}
+            visits={week?.find((counted) => counted.date === day)?.visits}
+            chosen={day === date}
+            isToday={day === today}
+            onPress={() => onChange(day)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const { shop } = palettes;
+
+const styles = StyleSheet.create({
+  // Seven thumb-wide tiles need part of the gutter, and the grid needs the height.
+  strip: { marginHorizontal: -space.sm, marginTop: -space.md },
+  month: { minHeight: sizes.touch, paddingHorizontal: space.md },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  today: { borderColor: shop.main, backgroundColor: shop.tint },
+  chosen: { borderColor: shop.main, backgroundColor: shop.main },
+  count: {
+    position: 'absolute',
+    bottom: -space.sm,
+    minWidth: space.xl,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: shop.border,
+    backgroundColor: shop.tint,
+  },
+});

@@ -1,1 +1,0 @@
-export const AgendaScreen = (): null => null;

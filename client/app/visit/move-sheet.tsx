@@ -1,0 +1,177 @@
+import type { Appointment } from '@aprumo/domain/api/appointments';
+import { wallMinuteAt } from '@aprumo/domain/days';
+import { formatShortDay } from '@aprumo/domain/format/days';
+import { limits } from '@aprumo/domain/limits';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/button';
+import { Chip } from '../../components/chip';
+import { IconRow } from '../../components/detail-rows';
+import { Field } from '../../components/field';
+import { Grid } from '../../components/layout';
+import { QueryView } from '../../components/query-view';
+import { Sheet } from '../../components/sheet';
+import { Text } from '../../components/text';
+import { toast } from '../../components/toast';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useApiQuery } from '../../hooks/use-api-query';
+import { useWorkplace } from '../../hooks/use-workplace';
+import { radii, space } from '../../theme/tokens';
+import { BarberChoice, SeatError, WhenFields } from './seat-fields';
+import { useBookAnyway, useSeat, type SeatDraft } from './use-seat';
+import { personOf } from './visit-look';
+
+function FreeTimes({
+  visit,
+  seat,
+}: {
+  visit: Appointment;
+  seat: SeatDraft;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { now } = useWorkplace();
+  const availability = useApiQuery(
+    'GET /appointments/:appointmentId/availability',
+    {
+      params: { appointmentId: visit.id },
+      query: { barberId: seat.barberId },
+    },
+  );
+  const times = availability.data?.days
+    .find(({ date }) => date === seat.date)
+    ?.times.filter(
+      (time) => wallMinuteAt(seat.date, time) > now - limits.slotStepMin,
+    );
+  return (
+    <Field label={t('visit.move.freeTimes')}>
+      <QueryView query={availability}>
+        {() =>
+          times?.length ? (
+            <Grid columns={4} gap="sm">
+              {times.map((time) => (
+                <Chip
+                  key={time}
+                  label={time}
+                  selected={time === seat.at?.time}
+                  onPress={() => seat.change({ time })}
+                  style={styles.time}
+                />
+              ))}
+            </Grid>
+          ) : (
+            <Text color="secondary">{t('visit.move.noFreeTimes')}</Text>
+          )
+        }
+      </QueryView>
+    </Field>
+  );
+}
+
+interface MoveSheetProps {
+  visit: Appointment;
+  /** Keeps the day and the time. */
+  barberOnly?: boolean;
+  onClose: () => void;
+  onMoved?: () => void;
+}
+
+/** Gives a visit another time, another barber, or both. */
+export function MoveSheet({
+  visit,
+  barberOnly,
+  onClose,
+  onMoved = onClose,
+}: MoveSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useWorkplace();
+  const bookAnyway = useBookAnyway();
+  const move = useApiMutation('POST /appointments/:appointmentId/reschedule', {
+    onSuccess({ start, barberName }) {
+      toast.success(
+        start === visit.start
+          ? t('visit.move.reassigned', { name: barberName })
+          : t('visit.move.moved'),
+      );
+      onMoved();
+    },
+    async onError(error, { params, body }): Promise<void> {
+      if (await bookAnyway(error))
+        move.mutate({ params, body: { ...body, outsideHours: true } });
+    },
+  });
+  // Nothing can be booked before today, so a visit left open there changes day too.
+  const bygone = visit.date < today;
+  const keepsTime = barberOnly && !bygone;
+  const seat = useSeat(
+    { ...visit, date: bygone ? today : visit.date },
+    () => move.isError && move.reset(),
+  );
+  const { at, barberId } = seat;
+  const newTime = at && at.start !== visit.start ? at.time : null;
+
+  const save = (): void => {
+    if (!at) return;
+    move.mutate({
+      params: { appointmentId: visit.id },
+      body: { start: at.start, barberId },
+    });
+  };
+  const footer = (
+    <>
+      <SeatError write={move} />
+      <Button
+        label={
+          newTime
+            ? t('visit.move.confirm', {
+                day: formatShortDay(seat.date),
+                time: newTime,
+              })
+            : t('common.confirm')
+        }
+        busy={move.isPending}
+        disabled={
+          !at || (!newTime && barberId === visit.barberId && !visit.flag)
+        }
+        onPress={save}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={t(barberOnly ? 'visit.move.reassign' : 'visit.move.action')}
+      subtitle={t('visit.move.now', {
+        name: personOf(visit),
+        day: formatShortDay(visit.date),
+        time: visit.time,
+      })}
+      tall={!keepsTime}
+      footer={footer}
+      onClose={onClose}
+    >
+      {visit.actions.includes('reassign') && (
+        <BarberChoice
+          seat={seat}
+          serviceIds={visit.services.map(({ serviceId }) => serviceId)}
+          durationMin={visit.durationMin}
+          moving={visit}
+        />
+      )}
+      {!keepsTime && (
+        <>
+          <WhenFields seat={seat} />
+          <FreeTimes visit={visit} seat={seat} />
+        </>
+      )}
+      {visit.customerId ? (
+        <IconRow icon="bell" color="secondary">
+          {t('visit.move.customerIsTold')}
+        </IconRow>
+      ) : null}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { paddingHorizontal: space.none, borderRadius: radii.sm },
+});

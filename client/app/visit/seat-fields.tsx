@@ -1,0 +1,132 @@
+import type { AgendaColumn } from '@aprumo/domain/api/agenda';
+import type { Appointment } from '@aprumo/domain/api/appointments';
+import { addDays } from '@aprumo/domain/days';
+import { limits } from '@aprumo/domain/limits';
+import { isDay } from '@aprumo/domain/periods';
+import { columnObstacle, spanOf } from '@aprumo/domain/schedule/day-grid';
+import { shortName } from '@aprumo/domain/format/text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/banner';
+import { Chip } from '../../components/chip';
+import { DateField } from '../../components/date-field';
+import { Field } from '../../components/field';
+import { Row } from '../../components/layout';
+import { QueryView } from '../../components/query-view';
+import { TimeField } from '../../components/typed-fields';
+import { WriteError } from '../../components/write-error';
+import { useAgenda } from '../../hooks/use-agenda';
+import type { Write } from '../../hooks/use-api-mutation';
+import { useWorkplace } from '../../hooks/use-workplace';
+import type { SeatDraft } from './use-seat';
+
+interface BarberChoiceProps {
+  seat: SeatDraft;
+  serviceIds: string[];
+  durationMin: number;
+  /** The visit that is being moved, which never stands in its own way. */
+  moving?: Appointment;
+}
+
+/** The active barbers, each marked free or not at the chosen time. */
+export function BarberChoice({
+  seat,
+  serviceIds,
+  durationMin,
+  moving,
+}: BarberChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const agenda = useAgenda(seat.date, { keepPrevious: true });
+  const barbers = agenda.data?.columns.filter(({ active }) => active) ?? [];
+  const visits = agenda.data?.items.filter(({ id }) => id !== moving?.id) ?? [];
+
+  function labelOf(barber: AgendaColumn): string {
+    const name = shortName(
+      barber.name,
+      barbers.map((other) => other.name),
+    );
+    if (!seat.at) return name;
+    const obstacle = columnObstacle(
+      barber,
+      visits,
+      spanOf({ time: seat.at.time, durationMin }),
+      barber.barberId === moving?.barberId ? [] : serviceIds,
+    );
+    if (!obstacle) return t('visit.seat.free', { name });
+    const present = obstacle === 'taken' || obstacle === 'service';
+    return t(`visit.seat.${present ? obstacle : 'away'}`, { name });
+  }
+
+  return (
+    <Field label={t('visit.seat.barber')}>
+      <QueryView query={agenda}>
+        {() => (
+          <Row
+            gap="sm"
+            wrap
+            role="radiogroup"
+            aria-label={t('visit.seat.barber')}
+          >
+            {barbers.map((barber) => (
+              <Chip
+                key={barber.barberId}
+                label={labelOf(barber)}
+                selected={barber.barberId === seat.barberId}
+                onPress={() => seat.change({ barberId: barber.barberId })}
+              />
+            ))}
+          </Row>
+        )}
+      </QueryView>
+    </Field>
+  );
+}
+
+export function WhenFields({ seat }: { seat: SeatDraft }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useWorkplace();
+  return (
+    <Row align="flex-start">
+      <DateField
+        label={t('visit.seat.date')}
+        value={seat.date}
+        min={today}
+        max={addDays(today, limits.bookingHorizonDays)}
+        grow
+        onChange={(date) => isDay(date) && seat.change({ date })}
+      />
+      <View style={styles.time}>
+        <TimeField
+          label={t('visit.seat.time')}
+          icon="clock"
+          value={seat.typedTime}
+          error={seat.timeProblem}
+          onChangeText={(time) => seat.change({ time })}
+        />
+      </View>
+    </Row>
+  );
+}
+
+interface SeatErrorProps<Result, Input> {
+  write: Write<Result, Input>;
+  fields?: string[];
+}
+
+/** Staff type any time, so a taken one was not "just" taken. Hours are asked about instead. */
+export function SeatError<Result, Input>(
+  props: SeatErrorProps<Result, Input>,
+): ReactElement | null {
+  const { t } = useTranslation();
+  switch (props.write.error?.code) {
+    case 'outside_hours':
+      return null;
+    case 'slot_taken':
+      return <Banner tone="danger" message={t('visit.seat.overlaps')} />;
+    default:
+      return <WriteError {...props} />;
+  }
+}
+
+const styles = StyleSheet.create({ time: { width: '40%' } });
