@@ -17,3 +17,5 @@ export { services } from './services';
 export { shop } from './shop';
 export { wizard } from './wizard';
 export { agenda } from './agenda';
+export { appointments } from './appointments';
+export { booking } from './booking';

@@ -1,1 +1,28 @@
-export const BookingScreen = (): null => null;
+import type { ReactElement } from 'react';
+import { nav } from '../../navigation/nav';
+import type { ScreenProps } from '../../navigation/routes';
+import { Booking } from './booking';
+import { Reschedule } from './reschedule';
+
+export function BookingScreen({
+  route: { params },
+}: ScreenProps<'Booking'>): ReactElement {
+  const { shopId, rescheduleId, repeatId, serviceIds, barberId, date, time } =
+    params;
+  // A tapped notice can bring other params to a page that is already open.
+  const key = JSON.stringify(params);
+  return rescheduleId ? (
+    <Reschedule
+      key={key}
+      shopId={shopId}
+      appointmentId={rescheduleId}
+      onMoved={nav.back}
+    />
+  ) : (
+    <Booking
+      key={key}
+      {...{ shopId, repeatId, serviceIds, barberId, date, time }}
+      onBooked={({ id }) => nav.replace('Confirmation', { appointmentId: id })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
+import { brazilianClocks } from '@aprumo/domain/brazilian-zones';
+import type { Day } from '@aprumo/domain/days';
+import { formatRelativeDay } from '@aprumo/domain/format/days';
+import { capitalize } from '@aprumo/domain/format/text';
+import { t } from 'i18next';
+import { useShopClock } from '../../../hooks/use-now';
+import { serverNow } from '../../../services/clock';
+import { serviceNames } from '../../visit/visit-look';
+
+/** Adds "(horário de Manaus)" where the phone keeps another time than the shop. */
+export function withZone(text: string, utcOffsetMin: number): string {
+  const clock = brazilianClocks.find(
+    (one) => one.utcOffsetMin === utcOffsetMin,
+  );
+  return clock && utcOffsetMin !== -serverNow().getTimezoneOffset()
+    ? t('booking.withZone', { text, name: clock.name })
+    : text;
+}
+
+export const servicesWithBarber = (visit: AppointmentWithShop): string =>
+  t('appointments.withBarber', {
+    services: serviceNames(visit),
+    barber: visit.barberName,
+  });
+
+export interface VisitDay {
+  date: Day;
+  shop: { utcOffsetMin: number };
+}
+
+/** `amanhã, 2 de março`, counted on the shop's wall. */
+export function useVisitDay({ date, shop }: VisitDay): string {
+  return formatRelativeDay(date, useShopClock(shop.utcOffsetMin).today);
+}
+
+export function useDayAndTime(visit: AppointmentWithShop): string {
+  return t('booking.dayAndTime', {
+    day: capitalize(useVisitDay(visit)),
+    time: visit.time,
+  });
+}

@@ -1,0 +1,39 @@
+import type { Service } from '@aprumo/domain/api/services';
+import type { ShopProfile } from '@aprumo/domain/api/shops';
+import { minutesOf, timeOf } from '@aprumo/domain/days';
+import { totals } from '@aprumo/domain/visit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../../components/section';
+import { VisitSummary } from '../appointments/visit-summary';
+import type { ChosenSlot, ShopBarber } from './use-booking-choice';
+
+interface BookingSummaryProps {
+  shop: ShopProfile;
+  services: Service[];
+  barber: ShopBarber | undefined;
+  slot: ChosenSlot;
+}
+
+export function BookingSummary({
+  shop,
+  services,
+  barber,
+  slot,
+}: BookingSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('booking.summary.title')}>
+      <VisitSummary
+        visit={{
+          ...slot,
+          shop,
+          services,
+          status: 'booked',
+          endTime: timeOf(minutesOf(slot.time) + totals(services).durationMin),
+          barberName: barber?.displayName ?? t('booking.barber.any'),
+        }}
+      />
+    </Section>
+  );
+}

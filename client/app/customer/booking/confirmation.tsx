@@ -1,0 +1,72 @@
+import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/button';
+import { IconCircle } from '../../../components/icon';
+import { Stack } from '../../../components/layout';
+import { QueryView } from '../../../components/query-view';
+import { Screen } from '../../../components/screen';
+import { Text } from '../../../components/text';
+import { useMyVisit } from '../../../hooks/use-my-visits';
+import { BeforeTheVisit } from '../appointments/before-the-visit';
+import { ShopHeading } from '../appointments/shop-heading';
+import { StatusBadge, useIsUpcoming } from '../appointments/status-badge';
+import { VisitSummary } from '../appointments/visit-summary';
+import { useDayAndTime } from '../appointments/visit-words';
+
+function Confirmed({ visit }: { visit: AppointmentWithShop }): ReactElement {
+  const { t } = useTranslation();
+  const when = useDayAndTime(visit);
+  // The page can be opened again long after, from a browser's history.
+  const upcoming = useIsUpcoming(visit);
+  return (
+    <>
+      {upcoming ? (
+        <Stack gap="xs" align="center">
+          <IconCircle name="check-circle" tone="success" size={64} />
+          <Text variant="title" role="heading" aria-level={2} align="center">
+            {t('booking.confirmation.heading')}
+          </Text>
+          <Text variant="lead" align="center">
+            {when}
+          </Text>
+        </Stack>
+      ) : (
+        <StatusBadge visit={visit} />
+      )}
+      <VisitSummary
+        visit={visit}
+        heading={
+          <ShopHeading shop={visit.shop} subtitle={visit.shop.address} />
+        }
+      />
+      {upcoming && <BeforeTheVisit visit={visit} />}
+    </>
+  );
+}
+
+interface ConfirmationProps {
+  appointmentId: string;
+  /** The visit is saved already, so leaving any other way loses nothing. */
+  onDone: () => void;
+}
+
+export function Confirmation({
+  appointmentId,
+  onDone,
+}: ConfirmationProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('booking.confirmation.title')}
+      gap="lg"
+      footer={
+        <Button label={t('booking.confirmation.done')} onPress={onDone} />
+      }
+    >
+      <QueryView query={useMyVisit(appointmentId)}>
+        {(visit) => <Confirmed visit={visit} />}
+      </QueryView>
+    </Screen>
+  );
+}

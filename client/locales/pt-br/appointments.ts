@@ -1,0 +1,52 @@
+export const appointments = {
+  title: 'Agendamentos',
+  detail: 'Agendamento',
+  upcoming: 'Próximos',
+  past: 'Anteriores',
+  justBooked: 'Recém-agendado',
+  others: 'Outros agendamentos',
+  waiting: 'Lista de espera',
+  empty: {
+    upcoming: {
+      title: 'Nenhum agendamento ainda',
+      message: 'Escolha um horário e ele aparece aqui.',
+    },
+    past: {
+      title: 'Nenhuma visita anterior',
+      message: 'Visitas concluídas e canceladas ficam guardadas aqui.',
+    },
+  },
+  status: {
+    booked: 'Confirmado',
+    over: 'Encerrado',
+    completed: 'Concluído',
+    no_show: 'Não compareceu',
+    cancelled: 'Cancelado por você',
+    cancelledByShop: 'Cancelado pela barbearia',
+  },
+  span: '{{from}} às {{to}}',
+  withBarber: '{{services}} com {{barber}}',
+  forGuest: 'Para {{name}}',
+  reschedule: 'Remarcar',
+  repeat: 'Repetir',
+  openShop: 'Ver barbearia',
+  shopClosed: 'Esta barbearia não atende mais pelo Aprumo.',
+  next: 'Sua próxima visita',
+  last: 'Sua última visita',
+  calendar: {
+    add: 'Adicionar ao calendário',
+    title: '{{services}} · {{shop}}',
+    failed: 'Não foi possível abrir o calendário.',
+  },
+  cancel: {
+    title: 'Cancelar este agendamento?',
+    message: 'O horário de {{day}}, às {{time}}, fica livre para outra pessoa.',
+    confirm: 'Cancelar agendamento',
+    keep: 'Manter',
+    done: 'Agendamento cancelado',
+  },
+  tooLate: {
+    title: 'Fale com a barbearia',
+    move: 'Faltam menos de 2 horas. Agora só a barbearia pode remarcar.',
+  },
+} as const;
