@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useMe } from '../hooks/use-me';
+import { useMyVisits } from '../hooks/use-my-visits';
 import { useService } from '../services/services';
 import { useNoticeSync } from './notices/use-notice-sync';
 
@@ -25,6 +26,8 @@ export function AccountEffects(): null {
 
   useEffect(() => crashReports.setUser(userId), [crashReports, userId]);
   useNoticeSync();
+  // Keeps the saved copy fresh for offline, whichever screens are opened.
+  useMyVisits('upcoming');
   useRereadOnPlanChange(
     me && [me.ownedShop?.tier, me.membership?.shop.tier].join(),
   );
