@@ -31,6 +31,7 @@ export const limits = {
   recentSignInMin: 10,
   sessionIdleDays: 90,
   inviteLifeDays: 7,
+  transferLifeDays: 7,
   comingTimeOff: 200,
   waitingEntries: 10,
   noticeLifeDays: 90,

@@ -16,6 +16,8 @@ export const noticeKinds = [
   'time_opened',
   'payout_made',
   'payout_undone',
+  'transfer_offered',
+  'transfer_accepted',
 ] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 

@@ -11,7 +11,7 @@ import {
 import type { ApiClient } from '../services/api/api-client';
 import type { AnyInput, CallInput, ReadName } from '../services/api/call-input';
 import { savedQueryPersister } from '../services/saved-queries';
-import { useSignedIn } from '../services/session';
+import { useSession } from '../services/session';
 import { useApi } from './use-api';
 
 export interface ReadOptions {
@@ -48,13 +48,17 @@ export function apiQuery<Name extends ReadName>(
   };
 }
 
+/** Signing out empties the cache, which by itself redraws nothing. */
+function useRedrawOnSignOut(): void {
+  useSession(({ token }) => token);
+}
+
 export function useApiQuery<Name extends ReadName>(
   name: Name,
   input: CallInput<Name>,
   options?: ReadOptions,
 ): UseQueryResult<Reply<Name>> {
-  // Signing out empties the cache, which by itself redraws nothing.
-  useSignedIn();
+  useRedrawOnSignOut();
   return useQuery(apiQuery(useApi(), name, input, options));
 }
 
@@ -86,7 +90,7 @@ export function usePagedQuery<Name extends ReadName>(
   options: ReadOptions = {},
 ): PagedQuery<ItemOf<Name>> {
   const api = useApi();
-  useSignedIn();
+  useRedrawOnSignOut();
   const result = useInfiniteQuery({
     queryKey: [name, input, 'pages'],
     queryFn: async ({ pageParam: cursor, signal }) => {

@@ -1,3 +1,4 @@
+import type { SentCode } from '@aprumo/domain/api/auth';
 import type { Reply } from '@aprumo/domain/api/types';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -7,7 +8,6 @@ import { useWrite, type Write } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
 import { useSetMe } from './use-me';
 
-export type SentCode = Reply<'POST /auth/codes'>;
 type NewSession = Reply<'POST /auth/sessions'>;
 type Typed = Record<'identifier' | 'name' | 'phone', string>;
 
@@ -20,10 +20,14 @@ export interface SignInFlow {
   startOver: () => void;
   /** What a proved account has yet to tell. */
   lacks: { name: boolean; phone: boolean } | null;
-  sendCode: Write<SentCode, void>;
+  sendCode: Write<SentCode, string>;
   checkCode: Write<NewSession, string>;
   saveProfile: Write<void, void>;
 }
+
+/** True where the server has no way to send an SMS. */
+export const useEmailOnly = (): boolean =>
+  useApiQuery('GET /auth/channels', {}).data?.sms === false;
 
 const isWhole = ({ user }: NewSession): boolean =>
   user.name !== null && user.phone !== null;
@@ -36,7 +40,7 @@ export function useSignIn(onDone?: () => void): SignInFlow {
   const api = useApi();
   const queries = useQueryClient();
   const setMe = useSetMe();
-  const channels = useApiQuery('GET /auth/channels', {});
+  const emailOnly = useEmailOnly();
   const [typed, setTyped] = useState({ identifier: '', name: '', phone: '' });
   const [sent, setSent] = useState<SentCode | null>(null);
   const [proved, setProved] = useState<NewSession | null>(null);
@@ -50,7 +54,7 @@ export function useSignIn(onDone?: () => void): SignInFlow {
   }
 
   const sendCode = useWrite(
-    () => api.call('POST /auth/codes', { body: { identifier } }),
+    (to: string) => api.call('POST /auth/codes', { body: { identifier: to } }),
     { refresh: [], onSuccess: setSent },
   );
   const checkCode = useWrite(
@@ -75,14 +79,11 @@ export function useSignIn(onDone?: () => void): SignInFlow {
   );
 
   return {
-    emailOnly: channels.data?.sms === false,
+    emailOnly,
     typed,
     type: (change) => setTyped((before) => ({ ...before, ...change })),
     sent,
-    startOver() {
-      setSent(null);
-      checkCode.reset();
-    },
+    startOver: () => setSent(null),
     lacks: proved && { name: !proved.user.name, phone: !proved.user.phone },
     sendCode,
     checkCode,

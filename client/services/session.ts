@@ -51,7 +51,7 @@ export function endSession(why: 'lapsed' | 'left'): void {
 /** Calls `listener` whenever a sign-in ends, for whatever reason. */
 export function onSessionEnd(listener: () => void): () => void {
   return useSession.subscribe(({ token }, before) => {
-    if (before.token && token !== before.token) listener();
+    if (before.token && !token) listener();
   });
 }
 

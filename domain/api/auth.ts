@@ -16,6 +16,12 @@ export const code = z
     f.problem('code_invalid'),
   );
 
+export const sentCode = z.object({
+  sentTo: z.string(),
+  channel: z.enum(['email', 'sms']),
+});
+export type SentCode = z.infer<typeof sentCode>;
+
 /** A shop that the account owns or works in. */
 const workplace = z.object({
   id: z.string(),
@@ -57,7 +63,7 @@ export const authCalls = {
     summary: 'Send a sign-in code to an e-mail or mobile phone',
     access: 'public',
     body: z.object({ identifier }),
-    reply: z.object({ sentTo: z.string(), channel: z.enum(['email', 'sms']) }),
+    reply: sentCode,
   },
   'POST /auth/sessions': {
     summary: 'Sign in with a code, creating the account if it is new',

@@ -1,4 +1,5 @@
 import { agendaCalls } from './agenda';
+import { accountCalls, accountErrors } from './account';
 import { appointmentCalls, appointmentErrors } from './appointments';
 import { authCalls, authErrors } from './auth';
 import { clientCalls } from './clients';
@@ -14,6 +15,7 @@ import { payoutCalls, payoutErrors } from './payouts';
 import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
 import { photoCalls, photoErrors } from './photos';
+import { ownershipCalls, ownershipErrors } from './ownership';
 import { serviceCalls, serviceErrors } from './services';
 import { shopSearchCalls } from './shop-search';
 import { shopCalls, shopErrors } from './shops';
@@ -24,6 +26,8 @@ import { teamCalls, teamErrors } from './team';
 /** The whole API, under `/api/v1`. */
 export const calls = {
   ...authCalls,
+  ...accountCalls,
+  ...ownershipCalls,
   ...shopCalls,
   ...shopSearchCalls,
   ...serviceCalls,
@@ -49,6 +53,8 @@ export const calls = {
 export const errors = {
   ...commonErrors,
   ...authErrors,
+  ...accountErrors,
+  ...ownershipErrors,
   ...shopErrors,
   ...serviceErrors,
   ...photoErrors,

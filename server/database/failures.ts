@@ -7,6 +7,8 @@ const CONSTRAINT_REFUSALS: Record<string, ErrorCode> = {
   appointments_no_overlap: 'slot_taken',
   shops_one_open_per_owner: 'already_owner',
   barbers_one_active_per_user: 'already_barber',
+  users_proved_phone: 'identifier_taken',
+  users_email: 'identifier_taken',
 };
 
 // Unique violation, serialization failure, deadlock.

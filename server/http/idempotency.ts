@@ -65,6 +65,7 @@ export async function earlierReply(
   if (row && row.requestHash !== attempt.requestHash) {
     throw new Refusal('idempotency_key_reused');
   }
+  if (row?.erased) throw new Refusal('changed_meanwhile');
   return row;
 }
 

@@ -1,10 +1,12 @@
 import { releaseReminders, sendNoticeCopy, sweepNotices } from './notices';
 import { recheckSubscriptions } from './recheck-subscriptions';
 import { postMonthlyExpenses } from './post-monthly-expenses';
+import { purgeAccounts } from './purge-accounts';
 import { sweepExpired } from './sweep-expired';
 import { sweepPhotos } from './sweep-photos';
 
 export const jobs = {
+  purgeAccounts,
   releaseReminders,
   sendNoticeCopy,
   recheckSubscriptions,

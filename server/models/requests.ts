@@ -1,5 +1,6 @@
 import {
   bigint,
+  boolean,
   integer,
   json,
   pgTable,
@@ -18,6 +19,8 @@ export const idempotentReplies = pgTable(
     key: text().notNull(),
     requestHash: text().notNull(),
     reply: json(),
+    /** The reply named someone whose data is deleted. The write stays done. */
+    erased: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.key] })],

@@ -1,6 +1,7 @@
 import type { Api } from '@aprumo/domain/api/types';
 import type { Routes } from '../http/route';
 import { agendaRoutes } from './agenda';
+import { accountRoutes } from './account';
 import { appointmentRoutes } from './appointments';
 import { authRoutes } from './auth';
 import { clientRoutes } from './clients';
@@ -15,6 +16,7 @@ import { commissionRoutes } from './commissions';
 import { expenseRoutes } from './expenses';
 import { financeRoutes } from './finance';
 import { payoutRoutes } from './payouts';
+import { ownershipRoutes } from './ownership';
 import { serviceRoutes } from './services';
 import { shopSearchRoutes } from './shop-search';
 import { shopRoutes } from './shops';
@@ -24,6 +26,8 @@ import { teamRoutes } from './team';
 
 export const routes: Routes<Api> = {
   ...authRoutes,
+  ...accountRoutes,
+  ...ownershipRoutes,
   ...shopRoutes,
   ...shopSearchRoutes,
   ...serviceRoutes,

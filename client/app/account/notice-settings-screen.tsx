@@ -1,1 +1,126 @@
-export const NoticeSettingsScreen = (): null => null;
+import type { Me } from '@aprumo/domain/api/auth';
+import type { NotificationSettings } from '@aprumo/domain/notices';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Banner } from '../../components/banner';
+import { SwitchRow } from '../../components/choice-rows';
+import type { IconName } from '../../components/icon';
+import { RowGroup } from '../../components/list-row';
+import { QueryView } from '../../components/query-view';
+import { Screen } from '../../components/screen';
+import { Section } from '../../components/section';
+import { toast } from '../../components/toast';
+import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useApiQuery } from '../../hooks/use-api-query';
+import { useMe } from '../../hooks/use-me';
+import { useEmailOnly } from '../../hooks/use-sign-in';
+import { wordError } from '../../locales/wording';
+import { useService } from '../../services/services';
+import { IdentifierSheet } from './identifier-sheet';
+
+function BlockedBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const push = useService('push');
+  const { data: permission } = useQuery({
+    queryKey: ['push permission'],
+    queryFn: () => push.permission(),
+  });
+  if (permission !== 'denied') return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="bell-off"
+      message={t('account.notices.blocked')}
+      action={{
+        label: t('account.notices.unblock'),
+        onPress: () => Linking.openSettings(),
+      }}
+    />
+  );
+}
+
+function Switches({ me }: { me: Me }): ReactElement {
+  const { t } = useTranslation();
+  const emailOnly = useEmailOnly();
+  const [addingEmail, setAddingEmail] = useState(false);
+  const settings = useApiQuery('GET /me/notification-settings', {});
+  const save = useApiMutation('PATCH /me/notification-settings', {
+    onSuccess: () => settings.refetch(),
+    onError: (error) => toast.error(wordError(error)),
+  });
+  // A switch moves at once, and back again if the save fails.
+  const shown = {
+    ...settings.data,
+    ...(save.isPending && save.variables.body),
+  };
+
+  const row = (
+    name: keyof NotificationSettings,
+    icon: IconName,
+  ): ReactElement => (
+    <SwitchRow
+      icon={icon}
+      title={t(`account.notices.${name}`)}
+      subtitle={t(`account.notices.${name}Hint`, { email: me.email ?? '' })}
+      value={shown[name] ?? false}
+      onChange={(value) => save.mutate({ body: { [name]: value } })}
+    />
+  );
+
+  return (
+    <QueryView query={settings}>
+      {() => (
+        <>
+          <Section title={t('account.notices.what')}>
+            <RowGroup>
+              {row('reminders', 'clock')}
+              {me.roles.length > 1 && row('agenda', 'calendar')}
+            </RowGroup>
+          </Section>
+          <Section
+            title={t('account.notices.how')}
+            hint={t('account.notices.howHint')}
+          >
+            {(me.email !== null || !emailOnly) && (
+              <RowGroup>
+                {me.email !== null && row('email', 'mail')}
+                {me.provedPhone !== null &&
+                  !emailOnly &&
+                  row('sms', 'message-square')}
+              </RowGroup>
+            )}
+            {me.email === null && (
+              <Banner
+                icon="mail"
+                message={t('account.notices.noEmail')}
+                action={{
+                  label: t('account.access.email.add'),
+                  onPress: () => setAddingEmail(true),
+                }}
+              />
+            )}
+          </Section>
+          {addingEmail && (
+            <IdentifierSheet
+              me={me}
+              channel="email"
+              onClose={() => setAddingEmail(false)}
+            />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+export function NoticeSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('account.notices.title')}>
+      <BlockedBanner />
+      <QueryView query={useMe()}>{(me) => <Switches me={me} />}</QueryView>
+    </Screen>
+  );
+}

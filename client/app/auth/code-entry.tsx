@@ -1,3 +1,4 @@
+import type { SentCode } from '@aprumo/domain/api/auth';
 import { formatPhone } from '@aprumo/domain/format/phone';
 import { limits } from '@aprumo/domain/limits';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -10,7 +11,6 @@ import { TextField } from '../../components/text-field';
 import { toast } from '../../components/toast';
 import { WriteError } from '../../components/write-error';
 import type { Write } from '../../hooks/use-api-mutation';
-import type { SentCode } from '../../hooks/use-sign-in';
 import { space } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 
@@ -30,7 +30,7 @@ function useSecondsUntil(instant: number): number {
 
 interface CodeEntryProps<Proof> {
   sent: SentCode;
-  send: Write<SentCode, void>;
+  send: Write<SentCode, string>;
   check: Write<Proof, string>;
   onChangeAddress?: () => void;
 }
@@ -60,7 +60,7 @@ export function CodeEntry<Proof>({
   function resend(): void {
     check.reset();
     setCode('');
-    send.mutate(undefined, {
+    send.mutate(sentTo, {
       onSuccess: () => toast.success(t('auth.code.resent')),
     });
   }
@@ -78,6 +78,7 @@ export function CodeEntry<Proof>({
         error={wrong ? check.errorText : null}
         value={code}
         onChangeText={onChangeText}
+        placeholder={'•'.repeat(limits.codeDigits)}
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
@@ -111,7 +112,10 @@ export function CodeEntry<Proof>({
             label={t(`auth.code.change.${channel}`)}
             variant="plain"
             small
-            onPress={onChangeAddress}
+            onPress={() => {
+              check.reset();
+              onChangeAddress();
+            }}
           />
         )}
       </Row>
@@ -120,6 +124,6 @@ export function CodeEntry<Proof>({
 }
 
 const styles = StyleSheet.create({
-  digits: { ...typography.title, letterSpacing: space.sm },
+  digits: { ...typography.title, letterSpacing: space.sm, textAlign: 'center' },
   spinner: { marginRight: space.sm },
 });

@@ -48,7 +48,9 @@ function IdentifierStep({
         error={sendCode.fieldError('identifier')}
         value={typed.identifier}
         onChangeText={(identifier) => type({ identifier })}
-        onSubmitEditing={() => !sendCode.isPending && sendCode.mutate()}
+        onSubmitEditing={() =>
+          !sendCode.isPending && sendCode.mutate(typed.identifier)
+        }
         autoFocus
         autoCapitalize="none"
         autoComplete={emailOnly ? 'email' : 'username'}
@@ -140,7 +142,7 @@ export function SignInForm({
     <Button
       label={t('auth.identify.send')}
       busy={sendCode.isPending}
-      onPress={() => sendCode.mutate()}
+      onPress={() => sendCode.mutate(flow.typed.identifier)}
     />,
   );
 }

@@ -158,7 +158,7 @@ export const routes: Record<RouteName, Route> = {
   Notices: { path: 'meus-avisos' },
   Account: { path: 'minha-conta' },
   NoticeSettings: { path: 'conta/notificacoes' },
-  Ownership: { path: 'conta/barbearia', accent: 'shop' },
+  Ownership: { path: 'loja/transferir', portal: 'owner' },
   DeleteAccount: { path: 'conta/excluir' },
 };
 

@@ -45,6 +45,16 @@ export const kindsOfNotice: Record<NoticeKind, KindOfNotice> = {
   // The visit is a colleague's now.
   visit_unassigned: { icon: 'user-minus', tone: 'neutral', open: openAgenda },
   visit_cancelled: { icon: 'x-circle', tone: 'danger', open: openVisit },
+  transfer_offered: {
+    icon: 'key',
+    tone: 'shop',
+    open: () => nav.go('BarberAccount'),
+  },
+  transfer_accepted: {
+    icon: 'key',
+    tone: 'shop',
+    open: () => nav.go('Account'),
+  },
   reminder: { icon: 'bell', tone: 'customer', open: openVisit },
   payout_made: { icon: 'dollar-sign', tone: 'success', open: openPayout },
   payout_undone: { icon: 'rotate-ccw', tone: 'warning', open: openPayout },

@@ -4,6 +4,7 @@ export { device } from './device';
 export { periods } from './periods';
 export { visit } from './visit';
 export { print } from './print';
+export { account } from './account';
 export { auth } from './auth';
 export { navigation } from './navigation';
 export { team } from './team';

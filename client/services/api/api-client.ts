@@ -13,6 +13,8 @@ interface CallOptions {
 }
 
 export interface ApiClient {
+  /** Also where the public site's pages are. */
+  origin: string;
   call<Name extends CallName>(
     name: Name,
     input: CallInput<Name>,
@@ -130,5 +132,5 @@ export function createApiClient(settings: ApiSettings): ApiClient {
   }
 
   // The server checks both ends of a call against the same declaration.
-  return { call: call as ApiClient['call'], probe };
+  return { origin: settings.baseUrl, call: call as ApiClient['call'], probe };
 }

@@ -1,7 +1,7 @@
 import { nav } from '@aprumo/client/app/navigation/nav';
 import { usualPortal } from '@aprumo/client/hooks/use-workplace';
 import { createBackend } from '@aprumo/client/services/backend';
-import { beginSession } from '@aprumo/client/services/session';
+import { beginSession, endSession } from '@aprumo/client/services/session';
 import { useEffect, useState } from 'react';
 
 const POLL_MS = 1500;
@@ -53,6 +53,7 @@ export async function signInAs(
   const { token, user } = await api.call('POST /auth/sessions', {
     body: { identifier, code },
   });
+  endSession('left');
   beginSession(token);
   nav.restart(usualPortal(user));
 }

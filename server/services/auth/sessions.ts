@@ -8,23 +8,26 @@ import type { Caller, Context, UserContext } from '../../context';
 import { prepared } from '../../database/prepared';
 import { found } from '../../database/rows';
 import { sessions } from '../../models/sessions';
-import { users } from '../../models/users';
+import { users, type User } from '../../models/users';
 import { Refusal } from '../../refusal';
 import { readMe } from './me';
 
 const hashOf = (token: string): string => hash('sha256', token, 'base64url');
+
+export const provedColumns = (identifier: string): Partial<User> =>
+  isEmail(identifier)
+    ? { email: identifier }
+    : { provedPhone: identifier, phone: identifier };
 
 /** Signs in whoever has just proved this phone or e-mail, as a new account if need be. */
 export async function openSession(
   ctx: Context,
   identifier: string,
 ): Promise<Reply<'POST /auth/sessions'>> {
-  const [column, proved] = isEmail(identifier)
-    ? [users.email, { email: identifier }]
-    : [users.provedPhone, { provedPhone: identifier, phone: identifier }];
+  const column = isEmail(identifier) ? users.email : users.provedPhone;
   await ctx.db
     .insert(users)
-    .values({ ...proved, createdAt: ctx.now })
+    .values({ ...provedColumns(identifier), createdAt: ctx.now })
     .onConflictDoNothing();
   const { id } = found(
     await ctx.db
@@ -34,14 +37,12 @@ export async function openSession(
   );
 
   const token = randomBytes(32).toString('base64url');
-  await ctx.db
-    .insert(sessions)
-    .values({
-      tokenHash: hashOf(token),
-      userId: id,
-      createdAt: ctx.now,
-      lastSeenAt: ctx.now,
-    });
+  await ctx.db.insert(sessions).values({
+    tokenHash: hashOf(token),
+    userId: id,
+    createdAt: ctx.now,
+    lastSeenAt: ctx.now,
+  });
   return { token, user: await readMe(ctx, id) };
 }
 

@@ -55,6 +55,14 @@ export const texts: Record<NoticeKind, (phrases: Phrases) => NoticeText> = {
       ? `Era ${p.when}, em ${p.shop}.`
       : `${p.customer}: ${p.when}. ${p.services} com ${p.barber}.`,
   }),
+  transfer_offered: ({ shop }) => ({
+    title: 'Quer assumir a barbearia?',
+    body: `Você recebeu um pedido para assumir ${shop}. Responda na aba Conta.`,
+  }),
+  transfer_accepted: ({ barber, shop }) => ({
+    title: 'Barbearia transferida',
+    body: `${barber} assumiu ${shop}. Se você assina o Premium, cancele na loja de aplicativos.`,
+  }),
   reminder: ({ when, shop, services, barber }) => ({
     title: 'Lembrete do seu horário',
     body: `${services} ${when}, em ${shop}, com ${barber}.`,
