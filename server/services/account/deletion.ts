@@ -5,7 +5,7 @@ import type { UserContext } from '../../context';
 import { found } from '../../database/rows';
 import { enqueue } from '../../jobs/queue';
 import { appointments } from '../../models/appointments';
-import { barbers, timeOff } from '../../models/barbers';
+import { barbers, timeOff, type Barber } from '../../models/barbers';
 import { deductions } from '../../models/deductions';
 import { expenses } from '../../models/expenses';
 import { notices } from '../../models/notices';
@@ -20,7 +20,7 @@ import { lockUser } from '../auth/me';
 import { dropDraft } from '../ownership/closing';
 import { scheduleChanged } from '../schedule/changes';
 import { lockShop } from '../shops/access';
-import { eraseRepliesAbout, eraseRepliesOf } from './stored-replies';
+import { eraseRepliesHolding, eraseRepliesOf } from './stored-replies';
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
@@ -79,11 +79,11 @@ async function forgetCustomer(
   return idsOf(visits);
 }
 
-/** Returns the ids of the memberships. Their totals and payouts stay. */
+/** Returns the memberships. Their totals and payouts stay. */
 async function forgetBarber(
   ctx: UserContext,
   locked: Shop[],
-): Promise<string[]> {
+): Promise<Barber[]> {
   const { db, user, now } = ctx;
   const memberships = await db
     .update(barbers)
@@ -112,7 +112,7 @@ async function forgetBarber(
       await enqueue(ctx, 'sweepPhotos', { shopId: shop.id });
     }
   }
-  return ids;
+  return memberships;
 }
 
 /** A closed shop keeps only its name, for its customers' history: it may have been a home. */
@@ -141,15 +141,26 @@ export async function deleteAccount(ctx: UserContext): Promise<void> {
   const { db, now } = ctx;
   const user = await lockUser(ctx);
   const locked = await lockTheirShops(ctx, user);
-  if (locked.some((shop) => shop.published && shop.ownerId === user.id)) {
+  const owned = locked.filter(({ ownerId }) => ownerId === user.id);
+  if (owned.some(({ published }) => published)) {
     throw new Refusal('shop_still_open');
   }
 
   const visitIds = await forgetCustomer(ctx, user, locked);
-  const barberIds = await forgetBarber(ctx, locked);
+  const memberships = await forgetBarber(ctx, locked);
   await forgetOwner(ctx);
   await eraseRepliesOf(ctx, user.id);
-  await eraseRepliesAbout(ctx, { shopIds: idsOf(locked), barberIds, visitIds });
+  await eraseRepliesHolding(
+    ctx,
+    [...visitIds, ...idsOf(memberships), user.phone, user.provedPhone],
+    {
+      staffOf: idsOf(locked),
+      customersOf: [
+        ...idsOf(owned),
+        ...memberships.map(({ shopId }) => shopId),
+      ],
+    },
+  );
   for (const table of [sessions, notices, waitingEntries]) {
     await db.delete(table).where(eq(table.userId, user.id));
   }

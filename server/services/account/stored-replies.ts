@@ -17,37 +17,32 @@ export async function eraseRepliesOf(
   await db.update(replies).set(erased).where(eq(replies.userId, userId));
 }
 
-interface Traces {
-  shopIds: string[];
-  barberIds: string[];
-  visitIds: string[];
+interface Readers {
+  staffOf: string[];
+  customersOf: string[];
 }
 
-/** Erases what staff and customers were told about these visits and barbers. */
-export async function eraseRepliesAbout(
+/** Erases the replies that hold any of `traces`, among those given to some shops' people. */
+export async function eraseRepliesHolding(
   { db }: Context,
-  { shopIds, barberIds, visitIds }: Traces,
+  traces: (string | null)[],
+  { staffOf, customersOf }: Readers,
 ): Promise<void> {
   const readers = union(
     db
       .select({ id: shops.ownerId })
       .from(shops)
-      .where(inArray(shops.id, shopIds)),
+      .where(inArray(shops.id, staffOf)),
     db
       .select({ id: barbers.userId })
       .from(barbers)
-      .where(inArray(barbers.shopId, shopIds)),
+      .where(inArray(barbers.shopId, staffOf)),
     db
       .select({ id: appointments.customerId })
       .from(appointments)
-      .where(
-        and(
-          inArray(appointments.shopId, shopIds),
-          inArray(appointments.barberId, barberIds),
-        ),
-      ),
+      .where(inArray(appointments.shopId, customersOf)),
   );
-  const patterns = [...barberIds, ...visitIds].map((id) => `%${id}%`);
+  const patterns = traces.filter(Boolean).map((trace) => `%${trace}%`);
   await db
     .update(replies)
     .set(erased)

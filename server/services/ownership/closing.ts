@@ -1,3 +1,4 @@
+import { searchableNames } from '@aprumo/domain/shop-name';
 import { and, eq, gt, isNull } from 'drizzle-orm';
 import type { UserContext } from '../../context';
 import { appointments } from '../../models/appointments';
@@ -37,7 +38,7 @@ export async function closeShop(ctx: UserContext, shop: Shop): Promise<number> {
 export async function dropDraft({ db, user, now }: UserContext): Promise<void> {
   await db
     .update(shops)
-    .set({ closedAt: now, name: '', searchName: '' })
+    .set({ closedAt: now, name: '', ...searchableNames('') })
     .where(
       and(
         eq(shops.ownerId, user.id),

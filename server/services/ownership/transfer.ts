@@ -10,7 +10,7 @@ import { shops } from '../../models/shops';
 import { transfers } from '../../models/transfers';
 import { users } from '../../models/users';
 import { Refusal } from '../../refusal';
-import { eraseRepliesOf } from '../account/stored-replies';
+import { eraseRepliesHolding, eraseRepliesOf } from '../account/stored-replies';
 import { readMe } from '../auth/me';
 import { notify } from '../notices/notify';
 import { reachBarber } from '../shops/access';
@@ -100,6 +100,13 @@ export async function acceptTransfer(ctx: StaffContext): Promise<Me> {
     shopId: shop.id,
     barberId: ctx.staff.barberId,
   });
+  // A later deletion can no longer find these by way of the shop.
   if (shop.ownerId) await eraseRepliesOf(ctx, shop.ownerId);
+  if (phoneLeaves) {
+    await eraseRepliesHolding(ctx, [shop.phone], {
+      staffOf: [shop.id],
+      customersOf: [shop.id],
+    });
+  }
   return readMe(ctx, user.id);
 }
