@@ -1,13 +1,16 @@
 import { offsetAt } from '@aprumo/domain/zone';
 import { and, asc, desc, eq, ne, sql } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
+import { found } from '../../database/rows';
 import { appointments } from '../../models/appointments';
+import { planReminders } from '../notices/reminders';
 
 /** Moves the instants of the shop's visits, so that each keeps its hour on the wall. */
 export async function keepWallHours(
-  { db, shop, now }: StaffContext,
+  ctx: StaffContext,
   timezone: string,
 ): Promise<void> {
+  const { db, shop, now } = ctx;
   const minutes = offsetAt(shop.timezone, now) - offsetAt(timezone, now);
   if (minutes === 0) return;
 
@@ -24,11 +27,16 @@ export async function keepWallHours(
 
   // The overlap constraint is checked row by row, so the visit in front goes first.
   const booked = await db
-    .select({ id: appointments.id })
+    .select()
     .from(appointments)
     .where(and(ofShop, eq(appointments.status, 'booked')))
     .orderBy((minutes > 0 ? desc : asc)(appointments.start));
-  for (const { id } of booked) {
-    await db.update(appointments).set(shifted).where(eq(appointments.id, id));
+  for (const visit of booked) {
+    const moved = await db
+      .update(appointments)
+      .set(shifted)
+      .where(eq(appointments.id, visit.id))
+      .returning();
+    await planReminders(ctx, found(moved), visit);
   }
 }
