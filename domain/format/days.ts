@@ -73,6 +73,10 @@ export const formatLongDay = (day: Day): string =>
 export const formatShortDay = (day: Day): string =>
   `${weekdayShort(weekdayOf(day))}, ${dayOfMonth(day)} ${monthShort(day)}`;
 
+/** `hoje`, `amanhã`, or else `qua, 31 mar` */
+export const formatNearDay = (day: Day, today: Day): string =>
+  NEAR_DAYS[daysBetween(today, day)] ?? formatShortDay(day);
+
 /** `hoje, 31 de março`, `sexta, 2 de abril`, with the year when it is another. */
 export function formatRelativeDay(day: Day, today: Day): string {
   const near = NEAR_DAYS[daysBetween(today, day)];

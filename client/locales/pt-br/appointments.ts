@@ -26,6 +26,7 @@ export const appointments = {
   },
   span: '{{from}} às {{to}}',
   withBarber: '{{services}} com {{barber}}',
+  forGuestWithBarber: '{{services}} para {{guest}}, com {{barber}}',
   forGuest: 'Para {{name}}',
   reschedule: 'Remarcar',
   repeat: 'Repetir',

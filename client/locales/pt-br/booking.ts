@@ -78,12 +78,10 @@ export const booking = {
     signIn: 'Entre para confirmar',
     needsService: 'Escolha um serviço',
     needsTime: 'Escolha um horário',
-    mayBeSaved:
-      'Ainda não sabemos se deu certo. Tentar de novo não duplica o agendamento.',
+    mayBeSaved: 'Tentar de novo não duplica o agendamento.',
   },
   deadline: {
     until: 'Cancele ou remarque até {{day}}, às {{time}}.',
-    untilToday: 'Cancele ou remarque até as {{time}} de hoje.',
     passed: 'A menos de 2 horas, só a barbearia cancela.',
   },
   reschedule: {

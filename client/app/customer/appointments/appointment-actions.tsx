@@ -5,6 +5,7 @@ import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { Row } from '../../../components/layout';
 import { Sheet } from '../../../components/sheet';
+import { WriteError } from '../../../components/write-error';
 import { ShopContact } from './shop-contact';
 import { useIsUpcoming } from './status-badge';
 import { useVisitChanges } from './use-visit-changes';
@@ -45,23 +46,26 @@ export function AppointmentActions({
     );
   }
   return (
-    <Row gap="sm" wrap>
-      <Button
-        label={t('common.cancel')}
-        variant="outline"
-        tone="danger"
-        small={small}
-        busy={changes.cancelling}
-        onPress={changes.cancel}
-        grow
-      />
-      <Button
-        label={t('appointments.reschedule')}
-        variant={variant}
-        small={small}
-        onPress={changes.reschedule}
-        grow
-      />
+    <>
+      <WriteError write={changes.cancellation} />
+      <Row gap="sm" wrap>
+        <Button
+          label={t('common.cancel')}
+          variant="outline"
+          tone="danger"
+          small={small}
+          busy={changes.cancellation.isPending}
+          onPress={changes.cancel}
+          grow
+        />
+        <Button
+          label={t('appointments.reschedule')}
+          variant={variant}
+          small={small}
+          onPress={changes.reschedule}
+          grow
+        />
+      </Row>
       {changes.tooLateTo && (
         <Sheet
           title={t('appointments.tooLate.title')}
@@ -80,6 +84,6 @@ export function AppointmentActions({
           <ShopContact phone={visit.shop.phone} />
         </Sheet>
       )}
-    </Row>
+    </>
   );
 }

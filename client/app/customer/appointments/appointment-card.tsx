@@ -10,7 +10,7 @@ import { usePalette } from '../../../theme/accent';
 import { AppointmentActions, type VisitLinks } from './appointment-actions';
 import { ShopHeading } from './shop-heading';
 import { StatusBadge, useIsUpcoming } from './status-badge';
-import { WhenRows } from './visit-summary';
+import { VisitTime } from './visit-time';
 import { servicesWithBarber } from './visit-words';
 
 export interface CardLinks extends VisitLinks {
@@ -46,11 +46,9 @@ export function AppointmentCard({
               {formatMoney(visit.priceCents)}
             </Text>
           </Row>
+          <VisitTime visit={visit} />
           <ShopHeading shop={visit.shop} subtitle={servicesWithBarber(visit)} />
-          <Stack gap="xs">
-            <WhenRows visit={visit} />
-            {upcoming && <IconRow icon="map-pin">{visit.shop.address}</IconRow>}
-          </Stack>
+          {upcoming && <IconRow icon="map-pin">{visit.shop.address}</IconRow>}
         </Stack>
       </Tap>
       <AppointmentActions visit={visit} small {...links} />

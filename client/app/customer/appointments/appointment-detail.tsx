@@ -12,6 +12,7 @@ import { ShopContact } from './shop-contact';
 import { ShopHeading } from './shop-heading';
 import { StatusBadge, useIsUpcoming } from './status-badge';
 import { VisitSummary } from './visit-summary';
+import { VisitTime } from './visit-time';
 
 interface DetailsProps {
   visit: AppointmentWithShop;
@@ -24,7 +25,15 @@ function Details({ visit, onOpenShop }: DetailsProps): ReactElement {
   const { shop } = visit;
   return (
     <>
-      <VisitSummary visit={visit} heading={<StatusBadge visit={visit} />} />
+      <VisitSummary
+        visit={visit}
+        heading={
+          <>
+            <StatusBadge visit={visit} />
+            <VisitTime visit={visit} />
+          </>
+        }
+      />
       <Card>
         <ShopHeading shop={shop} subtitle={shop.address} />
         <ShopContact phone={shop.phone} />

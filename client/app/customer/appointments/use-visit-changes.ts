@@ -4,15 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components/toast';
 import { useConfirm } from '../../../components/use-confirm';
-import { useApiMutation } from '../../../hooks/use-api-mutation';
+import {
+  useApiMutation,
+  type ApiMutation,
+} from '../../../hooks/use-api-mutation';
 import { useSetMyVisit } from '../../../hooks/use-my-visits';
 import { useNow } from '../../../hooks/use-now';
-import { wordError } from '../../../locales/wording';
 import { useVisitDay } from './visit-words';
 
 interface VisitChanges {
   cancel: () => Promise<void>;
-  cancelling: boolean;
+  cancellation: ApiMutation<'POST /appointments/:appointmentId/status'>;
   reschedule: () => void;
   /** What was asked for with less than 2 hours to go. */
   tooLateTo: 'cancel' | 'move' | null;
@@ -39,7 +41,6 @@ export function useVisitChanges(
     },
     onError(error) {
       if (error.code === 'cancel_deadline_passed') setTooLateTo('cancel');
-      else toast.error(wordError(error));
     },
   });
 
@@ -61,7 +62,7 @@ export function useVisitChanges(
 
   return {
     cancel,
-    cancelling: write.isPending,
+    cancellation: write,
     reschedule: () => (late ? setTooLateTo('move') : onReschedule(visit)),
     tooLateTo,
     dismiss: () => setTooLateTo(null),

@@ -19,10 +19,16 @@ export function withZone(text: string, utcOffsetMin: number): string {
 }
 
 export const servicesWithBarber = (visit: AppointmentWithShop): string =>
-  t('appointments.withBarber', {
-    services: serviceNames(visit),
-    barber: visit.barberName,
-  });
+  t(
+    visit.guestName
+      ? 'appointments.forGuestWithBarber'
+      : 'appointments.withBarber',
+    {
+      guest: visit.guestName ?? '',
+      services: serviceNames(visit),
+      barber: visit.barberName,
+    },
+  );
 
 export interface VisitDay {
   date: Day;

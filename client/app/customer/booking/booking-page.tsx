@@ -95,7 +95,9 @@ export function BookingPage<Input>({
           fullDayOffer={fullDayOffer}
         />
       </Stack>
-      {children && hasServices ? <Stack gap="xl">{children}</Stack> : null}
+      {children && choice.day?.state === 'open' ? (
+        <Stack gap="xl">{children}</Stack>
+      ) : null}
       {signInSheet}
     </Screen>
   );

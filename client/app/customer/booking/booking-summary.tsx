@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../components/section';
 import { VisitSummary } from '../appointments/visit-summary';
+import { VisitTime } from '../appointments/visit-time';
 import type { ChosenSlot, ShopBarber } from './use-booking-choice';
 
 interface BookingSummaryProps {
@@ -22,15 +23,14 @@ export function BookingSummary({
   slot,
 }: BookingSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const endTime = timeOf(minutesOf(slot.time) + totals(services).durationMin);
   return (
     <Section title={t('booking.summary.title')}>
       <VisitSummary
+        heading={<VisitTime visit={{ ...slot, shop, endTime }} />}
         visit={{
-          ...slot,
-          shop,
           services,
           status: 'booked',
-          endTime: timeOf(minutesOf(slot.time) + totals(services).durationMin),
           barberName: barber?.displayName ?? t('booking.barber.any'),
         }}
       />

@@ -26,7 +26,7 @@ export function ChoiceStrip({
   const [rowWidth, setRowWidth] = useState(0);
   const [viewWidth, setViewWidth] = useState(0);
   const middle = ((chosenIndex + 0.5) * rowWidth) / Children.count(children);
-  const x = Math.max(0, middle - viewWidth / 2);
+  const x = viewWidth && Math.max(0, middle - viewWidth / 2);
   useEffect(() => {
     strip.current?.scrollTo({ x });
   }, [x]);

@@ -1,4 +1,4 @@
-import { formatShortDay } from '@aprumo/domain/format/days';
+import { formatNearDay } from '@aprumo/domain/format/days';
 import { formatDuration, formatMoney } from '@aprumo/domain/format/numbers';
 import { capitalize } from '@aprumo/domain/format/text';
 import type { ReactElement } from 'react';
@@ -10,6 +10,7 @@ import { Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { WriteError } from '../../../components/write-error';
 import type { Write } from '../../../hooks/use-api-mutation';
+import { useShopClock } from '../../../hooks/use-now';
 import { useDeadlineText } from '../appointments/use-deadline-text';
 import type { BookingChoice, ChosenSlot } from './use-booking-choice';
 
@@ -66,6 +67,7 @@ export function ConfirmBar({
   onConfirm,
 }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation();
+  const { today } = useShopClock(utcOffsetMin);
   const missing = t(`booking.confirm.${total ? 'needsTime' : 'needsService'}`);
   return (
     <>
@@ -82,7 +84,7 @@ export function ConfirmBar({
           <Text color={slot ? 'accent' : 'secondary'} weight="medium">
             {slot
               ? t('booking.dayAndTime', {
-                  day: capitalize(formatShortDay(slot.date)),
+                  day: capitalize(formatNearDay(slot.date, today)),
                   time: slot.time,
                 })
               : missing}

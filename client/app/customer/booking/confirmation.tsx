@@ -1,36 +1,46 @@
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/button';
 import { IconCircle } from '../../../components/icon';
-import { Stack } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Text } from '../../../components/text';
 import { useMyVisit } from '../../../hooks/use-my-visits';
+import { gradients, radii, space } from '../../../theme/tokens';
 import { BeforeTheVisit } from '../appointments/before-the-visit';
 import { ShopHeading } from '../appointments/shop-heading';
 import { StatusBadge, useIsUpcoming } from '../appointments/status-badge';
 import { VisitSummary } from '../appointments/visit-summary';
-import { useDayAndTime } from '../appointments/visit-words';
+import { VisitTime } from '../appointments/visit-time';
 
 function Confirmed({ visit }: { visit: AppointmentWithShop }): ReactElement {
   const { t } = useTranslation();
-  const when = useDayAndTime(visit);
   // The page can be opened again long after, from a browser's history.
   const upcoming = useIsUpcoming(visit);
   return (
     <>
       {upcoming ? (
-        <Stack gap="xs" align="center">
-          <IconCircle name="check-circle" tone="success" size={64} />
-          <Text variant="title" role="heading" aria-level={2} align="center">
+        <LinearGradient
+          colors={gradients.customer}
+          start={[0, 0]}
+          end={[1, 1]}
+          style={styles.hero}
+        >
+          <IconCircle name="check" tone="success" size={52} />
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            color="inverse"
+            align="center"
+          >
             {t('booking.confirmation.heading')}
           </Text>
-          <Text variant="lead" align="center">
-            {when}
-          </Text>
-        </Stack>
+          <VisitTime visit={visit} hero />
+        </LinearGradient>
       ) : (
         <StatusBadge visit={visit} />
       )}
@@ -59,7 +69,7 @@ export function Confirmation({
   return (
     <Screen
       title={t('booking.confirmation.title')}
-      gap="lg"
+      gap="md"
       footer={
         <Button label={t('booking.confirmation.done')} onPress={onDone} />
       }
@@ -70,3 +80,12 @@ export function Confirmation({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: {
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.gutter,
+    borderRadius: radii.lg,
+  },
+});

@@ -29,7 +29,7 @@ function ServiceTile({ service, ...tile }: ServiceTileProps): ReactElement {
     <Tile role="checkbox" {...tile}>
       <Row padding="md">
         <Icon
-          name={tile.chosen ? 'check-circle' : 'circle'}
+          name={tile.chosen ? 'check-square' : 'square'}
           color={onAccent ?? 'faint'}
         />
         {service.photo && <Photo photo={service.photo} size={44} radius="sm" />}
@@ -90,8 +90,10 @@ export function ServicePicker({
     <Section
       title={t('booking.services.title')}
       hint={
-        !folded && offered.length > limit
-          ? t('booking.services.hint', { limit })
+        !folded && offered.length > 1
+          ? t('booking.services.hint', {
+              limit: Math.min(limit, offered.length),
+            })
           : undefined
       }
       action={
