@@ -43,3 +43,16 @@ export function overGroundKm(straightKm: number): number {
   const diameter = 2 * EARTH_RADIUS_KM;
   return diameter * Math.asin(Math.min(1, straightKm / diameter));
 }
+
+/** The middle of some points, and how far they reach from it along either axis. */
+export function spreadOf(points: Point[]): { center: Point; radiusKm: number } {
+  const lats = points.map(({ lat }) => lat);
+  const lngs = points.map(({ lng }) => lng);
+  const corner = { lat: Math.max(...lats), lng: Math.max(...lngs) };
+  const center = {
+    lat: (Math.min(...lats) + corner.lat) / 2,
+    lng: (Math.min(...lngs) + corner.lng) / 2,
+  };
+  const { eastKm, northKm } = offsetBetween(center, corner);
+  return { center, radiusKm: Math.max(eastKm, northKm) };
+}

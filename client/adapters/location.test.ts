@@ -21,6 +21,15 @@ test('checking the permission does not prompt', async () => {
   expect(library.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test.each([true, false])(
+  'with permission, it is allowed if location is on: %s',
+  async (on) => {
+    library.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+    library.hasServicesEnabledAsync.mockResolvedValue(on);
+    expect(await location.isAllowed()).toBe(on);
+  },
+);
+
 test('a recent fix spares the wait for a new one', async () => {
   library.getLastKnownPositionAsync.mockResolvedValue(fix);
   expect(await location.locate()).toEqual({ point });

@@ -19,7 +19,9 @@ async function position(): Promise<Located> {
 
 export const location: LocationService = {
   async isAllowed() {
-    return (await Location.getForegroundPermissionsAsync()).granted;
+    const { granted } = await Location.getForegroundPermissionsAsync();
+    // With location switched off, Android would offer to switch it on.
+    return granted && Location.hasServicesEnabledAsync();
   },
 
   async locate() {

@@ -1,4 +1,5 @@
 import type { City } from '@aprumo/domain/api/shops';
+import { formatCity } from '@aprumo/domain/format/text';
 import { limits } from '@aprumo/domain/limits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,6 @@ export function CityField({
     ? found.data?.items.slice(0, MOST_SUGGESTIONS)
     : undefined;
   const best = cities?.[0];
-  const nameOf = ({ name, uf }: City): string => t('city.name', { name, uf });
 
   function choose(city: City): void {
     setTyped(null);
@@ -55,7 +55,7 @@ export function CityField({
         placeholder={t('city.placeholder')}
         hint={cities?.length === 0 ? t('city.none') : hint}
         icon="map"
-        value={typed ?? (value ? nameOf(value) : '')}
+        value={typed ?? (value ? formatCity(value) : '')}
         onChangeText={(text) => {
           setTyped(text);
           if (value) onChange(null);
@@ -72,7 +72,7 @@ export function CityField({
           {cities.map((city) => (
             <ListRow
               key={city.id}
-              title={nameOf(city)}
+              title={formatCity(city)}
               chevron={false}
               onPress={() => choose(city)}
             />

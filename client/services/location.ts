@@ -8,7 +8,7 @@ export type Located =
   | { point?: undefined; failure: LocationFailure };
 
 export interface LocationService {
-  /** Never prompts. */
+  /** Whether `locate` would answer without a prompt. */
   isAllowed(): Promise<boolean>;
   /** Asks for permission if need be. */
   locate(): Promise<Located>;

@@ -33,3 +33,15 @@ export function shortName(name: string, names: readonly string[]): string {
   );
   return namesakes.length > 1 ? name : firstName(name);
 }
+
+interface Address {
+  address: string;
+  district: string;
+  city?: { name: string; uf: string } | null;
+}
+
+export function formatAddress({ address, district, city }: Address): string {
+  return [address, district, city && formatCity(city)]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -20,3 +20,5 @@ export { wizard } from './wizard';
 export { agenda } from './agenda';
 export { appointments } from './appointments';
 export { booking } from './booking';
+export { discover } from './discover';
+export { shopProfile } from './shop-profile';

@@ -22,12 +22,6 @@ export const shop = {
     onMap: 'Marcar no mapa',
     tapHint: 'Toque onde fica a porta da barbearia.',
     confirm: 'Usar este ponto',
-    settings: 'Abrir ajustes',
-    denied: 'Sem a sua permissão, não dá para usar a localização.',
-    blocked:
-      'A localização está bloqueada para o Aprumo nos ajustes do celular.',
-    off: 'A localização do celular está desligada.',
-    slow: 'Não conseguimos encontrar você a tempo. Tente novamente.',
   },
   zone: {
     title: 'Fuso horário',

@@ -1,3 +1,4 @@
+import { formatCity } from '@aprumo/domain/format/text';
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import { formatPhone } from '@aprumo/domain/format/phone';
 import { openDayCount } from '@aprumo/domain/schedule/week';
@@ -77,9 +78,7 @@ export function ShopEditorScreen(): ReactElement {
               <Stack padding="lg" gap="xxs">
                 <Text variant="section">{shop.name}</Text>
                 {shop.city && (
-                  <Text color="secondary">
-                    {t('city.name', { name: shop.city.name, uf: shop.city.uf })}
-                  </Text>
+                  <Text color="secondary">{formatCity(shop.city)}</Text>
                 )}
               </Stack>
             </Card>

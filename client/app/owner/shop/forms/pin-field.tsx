@@ -5,12 +5,13 @@ import { doubtfulPinKm } from '@aprumo/domain/shop-setup';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../../components/badge';
 import { Banner } from '../../../../components/banner';
 import { Button } from '../../../../components/button';
 import { Card } from '../../../../components/card';
 import { Field } from '../../../../components/field';
+import { LocationWarning } from '../../../../components/location-warning';
 import { Text } from '../../../../components/text';
 import { useService } from '../../../../services/services';
 import { radii } from '../../../../theme/tokens';
@@ -72,20 +73,7 @@ export function PinField({
             })}
           />
         )}
-        {failure && (
-          <Banner
-            tone="warning"
-            message={t(`shop.pin.${failure}`)}
-            action={
-              failure === 'blocked'
-                ? {
-                    label: t('shop.pin.settings'),
-                    onPress: () => Linking.openSettings(),
-                  }
-                : undefined
-            }
-          />
-        )}
+        {failure && <LocationWarning failure={failure} />}
         <Button
           label={t('shop.pin.here')}
           icon="navigation"

@@ -1,0 +1,108 @@
+import type { ListedShop } from '@aprumo/domain/api/shop-search';
+import { spreadOf, type Point } from '@aprumo/domain/geo';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/badge';
+import { Button } from '../../../components/button';
+import { frame } from '../../../components/screen-styles';
+import type { PagedQuery } from '../../../hooks/use-api-query';
+import type { MapView as MapComponent } from '../../../services/map';
+import { shadows, space } from '../../../theme/tokens';
+import { ShopCard } from './shop-card';
+
+interface ShopMapProps {
+  MapView: MapComponent;
+  shops: ListedShop[];
+  here?: Point;
+  paging: PagedQuery<ListedShop>['paging'];
+}
+
+/** Room around the outermost pins. */
+const MARGIN = 1.3;
+const CLOSEST_RADIUS_KM = 0.8;
+
+export function ShopMap({
+  MapView,
+  shops,
+  here,
+  paging,
+}: ShopMapProps): ReactElement {
+  const { t } = useTranslation();
+  const [tappedId, setTappedId] = useState<string>();
+  const { center, radiusKm } = spreadOf(shops);
+  const tapped = shops.find(({ id }) => id === tappedId);
+  // Shops still pinned at their city's point hide each other.
+  const underPin = shops.filter(
+    ({ lat, lng }) => lat === tapped?.lat && lng === tapped.lng,
+  );
+
+  function tap(id?: string): void {
+    Keyboard.dismiss();
+    setTappedId(id);
+  }
+
+  return (
+    <View testID="map" style={frame.fill}>
+      <MapView
+        label={t('discover.map')}
+        center={center}
+        radiusKm={Math.max(CLOSEST_RADIUS_KM, radiusKm * MARGIN)}
+        pins={shops.map((shop) => ({
+          id: shop.id,
+          title: shop.name,
+          point: shop,
+        }))}
+        selectedId={tappedId}
+        here={here}
+        onPinPress={tap}
+        onPick={() => tap()}
+      />
+      {paging.hasMore && (
+        <Button
+          variant="outline"
+          small
+          label={t('discover.morePins')}
+          busy={paging.loadingMore}
+          onPress={paging.onLoadMore}
+          style={styles.more}
+        />
+      )}
+      {tapped && (
+        <ScrollView
+          style={styles.cards}
+          contentContainerStyle={styles.cardsContent}
+        >
+          {!tapped.pinExact && (
+            <Badge
+              tone="warning"
+              icon="map-pin"
+              label={t('shopProfile.location.approximate')}
+            />
+          )}
+          {underPin.map((shop) => (
+            <ShopCard key={shop.id} shop={shop} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: {
+    position: 'absolute',
+    top: space.md,
+    alignSelf: 'center',
+    boxShadow: shadows.raised,
+  },
+  // Clear of the corner where Google's logo has to stay in view.
+  cards: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: space.xl,
+    maxHeight: '55%',
+  },
+  cardsContent: { gap: space.sm, padding: space.md },
+});
