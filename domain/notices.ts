@@ -12,6 +12,11 @@ export const visitNoticeKinds = [
 
 export const noticeKinds = [
   ...visitNoticeKinds,
+  'barber_joined',
+  'barber_left',
+  'barber_away',
+  'barber_deactivated',
+  'barber_reactivated',
   'reminder',
   'time_opened',
   'payout_made',

@@ -68,13 +68,11 @@ export const cents = (max: number, min = 0): z.ZodInt =>
     .min(min)
     .refine((value) => value <= max, problem('money_too_big', { limit: max }));
 
-/** From 0 to 100, with up to two decimals. */
+/** From 0 to 100, with up to two decimals: a number, or as typed. */
 export const percent = z
-  .number()
-  .refine(
-    (value) => parsePercent(String(value)).ok,
-    problem('percent_invalid'),
-  );
+  .union([z.number(), z.string()])
+  .transform((value) => String(value))
+  .pipe(typed(parsePercent));
 
 export const period = z
   .object({ from: day, to: day })

@@ -62,6 +62,7 @@ export const inviteErrors = {
   invite_used: [422, 'This invite was already used.'],
   invite_expired: [422, 'This invite expired after 7 days.'],
   invite_revoked: [422, 'The shop withdrew this invite.'],
+  already_on_team: [422, 'This account is already a barber of this shop.'],
   invite_own_shop: [422, 'An owner joins their own team without an invite.'],
   too_many_invite_tries: [
     429,

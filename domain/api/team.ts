@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { wallMinuteAt } from '../days';
 import { limits } from '../limits';
 import { barberStates } from '../team';
-import { parsePercent } from '../typed/numbers';
 import type { Calls, Errors } from './call';
 import * as f from './fields';
 import { dayHours, weekHours } from './hours';
@@ -66,10 +65,7 @@ export const teamCalls = {
       .object({
         displayName: f.name,
         active: z.boolean(),
-        commissionPct: z
-          .union([z.number(), z.string()])
-          .transform((percent) => String(percent))
-          .pipe(f.typed(parsePercent)),
+        commissionPct: f.percent,
         serviceIds: z.array(f.id).min(1).max(limits.activeServices).nullable(),
         hours: weekHours.nullable(),
       })

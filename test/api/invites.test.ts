@@ -136,11 +136,13 @@ describe('an invite', () => {
     );
   });
 
-  test('stays pending when its owner, or a barber active elsewhere, tries it', async () => {
+  test('stays pending when its owner, or an active barber, tries it', async () => {
     const shop = await openShop(server, { ownerIsBarber: false });
     const sent = await invite(shop);
     const employed = await hireBarber(server, await openShop(server));
     expect(outcome(await accept(shop.owner, sent))).toBe('422 invite_own_shop');
+    const colleague = await hireBarber(server, shop);
+    expect(outcome(await accept(colleague, sent))).toBe('422 already_on_team');
     expect(outcome(await accept(employed, sent))).toBe('422 already_barber');
     expect(await stateOf(sent)).toBe('pending');
   });

@@ -171,6 +171,31 @@ describe('the team', () => {
     );
   });
 
+  test('tells owner and barber what the other did', async () => {
+    const { shop, barber, barberId, change } = await shopWithBarber();
+    const kinds = async (person) =>
+      (await person.must.get('/notices')).items
+        .map(({ kind }) => kind)
+        .filter((kind) => kind.startsWith('barber_'))
+        .reverse();
+    await walkIn(barber.must, shop, '10:00', { barberId });
+    await blockTime(barber.must, shop, barberId, { from: TOMORROW });
+    await blockTime(barber.must, shop, barberId);
+    await change({ active: false });
+    await change({ active: false });
+    await change({ active: true });
+    await barber.must.post(`${shop.path}/leave`);
+    expect(await kinds(shop.owner)).toEqual([
+      'barber_joined',
+      'barber_away',
+      'barber_left',
+    ]);
+    expect(await kinds(barber)).toEqual([
+      'barber_deactivated',
+      'barber_reactivated',
+    ]);
+  });
+
   test('lets the owner start, stop and start cutting in the same column', async () => {
     const shop = await openShop(server, { ownerIsBarber: false });
     const start = () => shop.owner.must.post(`${shop.path}/owner-chair`);

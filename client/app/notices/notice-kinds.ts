@@ -16,6 +16,10 @@ function openVisit(notice: Notice): void {
   else openAgenda(notice, appointmentId);
 }
 
+function openBarber({ barberId }: Notice): void {
+  if (barberId) nav.go('Barber', { barberId });
+}
+
 function openTime({ shopId, serviceIds, barberId, date, time }: Notice): void {
   nav.go('Booking', {
     shopId,
@@ -55,6 +59,15 @@ export const kindsOfNotice: Record<NoticeKind, KindOfNotice> = {
     tone: 'shop',
     open: () => nav.go('Account'),
   },
+  barber_joined: { icon: 'user-check', tone: 'success', open: openBarber },
+  barber_left: { icon: 'user-minus', tone: 'warning', open: openBarber },
+  barber_away: {
+    icon: 'alert-triangle',
+    tone: 'warning',
+    open: () => nav.go('FlaggedVisits'),
+  },
+  barber_deactivated: { icon: 'user-x', tone: 'neutral', open: openAgenda },
+  barber_reactivated: { icon: 'user-check', tone: 'success', open: openAgenda },
   reminder: { icon: 'bell', tone: 'customer', open: openVisit },
   payout_made: { icon: 'dollar-sign', tone: 'success', open: openPayout },
   payout_undone: { icon: 'rotate-ccw', tone: 'warning', open: openPayout },

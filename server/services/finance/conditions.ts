@@ -3,6 +3,7 @@ import { between, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { appointments } from '../../models/appointments';
 import { expenses } from '../../models/expenses';
+import { isLeftOpen } from '../home/open-visits';
 
 // Every figure, list and file of money selects its rows with these, so they agree.
 // The statuses are written out, so that the partial indexes are used.
@@ -14,9 +15,8 @@ const visitsIn = ({ shop }: StaffContext, { from, to }: DayRange): SQL =>
 export const completedIn = (ctx: StaffContext, period: DayRange): SQL =>
   sql`${visitsIn(ctx, period)} and ${appointments.status} = 'completed'`;
 
-/** The visits that are over, but which nobody has closed. */
 export const leftOpenIn = (ctx: StaffContext, period: DayRange): SQL =>
-  sql`${visitsIn(ctx, period)} and ${appointments.status} = 'booked' and ${appointments.end} <= ${ctx.now}`;
+  sql`${visitsIn(ctx, period)} and ${isLeftOpen(ctx)}`;
 
 export const spentIn = ({ shop }: StaffContext, { from, to }: DayRange): SQL =>
   sql`${expenses.shopId} = ${shop.id} and ${between(expenses.date, from, to)}`;

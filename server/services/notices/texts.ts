@@ -63,6 +63,26 @@ export const texts: Record<NoticeKind, (phrases: Phrases) => NoticeText> = {
     title: 'Barbearia transferida',
     body: `${barber} assumiu ${shop}. Se você assina o Premium, cancele na loja de aplicativos.`,
   }),
+  barber_joined: ({ barber }) => ({
+    title: 'Convite aceito',
+    body: `${barber} entrou para a equipe e já pode receber agendamentos.`,
+  }),
+  barber_left: ({ barber }) => ({
+    title: 'Um barbeiro saiu da equipe',
+    body: `${barber} saiu da equipe. Veja se há agendamentos para remanejar.`,
+  }),
+  barber_away: ({ barber, day }) => ({
+    title: 'Agendamentos para remanejar',
+    body: `${barber} bloqueou um período com clientes agendados. Começa ${day}.`,
+  }),
+  barber_deactivated: ({ shop }) => ({
+    title: 'Sua agenda foi desativada',
+    body: `Você não recebe mais agendamentos em ${shop}. Seu histórico continua no app.`,
+  }),
+  barber_reactivated: ({ shop }) => ({
+    title: 'Sua agenda foi reativada',
+    body: `Os clientes já podem agendar com você em ${shop}.`,
+  }),
   reminder: ({ when, shop, services, barber }) => ({
     title: 'Lembrete do seu horário',
     body: `${services} ${when}, em ${shop}, com ${barber}.`,

@@ -7,9 +7,11 @@ import type { StaffContext } from '../../context';
 import { barbers, type Barber } from '../../models/barbers';
 import { services } from '../../models/services';
 import { Refusal } from '../../refusal';
+import { notify } from '../notices/notify';
 import { scheduleChanged } from '../schedule/changes';
 import { reachBarber, requirePremium } from '../shops/access';
 import { checkTeamSize, readBarber } from './members';
+import { tellOwner } from './notices';
 import { seatOwner } from './owner-chair';
 
 type Update = 'PATCH /shops/:shopId/barbers/:barberId';
@@ -58,6 +60,14 @@ export async function updateBarber(
     })
     .where(eq(barbers.id, id));
   if (reactivating) await checkTeamSize(ctx);
+  if (changes.active === !barber.active) {
+    await notify(ctx, {
+      userId: barber.userId,
+      audience: 'barber',
+      kind: reactivating ? 'barber_reactivated' : 'barber_deactivated',
+      shopId: barber.shopId,
+    });
+  }
 
   const affectedVisits = await scheduleChanged(ctx, ctx.shop);
   return { ...(await readBarber(ctx, id)), affectedVisits };
@@ -79,5 +89,6 @@ export async function leaveTeam(ctx: StaffContext): Promise<number> {
     .update(barbers)
     .set({ active: false, leftAt: role === 'owner' ? null : ctx.now })
     .where(eq(barbers.id, barberId));
+  await tellOwner(ctx, ctx.shop, { kind: 'barber_left', barberId });
   return scheduleChanged(ctx, ctx.shop);
 }

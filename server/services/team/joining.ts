@@ -14,6 +14,7 @@ import { refund, spend, type RateLimit } from '../auth/rate-limits';
 import { photoOf } from '../photos/urls';
 import { scheduleChanged } from '../schedule/changes';
 import { lockShop } from '../shops/access';
+import { tellOwner } from './notices';
 
 const misses = { hours: 1, refusal: 'too_many_invite_tries' } as const;
 const BY_ADDRESS = { ...misses, name: 'invite-address', points: 60 };
@@ -67,12 +68,12 @@ export async function tryInviteCode(
 
 /**
  * A returning barber gets their old membership back, with its history and
- * money, and with whatever the owner set up on the invite.
+ * money, and with whatever the owner set up on the invite. Returns its id.
  */
 async function takePlace(
   { db, user, now }: UserContext,
   invited: Barber,
-): Promise<void> {
+): Promise<string> {
   const [returning] = await db
     .update(barbers)
     .set({
@@ -102,6 +103,7 @@ async function takePlace(
         : { userId: user.id, active: true, joinedAt: now },
     )
     .where(eq(barbers.id, invited.id));
+  return (returning ?? invited).id;
 }
 
 export async function acceptInvite(
@@ -114,7 +116,10 @@ export async function acceptInvite(
   if (state !== 'pending') throw new Refusal(`invite_${state}`);
   if (shop.ownerId === ctx.user.id) throw new Refusal('invite_own_shop');
   const { membership } = await readMe(ctx, ctx.user.id);
-  if (membership?.active) throw new Refusal('already_barber');
+  if (membership?.active) {
+    const here = membership.shop.id === shop.id;
+    throw new Refusal(here ? 'already_on_team' : 'already_barber');
+  }
 
   const used = await ctx.db
     .update(invites)
@@ -125,7 +130,8 @@ export async function acceptInvite(
     .select()
     .from(barbers)
     .where(eq(barbers.id, found(used).barberId));
-  await takePlace(ctx, found(invited));
+  const barberId = await takePlace(ctx, found(invited));
+  await tellOwner(ctx, shop, { kind: 'barber_joined', barberId });
   await scheduleChanged(ctx, shop);
   return readMe(ctx, ctx.user.id);
 }

@@ -10,6 +10,7 @@ import { timeOff } from '../../models/barbers';
 import { Refusal } from '../../refusal';
 import { scheduleChanged } from '../schedule/changes';
 import { reachBarber } from '../shops/access';
+import { tellOwner } from './notices';
 
 type Add = 'POST /shops/:shopId/barbers/:barberId/time-off';
 
@@ -61,10 +62,15 @@ export async function addTimeOff(
     .insert(timeOff)
     .values({ barberId, start: wallMinuteAt(from, startTime), end, reason })
     .returning();
-  return {
-    ...timeOffView(found(added)),
-    affectedVisits: await scheduleChanged(ctx, ctx.shop),
-  };
+  const affectedVisits = await scheduleChanged(ctx, ctx.shop);
+  if (affectedVisits > 0) {
+    await tellOwner(ctx, ctx.shop, {
+      kind: 'barber_away',
+      barberId,
+      facts: { date: from },
+    });
+  }
+  return { ...timeOffView(found(added)), affectedVisits };
 }
 
 export async function removeTimeOff(
