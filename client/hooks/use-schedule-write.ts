@@ -1,11 +1,12 @@
 import type { Reply } from '@aprumo/domain/api/types';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../components/overlays/store';
 import { useConfirm } from '../components/use-confirm';
 import type { CallInput, WriteName } from '../services/api/call-input';
 import { useApi } from './use-api';
 import { useWrite, type Write, type WriteOptions } from './use-api-mutation';
-import { useWorkplace } from './use-workplace';
+import { PostContext } from './use-workplace';
 
 type Affecting = { affectedVisits: number };
 type ScheduleWriteName = {
@@ -29,7 +30,8 @@ export function useScheduleWrite<Name extends ScheduleWriteName>(
   { question, onSuccess, ...options }: Options<Name> = {},
 ): Write<Reply<Name> | null, CallInput<Name>> {
   const { t } = useTranslation();
-  const { role } = useWorkplace();
+  // A barber also leaves the team from screens outside the staff portals.
+  const role = use(PostContext)?.role ?? 'barber';
   const api = useApi();
   const confirm = useConfirm();
 

@@ -8,6 +8,7 @@ import { Section } from '../../components/section';
 import { useMe } from '../../hooks/use-me';
 import { useSignedIn } from '../../services/session';
 import { GuestPrompt } from '../auth/guest-prompt';
+import { LeaveTeamRow } from '../barber/leave-team-row';
 import { routes, type RouteName, type ScreenProps } from '../navigation/routes';
 import { AccessRows } from './access-rows';
 import { ProfileCard } from './profile-card';
@@ -31,6 +32,7 @@ function Account({ me }: { me: Me }): ReactElement {
       <Section title={t('account.settings')}>
         <SettingsRows />
       </Section>
+      {employed && <LeaveTeamRow shop={membership.shop} />}
       <SignOutButton />
     </>
   );

@@ -41,6 +41,7 @@ export type RouteParams = {
   More: undefined;
   Barber: { barberId: string };
   FlaggedVisits: undefined;
+  OpenVisits: undefined;
   Clients: undefined;
   Client: { clientId: string };
   Services: undefined;
@@ -126,6 +127,7 @@ export const routes: Record<RouteName, Route> = {
   More: { path: 'loja/mais', portal: 'owner', tab: 'more' },
   Barber: { path: 'loja/equipe/:barberId', portal: 'owner' },
   FlaggedVisits: { path: 'loja/pendencias', portal: 'owner' },
+  OpenVisits: { path: 'loja/em-aberto', portal: 'owner' },
   Clients: { path: 'loja/clientes', portal: 'owner' },
   Client: { path: 'loja/clientes/:clientId', portal: 'owner' },
   Services: { path: 'loja/servicos', portal: 'owner' },

@@ -22,6 +22,7 @@ import { CommissionsScreen } from '../owner/finance/commissions-screen';
 import { FinanceScreen } from '../owner/finance/finance-screen';
 import { LedgerScreen } from '../owner/finance/ledger-screen';
 import { StatementScreen } from '../owner/finance/statement-screen';
+import { OpenVisitsScreen } from '../owner/home/open-visits-screen';
 import { OwnerHomeScreen } from '../owner/home/owner-home-screen';
 import { MoreScreen } from '../owner/more-screen';
 import { PlanScreen } from '../owner/plan/plan-screen';
@@ -68,6 +69,7 @@ const screens: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   More: MoreScreen,
   NoticeSettings: NoticeSettingsScreen,
   Notices: NoticesScreen,
+  OpenVisits: OpenVisitsScreen,
   OwnerHome: OwnerHomeScreen,
   Ownership: OwnershipScreen,
   Plan: PlanScreen,

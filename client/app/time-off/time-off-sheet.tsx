@@ -1,6 +1,6 @@
 import { DAY_MIN, minutesOf, timeOf, type Day } from '@aprumo/domain/days';
 import { limits } from '@aprumo/domain/limits';
-import type { FieldProblem, Parsed } from '@aprumo/domain/typed/parsed';
+import { readForm } from '@aprumo/domain/typed/form';
 import { parseEndTime, parseTime } from '@aprumo/domain/typed/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ import { TextField } from '../../components/text-field';
 import { toast } from '../../components/toast';
 import { TimeField } from '../../components/typed-fields';
 import { WriteError } from '../../components/write-error';
+import { useDraft } from '../../hooks/use-draft';
+import { useProblems } from '../../hooks/use-problems';
 import { useScheduleWrite } from '../../hooks/use-schedule-write';
 import { useWorkplace } from '../../hooks/use-workplace';
 
@@ -41,18 +43,13 @@ export function TimeOffSheet({
   const { t } = useTranslation();
   const { shopId, today } = useWorkplace();
   const [extent, setExtent] = useState(EXTENTS[time ? 0 : 1]);
-  const [initial] = useState({
+  const { draft, change, dirty } = useDraft({
     from: date ?? today,
     to: date ?? today,
     startTime: time ?? '',
     endTime: time ? hourAfter(time) : '',
     reason: '',
   });
-  const [form, setForm] = useState(initial);
-  const [tried, setTried] = useState(false);
-  const edit = (changes: Partial<typeof form>): void =>
-    setForm((current) => ({ ...current, ...changes }));
-
   const save = useScheduleWrite(
     'POST /shops/:shopId/barbers/:barberId/time-off',
     {
@@ -63,30 +60,33 @@ export function TimeOffSheet({
     },
   );
 
-  const start = parseTime(form.startTime);
-  const end = parseEndTime(form.endTime);
-  const problem = (typed: Parsed<string>): FieldProblem | undefined =>
-    tried && !typed.ok ? typed : undefined;
+  const { errorOf, submit } = useProblems(save.fieldError);
 
-  function submit(): void {
-    const params = { shopId, barberId };
-    const { from, to, reason } = form;
-    setTried(true);
-    if (extent === 'days') {
-      save.mutate({ params, body: { from, to, reason } });
-    } else if (start.ok && end.ok) {
-      const times = { startTime: start.value, endTime: end.value };
-      save.mutate({ params, body: { from, to: from, reason, ...times } });
-    }
+  function send(): void {
+    const { from, to, reason } = draft;
+    const form = readForm((field) =>
+      extent === 'days'
+        ? { from, to, reason }
+        : {
+            from,
+            to: from,
+            startTime: field('startTime', parseTime(draft.startTime)),
+            endTime: field('endTime', parseEndTime(draft.endTime)),
+            reason,
+          },
+    );
+    submit(form, (body) => save.mutate({ params: { shopId, barberId }, body }));
   }
 
   const firstDay = (
     <DateField
       label={t(extent === 'days' ? 'team.timeOff.from' : 'team.timeOff.day')}
-      value={form.from}
+      value={draft.from}
       min={today}
-      error={save.fieldError('from')}
-      onChange={(from) => edit({ from, to: from > form.to ? from : form.to })}
+      error={errorOf('from')}
+      onChange={(from) =>
+        change({ from, to: from > draft.to ? from : draft.to })
+      }
     />
   );
 
@@ -94,15 +94,15 @@ export function TimeOffSheet({
     <Sheet
       title={t('team.timeOff.title')}
       subtitle={barberName}
-      dirty={JSON.stringify(form) !== JSON.stringify(initial)}
+      dirty={dirty}
       onClose={onClose}
       footer={
         <>
-          <WriteError write={save} fields={Object.keys(form)} />
+          <WriteError write={save} fields={Object.keys(draft)} />
           <Button
             label={t('team.timeOff.submit')}
             busy={save.isPending}
-            onPress={submit}
+            onPress={send}
           />
         </>
       }
@@ -120,10 +120,10 @@ export function TimeOffSheet({
           {firstDay}
           <DateField
             label={t('team.timeOff.to')}
-            value={form.to}
-            min={form.from}
-            error={save.fieldError('to')}
-            onChange={(to) => edit({ to })}
+            value={draft.to}
+            min={draft.from}
+            error={errorOf('to')}
+            onChange={(to) => change({ to })}
           />
         </Grid>
       ) : (
@@ -132,15 +132,15 @@ export function TimeOffSheet({
           <Grid>
             <TimeField
               label={t('team.timeOff.startTime')}
-              value={form.startTime}
-              error={problem(start)}
-              onChangeText={(startTime) => edit({ startTime })}
+              value={draft.startTime}
+              error={errorOf('startTime')}
+              onChangeText={(startTime) => change({ startTime })}
             />
             <TimeField
               label={t('team.timeOff.endTime')}
-              value={form.endTime}
-              error={problem(end) ?? save.fieldError('endTime')}
-              onChangeText={(endTime) => edit({ endTime })}
+              value={draft.endTime}
+              error={errorOf('endTime')}
+              onChangeText={(endTime) => change({ endTime })}
             />
           </Grid>
         </>
@@ -151,9 +151,9 @@ export function TimeOffSheet({
         hint={t('team.timeOff.reasonHint')}
         optional
         maxLength={limits.nameLength}
-        value={form.reason}
-        error={save.fieldError('reason')}
-        onChangeText={(reason) => edit({ reason })}
+        value={draft.reason}
+        error={errorOf('reason')}
+        onChangeText={(reason) => change({ reason })}
       />
     </Sheet>
   );

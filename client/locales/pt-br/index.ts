@@ -22,3 +22,6 @@ export { appointments } from './appointments';
 export { booking } from './booking';
 export { discover } from './discover';
 export { shopProfile } from './shop-profile';
+export { invites } from './invites';
+export { home } from './home';
+export { clients } from './clients';

@@ -21,15 +21,16 @@ export const team = {
     visits_other: '{{count}} atendimentos hoje',
     away: 'Não trabalha hoje',
     occupancy: 'Ocupação de hoje',
+    busy: '{{percent}} ocupado',
   },
   empty: {
     title: 'Monte sua equipe',
+    action: 'Enviar o primeiro convite',
     message:
       'Cada barbeiro entra com o próprio login e vê só a própria agenda.',
   },
   ownChair: {
     title: 'Eu também atendo',
-    hint: 'Os clientes podem agendar com você.',
     started: 'Você já aparece para os clientes',
     start: 'Voltar a atender',
     stop: 'Parar de atender',
@@ -42,17 +43,16 @@ export const team = {
     title: 'Barbeiro',
     gone: 'Este barbeiro não está na equipe',
     seeTeam: 'Ver a equipe',
-    photo: 'Foto',
+    profile: 'Nome e foto',
     name: 'Nome na agenda',
     nameHint: 'É assim que os clientes veem na hora de agendar.',
-    deactivate: 'Desativar barbeiro',
-    deactivateTitle: 'Desativar {{name}}?',
-    deactivateMessage:
+    stop: 'Desativar barbeiro',
+    stopTitle: 'Desativar {{name}}?',
+    stopMessage:
       'Os clientes deixam de agendar com essa pessoa. O histórico fica guardado, e você pode reativar quando quiser.',
-    deactivateConfirm: 'Desativar',
-    deactivated: 'Barbeiro desativado',
-    reactivate: 'Reativar barbeiro',
-    reactivated: 'De volta à agenda',
+    stopped: 'Barbeiro desativado',
+    start: 'Reativar barbeiro',
+    started: 'De volta à agenda',
     inviteAgain: 'Convidar de novo',
     leftHint:
       'Quem sai da equipe só volta aceitando um novo convite. O histórico continua guardado.',
@@ -67,6 +67,7 @@ export const team = {
   hours: {
     title: 'Horário de trabalho',
     shop: 'O mesmo da barbearia',
+    shopHint: 'Desligue para definir dias, horas e intervalo próprios.',
     ownHint: 'Só vale dentro do horário em que a barbearia abre.',
     own: 'Horário próprio: {{days}}',
     none: 'Nenhum dia de trabalho',
@@ -118,7 +119,7 @@ export const team = {
     confirm: 'Salvar mesmo assim',
   },
   leave: {
-    row: 'Sair da equipe',
+    action: 'Sair da equipe',
     title: 'Sair da equipe de {{shop}}?',
     message:
       'Você deixa de receber agendamentos e continua vendo seu histórico. Para voltar, só com um novo convite.',

@@ -1,1 +1,75 @@
-export const OwnerHomeScreen = (): null => null;
+import type { Appointment } from '@aprumo/domain/api/appointments';
+import type { Home } from '@aprumo/domain/api/home';
+import { firstName } from '@aprumo/domain/format/text';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/card';
+import { IconRow } from '../../../components/detail-rows';
+import { QueryView } from '../../../components/query-view';
+import { TabScreen } from '../../../components/screen';
+import { Section } from '../../../components/section';
+import { useMe } from '../../../hooks/use-me';
+import { useHome } from '../../../hooks/use-team';
+import { useWorkplace } from '../../../hooks/use-workplace';
+import { nav } from '../../navigation/nav';
+import { NoticeBell } from '../../notices/notice-bell';
+import { VisitRow } from '../../visit/visit-row';
+import { VisitSheet } from '../../visit/visit-sheet';
+import { InviteSheet } from '../team/invite-sheet';
+import { Activity } from './activity';
+import { Attention } from './attention';
+import { DayFigures } from './day-figures';
+import { QuickActions } from './quick-actions';
+import { SetupSteps } from './setup-steps';
+
+function NextVisits({ home, onOpen }: { home: Home; onOpen: (visit: Appointment) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useWorkplace();
+  return (
+    <Section title={t('home.next')} action={{ label: t('home.seeAgenda'), onPress: () => nav.go('Agenda', { date: today }) }}>
+      {home.next.map((visit) => (
+        <VisitRow key={visit.id} visit={visit} showBarber showDate={visit.date !== today} onPress={() => onOpen(visit)} />
+      ))}
+      {home.next.length === 0 && (
+        <Card>
+          <IconRow icon="calendar" color="secondary">
+            {t('home.nobodyNext')}
+          </IconRow>
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+export function OwnerHomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { shop } = useWorkplace();
+  const name = firstName(useMe().data?.name ?? '');
+  const day = useHome();
+  const [open, setOpen] = useState<Appointment | null>(null);
+  const [inviting, setInviting] = useState(false);
+  const invite = (): void => setInviting(true);
+  return (
+    <TabScreen
+      title={name ? t('home.greeting', { name }) : t('home.greetingPlain')}
+      subtitle={shop.name}
+      actions={<NoticeBell />}
+      onRefresh={day.refetch}
+    >
+      <QueryView query={day}>
+        {(home) => (
+          <>
+            <DayFigures home={home} />
+            <Attention counts={home.attention} />
+            {(home.next.length > 0 || home.setup.length === 0) && <NextVisits home={home} onOpen={setOpen} />}
+            <SetupSteps steps={home.setup} onInvite={invite} />
+            <QuickActions onInvite={invite} />
+            <Activity events={home.activity} onOpen={setOpen} />
+          </>
+        )}
+      </QueryView>
+      {open && <VisitSheet visitId={open.id} visit={open} onClose={() => setOpen(null)} />}
+      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+    </TabScreen>
+  );
+}
