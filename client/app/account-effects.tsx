@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
+import { useReceiptRecovery } from '../hooks/use-billing';
 import { useMe } from '../hooks/use-me';
 import { useMyVisits } from '../hooks/use-my-visits';
 import { useService } from '../services/services';
@@ -31,5 +32,6 @@ export function AccountEffects(): null {
   useRereadOnPlanChange(
     me && [me.ownedShop?.tier, me.membership?.shop.tier].join(),
   );
+  useReceiptRecovery();
   return null;
 }

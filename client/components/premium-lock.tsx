@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, gradients, radii, space } from '../theme/tokens';
 import { Button } from './button';
 import { Card } from './card';
-import { Icon, IconCircle } from './icon';
+import { Icon, IconCircle, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Empty } from './states';
 import { Text } from './text';
@@ -28,6 +28,43 @@ export function PremiumBenefits(): ReactElement {
         </Row>
       ))}
     </Card>
+  );
+}
+
+interface PremiumHeroProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+export function PremiumHero({
+  icon,
+  title,
+  message,
+}: PremiumHeroProps): ReactElement {
+  return (
+    <LinearGradient
+      colors={gradients.shop}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.hero}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={24} color="inverse" />
+      </View>
+      <Text
+        variant="title"
+        role="heading"
+        aria-level={2}
+        color="inverse"
+        align="center"
+      >
+        {title}
+      </Text>
+      <Text color="inverseSoft" align="center">
+        {message}
+      </Text>
+    </LinearGradient>
   );
 }
 
@@ -82,28 +119,7 @@ export function PremiumLock({
   }
   return (
     <Stack>
-      <LinearGradient
-        colors={gradients.shop}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.hero}
-      >
-        <View style={styles.lock}>
-          <Icon name="lock" size={24} color="inverse" />
-        </View>
-        <Text
-          variant="title"
-          role="heading"
-          aria-level={2}
-          color="inverse"
-          align="center"
-        >
-          {title}
-        </Text>
-        <Text color="inverseSoft" align="center">
-          {offer}
-        </Text>
-      </LinearGradient>
+      <PremiumHero icon="lock" title={title} message={offer} />
       <PremiumBenefits />
       {upgrade}
     </Stack>
@@ -117,7 +133,7 @@ const styles = StyleSheet.create({
     padding: space.gutter,
     borderRadius: radii.lg,
   },
-  lock: {
+  icon: {
     padding: space.md,
     borderRadius: radii.pill,
     backgroundColor: colors.glass,

@@ -31,6 +31,7 @@ export const common = {
   withCount_one: '{{label}}, {{count}} novo',
   withCount_other: '{{label}}, {{count}} novos',
   loadFailed: 'Não foi possível carregar',
+  legal: { terms: 'Termos de uso', privacy: 'Privacidade' },
   offline: {
     plain: 'Sem conexão',
     saved: 'Sem conexão. Dados salvos em {{day}} às {{time}}.',

@@ -3,20 +3,20 @@ import type { billingErrors } from '@aprumo/domain/api/billing';
 export const plan = {
   title: 'Plano',
   free: 'Plano Grátis',
-  freeHint: 'Agendamentos ilimitados, sem pagar nada.',
+  freeHint: 'Agendamentos ilimitados',
   current: 'Atual',
   premium: 'Plano Premium',
   renews: 'Renova em {{day}}',
   ends: 'Vale até {{day}}',
-  included: 'Incluído no seu plano',
   offer: 'Com o Premium',
   period: { month: 'Mensal', year: 'Anual' },
   price: { month: '{{price}} por mês', year: '{{price}} por ano' },
-  renewal: 'Renovação automática. Cancele quando quiser.',
+  renewal: {
+    month: '{{price}} por mês, com renovação automática.',
+    year: '{{price}} por ano, com renovação automática.',
+  },
   terms:
     'A cobrança é feita na sua conta da loja de aplicativos e se repete a cada período, a menos que você cancele lá até 24 horas antes da renovação. Sem o Premium, a agenda continua grátis e seus dados ficam guardados.',
-  termsLink: 'Termos de uso',
-  privacyLink: 'Privacidade',
   notOnSale: 'O Premium ainda não está à venda na loja deste aparelho.',
   pricesFailed: 'Não conseguimos buscar os preços na loja de aplicativos.',
   billing: 'Cobrança',
@@ -41,22 +41,27 @@ export const plan = {
   },
   grace: {
     title: 'Pagamento em atraso',
-    message: 'A loja não conseguiu cobrar a renovação. Atualize o pagamento para manter o Premium.',
+    message:
+      'A loja não conseguiu cobrar a renovação. Atualize o pagamento para manter o Premium.',
     action: 'Atualizar pagamento',
   },
   on_hold: {
     title: 'Premium suspenso',
-    message: 'A loja não conseguiu cobrar a renovação. Atualize o pagamento e tudo volta como estava.',
+    message:
+      'A loja não conseguiu cobrar a renovação. Atualize o pagamento e tudo volta como estava.',
     action: 'Atualizar pagamento',
   },
   lapsed: {
     title: 'Seu Premium terminou',
-    message: 'Seus dados estão guardados. Assine de novo e tudo volta como estava.',
+    message:
+      'Seus dados estão guardados. Assine de novo e tudo volta como estava.',
   },
   errors: {
     not_genuine: 'A loja de aplicativos não confirmou esta compra.',
-    receipt_of_other_shop: 'A assinatura desta conta da loja é de outra barbearia.',
+    receipt_of_other_shop:
+      'A assinatura desta conta da loja é de outra barbearia.',
     store_not_set_up: 'O Premium ainda não está à venda nesta loja.',
-    store_unreachable: 'A loja de aplicativos não respondeu. Tente novamente em instantes.',
+    store_unreachable:
+      'A loja de aplicativos não respondeu. Tente novamente em instantes.',
   } satisfies Record<keyof typeof billingErrors, string>,
 } as const;

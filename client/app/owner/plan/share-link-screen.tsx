@@ -1,1 +1,105 @@
-export const ShareLinkScreen = (): null => null;
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { Row, Stack } from '../../../components/layout';
+import { ListRow, RowGroup } from '../../../components/list-row';
+import { PremiumHero } from '../../../components/premium-lock';
+import { Locked, QueryView } from '../../../components/query-view';
+import { Screen } from '../../../components/screen';
+import { Section } from '../../../components/section';
+import { Text } from '../../../components/text';
+import { toast } from '../../../components/toast';
+import { useApiQuery } from '../../../hooks/use-api-query';
+import { useWorkplace } from '../../../hooks/use-workplace';
+import { useService } from '../../../services/services';
+
+const TIPS = [
+  ['whatsApp', 'message-circle'],
+  ['instagram', 'instagram'],
+  ['google', 'map-pin'],
+] as const;
+
+function LinkToShare({ url }: { url: string }): ReactElement {
+  const { t } = useTranslation();
+  const { shop } = useWorkplace();
+  const sharing = useService('sharing');
+
+  async function copy(): Promise<void> {
+    await setStringAsync(url);
+    toast.success(t('link.copied'));
+  }
+
+  return (
+    <>
+      <Stack>
+        <PremiumHero
+          icon="link"
+          title={t('link.heading')}
+          message={t('link.hint')}
+        />
+        <Card>
+          <Stack gap="xxs">
+            <Text variant="caption">{t('link.yours')}</Text>
+            <Text variant="card" color="accent" selectable>
+              {url}
+            </Text>
+          </Stack>
+          <Row gap="sm" wrap>
+            <Button
+              label={t('common.copy')}
+              icon="copy"
+              variant="soft"
+              small
+              grow
+              onPress={copy}
+            />
+            <Button
+              label={t('common.share')}
+              icon="share-2"
+              small
+              grow
+              onPress={() =>
+                sharing.shareText(t('link.message', { shop: shop.name, url }))
+              }
+            />
+          </Row>
+        </Card>
+      </Stack>
+      <Section title={t('link.where')}>
+        <RowGroup>
+          {TIPS.map(([tip, icon]) => (
+            <ListRow
+              key={tip}
+              icon={icon}
+              title={t(`link.tips.${tip}.title`)}
+              subtitle={t(`link.tips.${tip}.subtitle`)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </>
+  );
+}
+
+export function ShareLinkScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { shopId, premium } = useWorkplace();
+  const link = useApiQuery(
+    'GET /shops/:shopId/link',
+    { params: { shopId } },
+    { enabled: premium, saved: true },
+  );
+  return (
+    <Screen title={t('link.title')}>
+      {premium ? (
+        <QueryView query={link}>
+          {({ url }) => <LinkToShare url={url} />}
+        </QueryView>
+      ) : (
+        <Locked />
+      )}
+    </Screen>
+  );
+}
