@@ -3,12 +3,14 @@ import { startWorker } from '@aprumo/server/jobs/worker';
 import { pino } from 'pino';
 import { devDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
+import { devSite } from './server/site';
 
 const databaseUrl = devDatabaseUrl();
 const server = await startDevServer({
   databaseUrl,
   photoDirectory: fileURLToPath(new URL('../.data/photos', import.meta.url)),
   log: pino({ level: process.env.LOG_LEVEL || 'warn' }),
+  pages: devSite,
   host: process.env.API_HOST,
   port: Number(process.env.API_PORT ?? 3000),
   config: { publicUrl: process.env.PUBLIC_URL ?? '' },

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { pino } from 'pino';
 import { driverError } from './database/failures';
 import { createApp } from './http/app';
@@ -6,9 +7,11 @@ import { startWorker } from './jobs/worker';
 import { describeError } from './log';
 import { closeRuntime, openRuntime } from './runtime';
 import { SettingsError, readSettings } from './settings';
+import { publicSite } from './site/site';
 import { realAdapters } from './startup/adapters';
 import { httpsOnly, listen } from './startup/listener';
 
+const SITE = join(import.meta.dirname, 'site');
 const SHUTDOWN_MS = 20_000;
 
 async function start(): Promise<void> {
@@ -30,6 +33,7 @@ async function start(): Promise<void> {
       early
         .set('trust proxy', settings.trustedProxies)
         .use(httpsOnly(publicUrl)),
+    after: (late) => late.use(publicSite(runtime, settings.site, SITE)),
   });
   const worker = await startWorker(runtime);
   const listener = await listen(app, settings);

@@ -14,6 +14,7 @@ const PROBE_EVERY_MS = 3000;
 
 /** Public, and kept so that a sign-in lapsing at Confirm loses no choice. */
 const BOOKING_READS: ReadName[] = [
+  'GET /links/:slug',
   'GET /shops/:shopId',
   'GET /shops/:shopId/availability',
 ];

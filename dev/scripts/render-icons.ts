@@ -47,3 +47,12 @@ for (const [name, icon] of Object.entries(icons)) {
     .png({ compressionLevel: 9 })
     .toFile(fileURLToPath(file));
 }
+
+// The public site shows the icon too, and in the previews of its links.
+await sharp(
+  fileURLToPath(new URL('../../client/assets/icon.png', import.meta.url)),
+)
+  .resize(320)
+  .toFile(
+    fileURLToPath(new URL('../../web/public/static/icon.png', import.meta.url)),
+  );

@@ -1,4 +1,5 @@
 export const link = {
+  appName: 'Aprumo',
   title: 'Link de agendamento',
   heading: 'Sua agenda em um link',
   hint: 'O cliente toca, escolhe o horário e pronto. Funciona até para quem não tem o app.',
@@ -20,7 +21,7 @@ export const link = {
   appOnly: {
     title: 'Agendamento somente pelo app',
     message:
-      '{{shop}} não recebe agendamentos por este link no momento, mas continua atendendo pelo app Aprumo.',
+      'Esta barbearia não recebe agendamentos por este link no momento, mas continua atendendo pelo app Aprumo.',
     seeShop: 'Ver barbearia',
   },
   unknown: {

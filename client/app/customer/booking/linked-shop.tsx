@@ -1,0 +1,68 @@
+import type { ShopProfile } from '@aprumo/domain/api/shops';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../../components/button';
+import { QueryView } from '../../../components/query-view';
+import { Screen } from '../../../components/screen';
+import { Empty } from '../../../components/states';
+import { useApiQuery } from '../../../hooks/use-api-query';
+
+export function UnknownLink({ wayOut }: { wayOut: Action }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('link.appName')}>
+      <Empty
+        icon="link-2"
+        title={t('link.unknown.title')}
+        message={t('link.unknown.message')}
+        action={wayOut}
+      />
+    </Screen>
+  );
+}
+
+interface LinkedShopProps {
+  slug: string;
+  /** Offered when the link leads to no shop. */
+  wayOut: Action;
+  children: (shop: ShopProfile) => ReactElement;
+}
+
+/** Finds the shop behind a booking link, in the app and on the public site. */
+export function LinkedShop({
+  slug,
+  wayOut,
+  children,
+}: LinkedShopProps): ReactElement {
+  const { t } = useTranslation();
+  const shop = useApiQuery('GET /links/:slug', { params: { slug } });
+  if (shop.error?.status === 404) return <UnknownLink wayOut={wayOut} />;
+  if (shop.data) return children(shop.data);
+  return (
+    <Screen title={t('link.appName')}>
+      <QueryView query={shop}>{children}</QueryView>
+    </Screen>
+  );
+}
+
+interface AppOnlyProps {
+  shop: ShopProfile;
+  wayOut: Action;
+  footer?: ReactNode;
+}
+
+/** What a link shows while its shop has no Premium. */
+export function AppOnly({ shop, wayOut, footer }: AppOnlyProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={shop.name} footer={footer}>
+      <Empty
+        icon="smartphone"
+        tone="accent"
+        title={t('link.appOnly.title')}
+        message={t('link.appOnly.message')}
+        action={wayOut}
+      />
+    </Screen>
+  );
+}
