@@ -25,3 +25,4 @@ export { shopProfile } from './shop-profile';
 export { invites } from './invites';
 export { home } from './home';
 export { clients } from './clients';
+export { site } from './site';

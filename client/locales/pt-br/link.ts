@@ -1,5 +1,4 @@
 export const link = {
-  appName: 'Aprumo',
   title: 'Link de agendamento',
   heading: 'Sua agenda em um link',
   hint: 'O cliente toca, escolhe o horário e pronto. Funciona até para quem não tem o app.',

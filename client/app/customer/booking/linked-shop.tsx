@@ -10,7 +10,7 @@ import { useApiQuery } from '../../../hooks/use-api-query';
 export function UnknownLink({ wayOut }: { wayOut: Action }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('link.appName')}>
+    <Screen title={t('navigation.appName')}>
       <Empty
         icon="link-2"
         title={t('link.unknown.title')}
@@ -39,7 +39,7 @@ export function LinkedShop({
   if (shop.error?.status === 404) return <UnknownLink wayOut={wayOut} />;
   if (shop.data) return children(shop.data);
   return (
-    <Screen title={t('link.appName')}>
+    <Screen title={t('navigation.appName')}>
       <QueryView query={shop}>{children}</QueryView>
     </Screen>
   );
