@@ -12,7 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Route, Switch } from 'wouter';
 import { calendarFile } from './adapters/calendar';
 import { AppointmentPages } from './pages/appointment-pages';
-import { BookingPage, MissingPage } from './pages/booking-page';
+import { LinkPage, MissingPage } from './pages/link-page';
 
 // Loaded on demand, to keep the booking page light.
 const HomePage = lazy(() => import('./pages/home-page'));
@@ -36,7 +36,7 @@ export function Site(): ReactElement {
                 <Switch>
                   <Route path="/" component={HomePage} />
                   <Route path="/b/:slug">
-                    {({ slug }) => <BookingPage slug={slug} />}
+                    {({ slug }) => <LinkPage slug={slug} />}
                   </Route>
                   <Route path="/agendamentos/:slug/*?">
                     {({ slug }) => <AppointmentPages slug={slug} />}

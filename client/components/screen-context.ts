@@ -5,3 +5,6 @@ export const BackContext = createContext<(() => void) | undefined>(undefined);
 
 /** Drawn under every screen's header, such as the offline banner. */
 export const BannerContext = createContext<ReactNode>(null);
+
+/** The action of inner screens that have none of their own. The site gives it. */
+export const BarActionContext = createContext<ReactNode>(null);

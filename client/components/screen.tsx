@@ -2,7 +2,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './icon-button';
 import { Row, Stack } from './layout';
-import { BackContext } from './screen-context';
+import { BackContext, BarActionContext } from './screen-context';
 import { ScreenFrame, type BodyProps } from './screen-frame';
 import { frame } from './screen-styles';
 import { Text } from './text';
@@ -74,7 +74,7 @@ export function Screen({
           </Text>
         ) : null}
       </Stack>
-      {action}
+      {action ?? use(BarActionContext)}
     </Row>
   );
   return <ScreenFrame bar={bar} {...body} />;

@@ -4,14 +4,14 @@ import { AppointmentList } from '@aprumo/client/app/customer/appointments/appoin
 import { Confirmation } from '@aprumo/client/app/customer/booking/confirmation';
 import { LinkedShop } from '@aprumo/client/app/customer/booking/linked-shop';
 import { Reschedule } from '@aprumo/client/app/customer/booking/reschedule';
-import { IconButton } from '@aprumo/client/components/icon-button';
 import { BackContext } from '@aprumo/client/components/screen-context';
 import { useSignedIn } from '@aprumo/client/services/session';
 import type { ReactElement } from 'react';
 import { Route, Switch, useSearchParams } from 'wouter';
 import { navigate } from 'wouter/use-browser-location';
-import { MissingPage } from './booking-page';
+import { MissingPage } from './link-page';
 import { useWaysOut } from './use-ways-out';
+import { WithSignOut } from './with-sign-out';
 
 function Pages({
   slug,
@@ -39,13 +39,15 @@ function Pages({
       <Switch>
         <Route path="/agendamentos/:slug">
           <BackContext value={book}>
-            <AppointmentList
-              shopId={shopId}
-              highlightId={query.get('destaque') ?? undefined}
-              onOpen={({ id }) => navigate(`${list}/${id}`)}
-              onBook={book}
-              {...actions}
-            />
+            <WithSignOut>
+              <AppointmentList
+                shopId={shopId}
+                highlightId={query.get('destaque') ?? undefined}
+                onOpen={({ id }) => navigate(`${list}/${id}`)}
+                onBook={book}
+                {...actions}
+              />
+            </WithSignOut>
           </BackContext>
         </Route>
         <Route path="/agendamentos/:slug/:id">

@@ -6,14 +6,20 @@ import { Empty } from '@aprumo/client/components/states';
 import { useSignedIn } from '@aprumo/client/services/session';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WithSignOut } from './with-sign-out';
 
 /** Google Play requires a way to delete an account without the app. */
 export default function DeletionPage(): ReactElement {
   const { t } = useTranslation();
   const [deleted, setDeleted] = useState(false);
   const { signInFirst, signInSheet } = useSignInFirst();
-  if (useSignedIn())
-    return <DeleteAccount onDeleted={() => setDeleted(true)} />;
+  if (useSignedIn()) {
+    return (
+      <WithSignOut>
+        <DeleteAccount onDeleted={() => setDeleted(true)} />
+      </WithSignOut>
+    );
+  }
   return (
     <Screen title={t('site.deletion.title')}>
       {deleted ? (

@@ -4,6 +4,7 @@ import { tierAt } from '@aprumo/domain/premium';
 import { premiumProducts } from '@aprumo/domain/premium-products';
 import { planState, storeNames } from '@aprumo/domain/subscription';
 import { wallAt } from '@aprumo/domain/zone';
+import { min } from 'date-fns/min';
 import { eq, sql } from 'drizzle-orm';
 import type { Context, StaffContext } from '../../context';
 import { shops } from '../../models/shops';
@@ -32,9 +33,11 @@ export async function settlePremium(
   shopId: string,
 ): Promise<void> {
   const leading = await leadingSubscription(ctx, shopId);
+  // A locked plan keeps a past date, from which the app knows that there was one.
+  const ended = leading && min([leading.currentPeriodEnd ?? ctx.now, ctx.now]);
   await ctx.db
     .update(shops)
-    .set({ premiumUntil: leading?.premiumUntil ?? null })
+    .set({ premiumUntil: leading?.premiumUntil ?? ended ?? null })
     .where(eq(shops.id, shopId));
 }
 

@@ -6,7 +6,6 @@ import { expoCli, expoEnv, root } from '../../../dev/expo';
 
 export const appFolder = join(root, 'dev/dist');
 
-const SOURCES = ['client', 'domain', 'dev/app', 'web/adapters'];
 const NOT_BUNDLED = /^(node_modules|dist|\..*)$|\.test\./;
 
 function filesIn(folder: string): string[] {
@@ -18,24 +17,33 @@ function filesIn(folder: string): string[] {
     });
 }
 
-function fingerprint() {
+function fingerprint(folders: string[]) {
   const hash = createHash('sha256');
-  const files = SOURCES.flatMap((folder) => filesIn(join(root, folder)));
+  const files = folders.flatMap((folder) => filesIn(join(root, folder)));
   for (const file of [...files, join(root, 'package-lock.json')]) {
     hash.update(file).update(readFileSync(file));
   }
   return hash.digest('hex');
 }
 
-/** Exports the dev app for the browser, unless its sources are unchanged. */
-export default function exportApp() {
-  const stamp = join(appFolder, '.sources');
-  const sources = fingerprint();
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return;
+/** Exports an Expo project for the browser, unless its sources are unchanged. */
+function exportProject(project: string, ownSources: string[]) {
+  const folder = join(root, project, 'dist');
+  const stamp = join(folder, '.sources');
+  const sources = fingerprint(['client', 'domain', ...ownSources]);
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources)
+    return folder;
   execFileSync(process.execPath, [expoCli, 'export', '--platform', 'web'], {
-    cwd: join(root, 'dev'),
+    cwd: join(root, project),
     env: { ...expoEnv, EXPO_PUBLIC_API_URL: undefined },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   writeFileSync(stamp, sources);
+  return folder;
+}
+
+export const exportSite = () => exportProject('web', ['web']);
+
+export default function exportApp() {
+  exportProject('dev', ['dev/app', 'web/adapters']);
 }

@@ -1,11 +1,11 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../../components/button';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Empty } from '../../../components/states';
-import { useApiQuery } from '../../../hooks/use-api-query';
+import { useLinkedShop } from '../../../hooks/use-linked-shop';
 
 export function UnknownLink({ wayOut }: { wayOut: Action }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function LinkedShop({
   children,
 }: LinkedShopProps): ReactElement {
   const { t } = useTranslation();
-  const shop = useApiQuery('GET /links/:slug', { params: { slug } });
+  const shop = useLinkedShop(slug);
   if (shop.error?.status === 404) return <UnknownLink wayOut={wayOut} />;
   if (shop.data) return children(shop.data);
   return (
@@ -48,14 +48,13 @@ export function LinkedShop({
 interface AppOnlyProps {
   shop: ShopProfile;
   wayOut: Action;
-  footer?: ReactNode;
 }
 
 /** What a link shows while its shop has no Premium. */
-export function AppOnly({ shop, wayOut, footer }: AppOnlyProps): ReactElement {
+export function AppOnly({ shop, wayOut }: AppOnlyProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={shop.name} footer={footer}>
+    <Screen title={shop.name}>
       <Empty
         icon="smartphone"
         tone="accent"

@@ -5,13 +5,14 @@ import {
   UnknownLink,
 } from '@aprumo/client/app/customer/booking/linked-shop';
 import { Button } from '@aprumo/client/components/button';
+import { BarActionContext } from '@aprumo/client/components/screen-context';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
 import { navigate } from 'wouter/use-browser-location';
 import { useWaysOut } from './use-ways-out';
 
-export function BookingPage({ slug }: { slug: string }): ReactElement {
+export function LinkPage({ slug }: { slug: string }): ReactElement {
   const { t } = useTranslation();
   const { getApp, goHome } = useWaysOut();
   const [query] = useSearchParams();
@@ -27,20 +28,21 @@ export function BookingPage({ slug }: { slug: string }): ReactElement {
   );
   return (
     <LinkedShop slug={slug} wayOut={goHome}>
-      {(shop) =>
-        shop.tier === 'premium' ? (
-          <Booking
-            shopId={shop.id}
-            source="link"
-            repeatId={query.get('repetir') ?? undefined}
-            action={myVisits}
-            onBooked={({ id }) => navigate(`${visits}/${id}/confirmacao`)}
-          />
-        ) : (
-          // Visits booked before the plan lapsed can still be cancelled or moved.
-          <AppOnly shop={shop} wayOut={getApp} footer={myVisits} />
-        )
-      }
+      {(shop) => (
+        // Also on a lapsed link: earlier visits can still be cancelled or moved.
+        <BarActionContext value={myVisits}>
+          {shop.tier === 'premium' ? (
+            <Booking
+              shopId={shop.id}
+              source="link"
+              repeatId={query.get('repetir') ?? undefined}
+              onBooked={({ id }) => navigate(`${visits}/${id}/confirmacao`)}
+            />
+          ) : (
+            <AppOnly shop={shop} wayOut={getApp} />
+          )}
+        </BarActionContext>
+      )}
     </LinkedShop>
   );
 }
