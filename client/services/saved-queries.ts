@@ -64,6 +64,8 @@ function savedAt(entry: string): number {
 
 /** Drops what is too old, and then the oldest until the rest fits. */
 export async function pruneSavedQueries(): Promise<void> {
+  // A sign-in can also end in the background task, with no screen mounted.
+  if (!useSession.getState().token) return clearSavedQueries();
   const entries = await AsyncStorage.multiGet(await savedKeys());
   let characters = 0;
   const dropped = entries

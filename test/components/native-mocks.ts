@@ -10,3 +10,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Expo's own mock answers with no UUID at all.
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

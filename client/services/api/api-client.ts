@@ -46,13 +46,7 @@ function read({ status, text }: HttpReply): unknown {
 
 export function createApiClient(settings: ApiSettings): ApiClient {
   const withKey = createIdempotencyKeys();
-  const url = (path: string): string => settings.baseUrl + path;
-
-  function readClock(reply: HttpReply): void {
-    const date = reply.header('Date');
-    const mayBeOld = /max-age=[1-9]/.test(reply.header('Cache-Control') ?? '');
-    if (date && !mayBeOld) settings.onServerTime(new Date(date));
-  }
+  const callsUrl = `${settings.baseUrl}/api/v1`;
 
   async function send(
     request: Request,
@@ -75,7 +69,8 @@ export function createApiClient(settings: ApiSettings): ApiClient {
         onProgress: typeof request.body === 'object' ? onProgress : undefined,
       });
       const result = read(reply);
-      readClock(reply);
+      const date = request.url.startsWith(callsUrl) && reply.header('Date');
+      if (date) settings.onServerTime(new Date(date));
       settings.onReachable(true);
       return result;
     } catch (error) {
@@ -104,7 +99,7 @@ export function createApiClient(settings: ApiSettings): ApiClient {
     };
     const request: Request = {
       method,
-      url: url(`/api/v1${fillPath(path, input)}`),
+      url: callsUrl + fillPath(path, input),
       headers,
       body: bytes ?? json,
       onProgress,
@@ -127,7 +122,7 @@ export function createApiClient(settings: ApiSettings): ApiClient {
 
   async function probe(): Promise<void> {
     await Promise.allSettled([
-      send({ method: 'GET', url: url('/health'), headers: {} }),
+      send({ method: 'GET', url: `${settings.baseUrl}/health`, headers: {} }),
     ]);
   }
 

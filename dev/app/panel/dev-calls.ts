@@ -1,7 +1,10 @@
 import { nav } from '@aprumo/client/app/navigation/nav';
 import { usualPortal } from '@aprumo/client/hooks/use-workplace';
+import type { ApiClient } from '@aprumo/client/services/api/api-client';
 import { createBackend } from '@aprumo/client/services/backend';
+import { clearSavedQueries } from '@aprumo/client/services/saved-queries';
 import { beginSession, endSession } from '@aprumo/client/services/session';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 
 const POLL_MS = 1500;
@@ -38,22 +41,35 @@ export const codeIn = (message: Message | undefined): string | undefined =>
   message?.text.match(/\b\d{6}\b/)?.[0];
 
 /** Signs in as a person would, reading the code from the outbox. */
+async function newToken(api: ApiClient, identifier: string): Promise<string> {
+  const { sentTo } = await api.call('POST /auth/codes', {
+    body: { identifier },
+  });
+  const [message] = await devList<Message>(
+    `${api.origin}/dev/outbox?to=${encodeURIComponent(sentTo)}`,
+  );
+  const body = { identifier, code: codeIn(message) ?? '' };
+  return (await api.call('POST /auth/sessions', { body })).token;
+}
+
+/** Each login's token is kept, since an account gets only five codes an hour. */
 export async function signInAs(
   apiUrl: string,
   { identifier }: Login,
 ): Promise<void> {
   const { api } = createBackend({ apiUrl });
-  const { sentTo } = await api.call('POST /auth/codes', {
-    body: { identifier },
-  });
-  const [message] = await devList<Message>(
-    `${apiUrl}/dev/outbox?to=${encodeURIComponent(sentTo)}`,
-  );
-  const code = codeIn(message) ?? '';
-  const { token, user } = await api.call('POST /auth/sessions', {
-    body: { identifier, code },
-  });
+  const key = `aprumo.dev.token.${identifier}`;
+  let token = (await AsyncStorage.getItem(key)) ?? '';
+  let me = token
+    ? await api.call('GET /me', {}, { token }).catch(() => null)
+    : null;
+  if (!me) {
+    token = await newToken(api, identifier);
+    me = await api.call('GET /me', {}, { token });
+    await AsyncStorage.setItem(key, token);
+  }
   endSession('left');
+  await clearSavedQueries();
   beginSession(token);
-  nav.restart(usualPortal(user));
+  nav.restart(usualPortal(me));
 }

@@ -35,7 +35,7 @@ export function DevFrame({ apiUrl, children }: FrameProps): ReactElement {
               Logins de teste{code ? ` · último código: ${code}` : ''}
             </Text>
             <Icon
-              name={open ? 'chevron-down' : 'chevron-up'}
+              name={open ? 'chevron-up' : 'chevron-down'}
               size={16}
               color="inverse"
             />
