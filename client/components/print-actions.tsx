@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { wordError } from '../locales/wording';
+import { ApiError } from '../services/api/api-error';
 import { useService } from '../services/services';
 import { Button } from './button';
 import { Row } from './layout';
@@ -8,7 +10,7 @@ import { toast } from './toast';
 
 interface PrintActionsProps {
   /** Makes the document, once it is asked for. */
-  page: () => string;
+  page: () => string | Promise<string>;
   /** Ends in `.pdf`. */
   fileName: string;
 }
@@ -19,13 +21,16 @@ export function PrintActions({
 }: PrintActionsProps): ReactElement {
   const { t } = useTranslation();
   const printing = useService('printing');
-  const onError = (): void => toast.error(t('print.failed'));
+  const onError = (error: unknown): void =>
+    toast.error(
+      error instanceof ApiError ? wordError(error) : t('print.failed'),
+    );
   const print = useMutation({
-    mutationFn: () => printing.print(page()),
+    mutationFn: async () => printing.print(await page()),
     onError,
   });
   const share = useMutation({
-    mutationFn: () => printing.sharePdf(page(), fileName),
+    mutationFn: async () => printing.sharePdf(await page(), fileName),
     onError,
   });
   return (

@@ -16,6 +16,7 @@ import { inviteCalls, inviteErrors } from './invites';
 import { noticeCalls } from './notices';
 import { photoCalls, photoErrors } from './photos';
 import { ownershipCalls, ownershipErrors } from './ownership';
+import { reportCalls } from './reports';
 import { serviceCalls, serviceErrors } from './services';
 import { shopSearchCalls } from './shop-search';
 import { shopCalls, shopErrors } from './shops';
@@ -39,6 +40,7 @@ export const calls = {
   ...agendaCalls,
   ...appointmentCalls,
   ...financeCalls,
+  ...reportCalls,
   ...expenseCalls,
   ...commissionCalls,
   ...payoutCalls,

@@ -23,6 +23,14 @@ export function formatDecimal(value: number, places = 2): string {
   return String(Number(value.toFixed(places))).replace('.', ',');
 }
 
+/** A round number on a chart's axis: `800`, `1,5 mil`, `2 mi`. */
+export function formatRound(value: number): string {
+  if (value >= 1e6) return `${formatDecimal(value / 1e6)}${NBSP}mi`;
+  return value >= 1000
+    ? `${formatDecimal(value / 1000)}${NBSP}mil`
+    : formatDecimal(value);
+}
+
 /** From 0 to 100: `40%`, `37,5%`. */
 export function formatPercent(percent: number, places = 2): string {
   return `${formatDecimal(percent, places)}%`;

@@ -31,6 +31,9 @@ import { users } from './users';
 /** A completed visit whose commission no payout has paid. */
 export const awaitsPayout = sql`payout_id is null and commission_bp > 0 and price_cents > 0`;
 
+/** The `clientId` that all deleted customers share. */
+export const deletedClientId = sql`md5('')::uuid`;
+
 /**
  * The migration adds what Drizzle cannot declare: `appointments_no_overlap`,
  * which excludes two `booked` visits of one barber at the same time.
@@ -53,6 +56,8 @@ export const appointments = pgTable(
     status: text({ enum: visitStatuses }).notNull().default('booked'),
     source: text({ enum: visitSources }).notNull(),
     services: jsonb().$type<VisitService[]>().notNull(),
+    /** Reports group visits by this, which is much quicker than by the JSON. */
+    servicesKey: uuid().generatedAlwaysAs(sql`md5(services::text)::uuid`),
     /** While completed with other services or prices: what had been booked. */
     bookedServices: jsonb().$type<VisitService[]>(),
     paymentMethod: text({ enum: paymentMethods }),
@@ -73,7 +78,7 @@ export const appointments = pgTable(
      * that name and phone, or all deleted customers.
      */
     clientId: uuid().generatedAlwaysAs(
-      sql`case when anonymised then md5('')::uuid else coalesce(customer_id, md5(coalesce(${folded(sql`walk_in_name`)}, '') || coalesce(walk_in_phone, ''))::uuid) end`,
+      sql`case when anonymised then ${deletedClientId} else coalesce(customer_id, md5(coalesce(${folded(sql`walk_in_name`)}, '') || coalesce(walk_in_phone, ''))::uuid) end`,
     ),
     /** Why a booked visit needs the owner's attention. */
     flag: text({ enum: absences }),
@@ -86,7 +91,7 @@ export const appointments = pgTable(
     index('appointments_booked')
       .on(table.shopId, table.day)
       .where(sql`status = 'booked'`),
-    // Holds all that the money sums read, so that they never touch the table.
+    // Holds all that the money sums and reports read, so that they never touch the table.
     index('appointments_completed')
       .on(
         table.shopId,
@@ -96,8 +101,19 @@ export const appointments = pgTable(
         table.commissionBp,
         table.paymentMethod,
         table.payoutId,
+        table.startMinute,
+        table.servicesKey,
       )
       .where(sql`status = 'completed'`),
+    index('appointments_missed')
+      .on(table.shopId, table.day, table.barberId)
+      .where(sql`status = 'no_show'`),
+    index('appointments_client').on(
+      table.shopId,
+      table.clientId,
+      table.status,
+      table.day,
+    ),
     index('appointments_unpaid')
       .on(table.shopId, table.day, table.barberId)
       .where(awaitsPayout),

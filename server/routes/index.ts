@@ -17,6 +17,7 @@ import { expenseRoutes } from './expenses';
 import { financeRoutes } from './finance';
 import { payoutRoutes } from './payouts';
 import { ownershipRoutes } from './ownership';
+import { reportRoutes } from './reports';
 import { serviceRoutes } from './services';
 import { shopSearchRoutes } from './shop-search';
 import { shopRoutes } from './shops';
@@ -39,6 +40,7 @@ export const routes: Routes<Api> = {
   ...agendaRoutes,
   ...appointmentRoutes,
   ...financeRoutes,
+  ...reportRoutes,
   ...expenseRoutes,
   ...commissionRoutes,
   ...payoutRoutes,

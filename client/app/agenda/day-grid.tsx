@@ -14,6 +14,7 @@ import {
   View,
 } from 'react-native';
 import { useRefreshControl } from '../../components/use-refresh-control';
+import { useWidth } from '../../components/use-width';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { BarberColumn, type GridTaps } from './barber-column';
 import { styles } from './day-grid-styles';
@@ -126,15 +127,9 @@ function MeasuredGrid({
 export const DayGrid = memo(function DayGrid(
   props: DayGridProps,
 ): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   return (
-    <View
-      style={styles.grid}
-      // A tab that is out of view measures nothing, and keeps its place.
-      onLayout={({ nativeEvent: { layout } }) =>
-        setWidth(layout.width || width)
-      }
-    >
+    <View style={styles.grid} onLayout={onLayout}>
       {width > 0 && (
         <MeasuredGrid key={props.agenda.date} width={width} {...props} />
       )}

@@ -7,6 +7,7 @@ import { PremiumLock } from '../../components/premium-lock';
 import { LockContext, QueryView } from '../../components/query-view';
 import { TabScreen } from '../../components/screen';
 import { BackContext } from '../../components/screen-context';
+import { SaveAgendaAhead } from '../../hooks/use-agenda';
 import { useMe } from '../../hooks/use-me';
 import { PostContext, postOf } from '../../hooks/use-workplace';
 import { useSession, useSignedIn } from '../../services/session';
@@ -53,6 +54,7 @@ function Admitted({ portal, tab, children }: GateProps): ReactElement {
         return (
           <PostContext value={post}>
             <LockContext value={locks[portal]}>{children}</LockContext>
+            <SaveAgendaAhead />
           </PostContext>
         );
       }}

@@ -26,3 +26,4 @@ export { invites } from './invites';
 export { home } from './home';
 export { clients } from './clients';
 export { site } from './site';
+export { reports } from './reports';

@@ -15,6 +15,9 @@ const visitsIn = ({ shop }: StaffContext, { from, to }: DayRange): SQL =>
 export const completedIn = (ctx: StaffContext, period: DayRange): SQL =>
   sql`${visitsIn(ctx, period)} and ${appointments.status} = 'completed'`;
 
+export const missedIn = (ctx: StaffContext, period: DayRange): SQL =>
+  sql`${visitsIn(ctx, period)} and ${appointments.status} = 'no_show'`;
+
 export const leftOpenIn = (ctx: StaffContext, period: DayRange): SQL =>
   sql`${visitsIn(ctx, period)} and ${isLeftOpen(ctx)}`;
 

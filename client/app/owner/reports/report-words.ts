@@ -1,0 +1,51 @@
+import type { Report } from '@aprumo/domain/api/reports';
+import { formatMonth, formatShortDay } from '@aprumo/domain/format/days';
+import {
+  formatCount,
+  formatMoney,
+  formatPercent,
+} from '@aprumo/domain/format/numbers';
+import { capitalize } from '@aprumo/domain/format/text';
+import { t } from 'i18next';
+import type { Figure } from '../../../print/page';
+
+// The screen and the printed summary word a report with these.
+
+export const counted = (
+  what: 'visit' | 'noShow' | 'client',
+  count: number,
+): string => t(`reports.${what}Count`, { count, total: formatCount(count) });
+
+export const rateOrDash = (percent: number | null): string =>
+  percent === null ? t('reports.none') : formatPercent(percent, 1);
+
+export const moneyOrDash = (cents: number | null): string =>
+  cents === null ? t('reports.none') : formatMoney(cents);
+
+export const shareOf = (part: number, whole: number): string =>
+  rateOrDash(whole === 0 ? null : (100 * part) / whole);
+
+export const stepName = ({ step }: Report, date: string): string =>
+  capitalize(step === 'day' ? formatShortDay(date) : formatMonth(date));
+
+export function mainFigures(
+  report: Report,
+): Record<'revenue' | 'ticket' | 'noShows', Figure> {
+  return {
+    revenue: {
+      label: t('reports.revenue'),
+      value: formatMoney(report.revenueCents),
+      hint: counted('client', report.clients.new + report.clients.returning),
+    },
+    ticket: {
+      label: t('reports.averageTicket'),
+      value: moneyOrDash(report.averageTicketCents),
+      hint: t('reports.perVisit'),
+    },
+    noShows: {
+      label: t('reports.noShowRate'),
+      value: rateOrDash(report.noShowPct),
+      hint: counted('noShow', report.noShows),
+    },
+  };
+}
