@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { startWorker } from '@aprumo/server/jobs/worker';
 import { pino } from 'pino';
+import { addSampleData } from './sample/index';
 import { devDatabaseUrl } from './server/databases';
 import { startDevServer } from './server/dev-server';
 import { devSite } from './server/site';
@@ -11,6 +12,7 @@ const server = await startDevServer({
   photoDirectory: fileURLToPath(new URL('../.data/photos', import.meta.url)),
   log: pino({ level: process.env.LOG_LEVEL || 'warn' }),
   pages: devSite,
+  prepare: addSampleData,
   host: process.env.API_HOST,
   port: Number(process.env.API_PORT ?? 3000),
   config: { publicUrl: process.env.PUBLIC_URL ?? '' },

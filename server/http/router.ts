@@ -1,5 +1,6 @@
 import type { Call, Method } from '@aprumo/domain/api/call';
 import { calls } from '@aprumo/domain/api/index';
+import { openApiDocument } from '@aprumo/domain/api/openapi';
 import type { CallName } from '@aprumo/domain/api/types';
 import { limits } from '@aprumo/domain/limits';
 import express, { type Request, type Router } from 'express';
@@ -19,7 +20,7 @@ import { readInput, type AnyInput } from './input';
 type Work = (ctx: Context) => unknown;
 
 /** `Route` with its call forgotten; `routes` is checked against every call. */
-type AnyRoute =
+export type AnyRoute =
   | ((ctx: Context, input: AnyInput) => unknown)
   | { first: (ctx: Context, input: AnyInput) => Promise<Work> };
 
@@ -76,6 +77,7 @@ async function answerUser(
 /** Serves every declared call with its route. */
 export function apiRouter(runtime: Runtime): Router {
   const router = express.Router();
+  let openApi: object | undefined;
   const json = express.json({ limit: limits.jsonBytes, type: () => true });
   const bytes = express.raw({ limit: limits.photoBytes, type: () => true });
 
@@ -101,5 +103,8 @@ export function apiRouter(runtime: Runtime): Router {
       },
     );
   }
+  router.get('/openapi.json', (_request, response) => {
+    response.json((openApi ??= openApiDocument()));
+  });
   return router;
 }
