@@ -1,6 +1,6 @@
 import { formatAmount } from '@aprumo/domain/format/numbers';
 import { parseMoney } from '@aprumo/domain/typed/numbers';
-import { parseTime } from '@aprumo/domain/typed/time';
+import { parseDuration, parseTime } from '@aprumo/domain/typed/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from './text-field';
@@ -34,6 +34,23 @@ export function TimeField(props: Props): ReactElement {
   return (
     <TextField
       placeholder="--:--"
+      inputMode="numeric"
+      selectTextOnFocus
+      {...props}
+      onBlur={tidy}
+    />
+  );
+}
+
+export function DurationField(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const tidy = (): void => {
+    const minutes = parseDuration(props.value);
+    if (minutes.ok) props.onChangeText(String(minutes.value));
+  };
+  return (
+    <TextField
+      suffix={t('common.minutes')}
       inputMode="numeric"
       selectTextOnFocus
       {...props}

@@ -11,7 +11,11 @@ export function UsualPortal(): ReactElement {
   // A role that was gained a moment ago may still be on its way.
   const known = useIsFocused() && !isFetching && me;
   useEffect(() => {
-    if (known) nav.restart(usualPortal(known));
+    if (!known) return;
+    const portal = usualPortal(known);
+    nav.restart(portal);
+    // An owner who is sent to the customer's side has a draft to finish.
+    if (portal === 'customer' && known.ownedShop) nav.go('Wizard');
   }, [known]);
   return <Loading />;
 }

@@ -18,6 +18,7 @@ export interface OpenQuestion extends Question {
 export interface ToastMessage {
   text: string;
   kind: 'success' | 'error';
+  untilMs: number;
 }
 
 interface Overlays {

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
@@ -14,43 +14,53 @@ import { Row } from '../layout';
 import { Text } from '../text';
 import { useOverlays } from './store';
 
-const SHOWN_MS = { success: 3500, error: 6000 };
+/** Clears a pinned button or the tab bar. */
+const LIFT = 88;
 
-/** At the top, where neither the keyboard nor the main action is. */
-export function ToastView(): ReactElement | null {
+export function ToastView(): ReactElement {
   const toast = useOverlays((state) => state.toast);
   const insets = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
       () => useOverlays.setState({ toast: null }),
-      SHOWN_MS[toast.kind],
+      toast.untilMs - Date.now(),
     );
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const failed = toast.kind === 'error';
+  const failed = toast?.kind === 'error';
   return (
-    <View style={[styles.place, { top: insets.top + space.sm }]}>
-      <Row
-        role={failed ? 'alert' : 'status'}
-        style={[styles.toast, failed && styles.failed]}
-      >
-        <Icon name={failed ? 'alert-circle' : 'check-circle'} color="inverse" />
-        <Text weight="medium" color="inverse">
-          {toast.text}
-        </Text>
-      </Row>
-    </View>
+    // Mounted even while empty, so that it knows of a keyboard that is already open.
+    <KeyboardAvoidingView behavior="padding" style={styles.place}>
+      {toast && (
+        <Row
+          role={failed ? 'alert' : 'status'}
+          style={[
+            styles.toast,
+            failed && styles.failed,
+            { marginBottom: insets.bottom + LIFT },
+          ]}
+        >
+          <Icon
+            name={failed ? 'alert-circle' : 'check-circle'}
+            color="inverse"
+          />
+          <Text weight="medium" color="inverse">
+            {toast.text}
+          </Text>
+        </Row>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    bottom: 0,
+    left: space.gutter,
+    right: space.gutter,
     alignItems: 'center',
     pointerEvents: 'none',
   },

@@ -24,6 +24,7 @@ export const common = {
   today: 'Hoje',
   whatsApp: 'WhatsApp',
   currency: 'R$',
+  minutes: 'min',
   phoneExample: '(11) 98765-4321',
   loadMore: 'Carregar mais',
   optional: '{{label}} (opcional)',

@@ -6,7 +6,6 @@ export const services = {
   nameExample: 'Ex.: Corte degradê',
   price: 'Preço',
   duration: 'Duração',
-  minutes: 'min',
   bookedStay: 'Quem já agendou mantém o preço e a duração de antes.',
   active: 'Ativos ({{total}})',
   archived: 'Arquivados ({{total}})',

@@ -5,7 +5,7 @@ export const wizard = {
   later: 'Terminar depois',
   name: {
     title: 'Como se chama a sua barbearia?',
-    hint: 'É por este nome que os clientes vão procurar você.',
+    hint: 'É o nome que os clientes vão procurar.',
   },
   address: {
     title: 'Onde ela fica?',

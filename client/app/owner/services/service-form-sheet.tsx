@@ -7,7 +7,7 @@ import { Button } from '../../../components/button';
 import { Row } from '../../../components/layout';
 import { Sheet } from '../../../components/sheet';
 import { TextField } from '../../../components/text-field';
-import { MoneyField } from '../../../components/typed-fields';
+import { DurationField, MoneyField } from '../../../components/typed-fields';
 import { useDraft } from '../../../hooks/use-draft';
 import { useProblems } from '../../../hooks/use-problems';
 
@@ -77,14 +77,11 @@ export function ServiceFormSheet({
           error={errorOf('priceCents')}
           grow
         />
-        <TextField
+        <DurationField
           label={t('services.duration')}
-          suffix={t('services.minutes')}
           value={draft.durationMin}
           onChangeText={(durationMin) => change({ durationMin })}
           error={errorOf('durationMin')}
-          inputMode="numeric"
-          selectTextOnFocus
           grow
         />
       </Row>
