@@ -85,6 +85,12 @@ export function comparisonPeriod(period: DayRange, today: Day): DayRange {
   return { from: before.from, to: sameDay < before.to ? sameDay : before.to };
 }
 
+/** The period from an earlier day on, cut short if that makes it too long. */
+export function stretchedBack({ to }: DayRange, from: Day): DayRange {
+  const latest = addDays(from, limits.periodDays - 1);
+  return { from, to: to < latest ? to : latest };
+}
+
 /** For a day that comes from a link, where anything can be written. */
 export function isDay(text: string | undefined): text is Day {
   return (

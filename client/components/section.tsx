@@ -9,7 +9,8 @@ interface SectionProps {
   title: string;
   hint?: string;
   action?: Action;
-  children: ReactNode;
+  /** Left out when a virtualised list follows. */
+  children?: ReactNode;
 }
 
 export function Section({

@@ -28,5 +28,6 @@ th { font-size: 8.5pt; background: ${colors.fill}; }
 .long { overflow-wrap: anywhere; }
 .number { width: 28mm; text-align: right; white-space: nowrap; }
 .total { break-before: avoid; font-weight: 700; color: ${colors.heading}; background: ${shop.tint}; }
+.signature { width: 90mm; margin: 18mm auto 0; padding-top: 1mm; border-top: 1px solid ${colors.body}; text-align: center; }
 svg { display: block; width: 100%; }
 </style>`);

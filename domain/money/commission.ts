@@ -1,4 +1,4 @@
-import type { Commission } from '../api/commissions';
+import type { Commission, Deduction } from '../api/commissions';
 import { sumOf } from './sum';
 
 /** A rate is stored in hundredths of a percent, so the whole is this many. */
@@ -35,19 +35,19 @@ export function fallWithout(payout: Share, visit: Share): number {
   return roundShare(payout) - roundShare(payout - visit);
 }
 
-export interface Settlement<Deduction> {
+export interface Settlement<Debt> {
   /** What is handed over. Never below zero. */
   amountCents: number;
   deductedCents: number;
   /** The part taken of each deduction; whatever is left of it carries forward. */
-  absorbed: { deduction: Deduction; amountCents: number }[];
+  absorbed: { deduction: Debt; amountCents: number }[];
 }
 
 /** Takes the open deductions, in the order given, out of a commission. */
-export function settle<Deduction extends { openCents: number }>(
+export function settle<Debt extends { openCents: number }>(
   commissionCents: number,
-  deductions: Deduction[],
-): Settlement<Deduction> {
+  deductions: Debt[],
+): Settlement<Debt> {
   let left = commissionCents;
   const absorbed = deductions.flatMap((deduction) => {
     const amountCents = Math.min(left, deduction.openCents);
@@ -97,4 +97,14 @@ export function accountOf(batches: Batch[], openCents: number): Account {
     carriedCents: openCents - deductedCents,
     owedCents: amountCents,
   };
+}
+
+/** Only an advance can be taken back, and only until a payout absorbs some of it. */
+export function isVoidable(
+  deduction: Pick<Deduction, 'kind' | 'amountCents' | 'openCents'>,
+): boolean {
+  return (
+    deduction.kind === 'advance' &&
+    deduction.openCents === deduction.amountCents
+  );
 }

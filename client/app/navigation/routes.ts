@@ -1,3 +1,4 @@
+import type { LedgerFilter } from '@aprumo/domain/api/finance';
 import type { Day } from '@aprumo/domain/days';
 import type { Areas } from '../../locales/i18n';
 import type { Portal } from '../../services/session';
@@ -51,16 +52,19 @@ export type RouteParams = {
   ShopHours: undefined;
   ShopClosures: undefined;
   ShopGallery: undefined;
-  Ledger: PeriodParams | undefined;
+  Ledger: (PeriodParams & Partial<LedgerFilter>) | undefined;
+  Expenses: PeriodParams | undefined;
   Commissions: PeriodParams | undefined;
   Statement: PeriodParams & { barberId: string };
+  Payout: { payoutId: string };
   Reports: PeriodParams | undefined;
   Plan: undefined;
   ShareLink: undefined;
 
   BarberAgenda: AgendaParams;
   BarberHistory: PeriodParams | undefined;
-  BarberCommissions: undefined;
+  BarberCommissions: PeriodParams | undefined;
+  BarberPayout: { payoutId: string };
   BarberAccount: undefined;
 
   Notices: undefined;
@@ -138,8 +142,10 @@ export const routes: Record<RouteName, Route> = {
   ShopClosures: { path: 'loja/perfil/fechamentos', portal: 'owner' },
   ShopGallery: { path: 'loja/perfil/fotos', portal: 'owner' },
   Ledger: { path: 'loja/extrato', portal: 'owner' },
+  Expenses: { path: 'loja/despesas', portal: 'owner' },
   Commissions: { path: 'loja/comissoes', portal: 'owner' },
   Statement: { path: 'loja/comissoes/:barberId', portal: 'owner' },
+  Payout: { path: 'loja/pagamentos/:payoutId', portal: 'owner' },
   Reports: { path: 'loja/relatorios', portal: 'owner' },
   Plan: { path: 'loja/plano', portal: 'owner' },
   ShareLink: { path: 'loja/link', portal: 'owner' },
@@ -155,6 +161,7 @@ export const routes: Record<RouteName, Route> = {
     portal: 'barber',
     tab: 'commissions',
   },
+  BarberPayout: { path: 'barbeiro/pagamentos/:payoutId', portal: 'barber' },
   BarberAccount: { path: 'barbeiro/conta', portal: 'barber', tab: 'account' },
 
   Notices: { path: 'meus-avisos' },

@@ -14,14 +14,16 @@ import { BookingLinkScreen } from '../customer/booking/booking-link-screen';
 import { ConfirmationScreen } from '../customer/booking/confirmation-screen';
 import { DiscoverScreen } from '../customer/discover/discover-screen';
 import { ShopProfileScreen } from '../customer/shop-profile/shop-profile-screen';
+import { PayoutScreen } from '../money/payout-screen';
 import { NoticesScreen } from '../notices/notices-screen';
 import { AgendaScreen } from '../agenda/agenda-screen';
 import { ClientScreen } from '../owner/clients/client-screen';
 import { ClientsScreen } from '../owner/clients/clients-screen';
-import { CommissionsScreen } from '../owner/finance/commissions-screen';
+import { CommissionsScreen } from '../owner/commissions/commissions-screen';
+import { StatementScreen } from '../owner/commissions/statement-screen';
+import { ExpensesScreen } from '../owner/expenses/expenses-screen';
 import { FinanceScreen } from '../owner/finance/finance-screen';
 import { LedgerScreen } from '../owner/finance/ledger-screen';
-import { StatementScreen } from '../owner/finance/statement-screen';
 import { OpenVisitsScreen } from '../owner/home/open-visits-screen';
 import { OwnerHomeScreen } from '../owner/home/owner-home-screen';
 import { MoreScreen } from '../owner/more-screen';
@@ -52,6 +54,7 @@ const screens: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   BarberAgenda: AgendaScreen,
   BarberCommissions: BarberCommissionsScreen,
   BarberHistory: BarberHistoryScreen,
+  BarberPayout: PayoutScreen,
   Booking: BookingScreen,
   BookingLink: BookingLinkScreen,
   Client: ClientScreen,
@@ -62,6 +65,7 @@ const screens: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   CustomerNotices: NoticesScreen,
   DeleteAccount: DeleteAccountScreen,
   Discover: DiscoverScreen,
+  Expenses: ExpensesScreen,
   Finance: FinanceScreen,
   FlaggedVisits: FlaggedVisitsScreen,
   Invite: InviteScreen,
@@ -72,6 +76,7 @@ const screens: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   OpenVisits: OpenVisitsScreen,
   OwnerHome: OwnerHomeScreen,
   Ownership: OwnershipScreen,
+  Payout: PayoutScreen,
   Plan: PlanScreen,
   Reports: ReportsScreen,
   Services: ServicesScreen,

@@ -30,8 +30,8 @@ function openTime({ shopId, serviceIds, barberId, date, time }: Notice): void {
   });
 }
 
-function openPayout(): void {
-  nav.go('BarberCommissions');
+function openPayout({ payoutId }: Notice): void {
+  if (payoutId) nav.go('BarberPayout', { payoutId });
 }
 
 interface KindOfNotice {

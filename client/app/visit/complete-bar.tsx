@@ -1,12 +1,8 @@
 import { formatMoney } from '@aprumo/domain/format/numbers';
-import { paymentMethods } from '@aprumo/domain/visit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/button';
-import { Chip } from '../../components/chip';
-import { Row } from '../../components/layout';
-import { space } from '../../theme/tokens';
+import { MethodChips } from '../../components/method-chips';
 import type { Bill } from './use-bill';
 import type { StatusMoves } from './use-visit-status';
 
@@ -22,19 +18,7 @@ export function CompleteBar({
   const { completion } = bill;
   return (
     <>
-      <Row gap="xs" wrap role="radiogroup" aria-label={t('visit.bill.method')}>
-        {paymentMethods.map((method) => (
-          <Chip
-            key={method}
-            label={t(`visit.payment.${method}`)}
-            selected={method === bill.method}
-            onPress={() =>
-              bill.setMethod(method === bill.method ? null : method)
-            }
-            style={styles.method}
-          />
-        ))}
-      </Row>
+      <MethodChips value={bill.method} onChange={bill.setMethod} />
       <Button
         label={t('visit.bill.complete', {
           total: formatMoney(bill.totalCents),
@@ -47,7 +31,3 @@ export function CompleteBar({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  method: { flexGrow: 1, minWidth: 56, paddingHorizontal: space.sm },
-});

@@ -27,3 +27,5 @@ export { home } from './home';
 export { clients } from './clients';
 export { site } from './site';
 export { reports } from './reports';
+export { commissions, payouts } from './commissions';
+export { expenses, finance } from './finance';

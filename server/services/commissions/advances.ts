@@ -1,4 +1,5 @@
 import type { Read } from '@aprumo/domain/api/types';
+import { isVoidable } from '@aprumo/domain/money/commission';
 import { linkedCategories } from '@aprumo/domain/money/expenses';
 import { dayAt } from '@aprumo/domain/zone';
 import { and, eq, not } from 'drizzle-orm';
@@ -58,8 +59,7 @@ export async function voidAdvance(
         ),
       ),
   );
-  if (advance.openCents < advance.amountCents)
-    throw new Refusal('advance_absorbed');
+  if (!isVoidable(advance)) throw new Refusal('advance_absorbed');
   await db
     .update(deductions)
     .set({ voided: true })

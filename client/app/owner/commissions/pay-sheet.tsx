@@ -1,0 +1,181 @@
+import type { Commission, Statement } from '@aprumo/domain/api/commissions';
+import { formatMoney } from '@aprumo/domain/format/numbers';
+import { periodTitle } from '@aprumo/domain/format/periods';
+import { firstName } from '@aprumo/domain/format/text';
+import type { DayRange } from '@aprumo/domain/periods';
+import type { PaymentMethod } from '@aprumo/domain/visit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/banner';
+import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
+import { copyText } from '../../../components/copy-text';
+import { ValueRow } from '../../../components/detail-rows';
+import { Divider, Stack } from '../../../components/layout';
+import { MethodField } from '../../../components/method-chips';
+import { QueryView } from '../../../components/query-view';
+import { Sheet } from '../../../components/sheet';
+import { Text } from '../../../components/text';
+import { toast } from '../../../components/toast';
+import { WriteError } from '../../../components/write-error';
+import { useApiMutation } from '../../../hooks/use-api-mutation';
+import { useWorkplace } from '../../../hooks/use-workplace';
+import { useService } from '../../../services/services';
+import { CarriedNote } from '../../money/commission-parts';
+import { useStatement } from '../../money/use-statement';
+import { countVisits, dotted, namePixKey } from '../../money/wording';
+import { nav } from '../../navigation/nav';
+
+function PixCode({
+  statement,
+  onCopied,
+}: {
+  statement: Statement;
+  onCopied: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { pixKey, pixCode, barberName } = statement;
+  if (!pixKey || !pixCode) {
+    return (
+      <Text variant="caption" weight="regular">
+        {t('commissions.pix.missing', { name: firstName(barberName) })}
+      </Text>
+    );
+  }
+  return (
+    <Card tone="accent" gap="sm" padding="md">
+      <Stack gap="xxs">
+        <Text variant="label">{t('commissions.pix.code')}</Text>
+        <Text>{namePixKey(pixKey)}</Text>
+        <Text variant="caption" color="body" weight="regular">
+          {t('commissions.pix.codeHint')}
+        </Text>
+      </Stack>
+      <Button
+        label={t('commissions.pix.copy')}
+        icon="copy"
+        variant="outline"
+        small
+        onPress={() =>
+          copyText(pixCode, t('commissions.pix.copied')).then(onCopied)
+        }
+      />
+    </Card>
+  );
+}
+
+interface PaySheetProps {
+  /** What the screen showed when the owner chose to pay. */
+  offered: Commission;
+  period: DayRange;
+  onClose: () => void;
+}
+
+/** The confirmation of "mark paid". */
+export function PaySheet({
+  offered,
+  period,
+  onClose,
+}: PaySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { shopId, today } = useWorkplace();
+  const haptics = useService('haptics');
+  const [{ barberId, barberName, owedCents: offeredCents }] = useState(offered);
+  const [paymentMethod, setMethod] = useState<PaymentMethod | null>(null);
+  const query = useStatement(barberId, period);
+  const pay = useApiMutation('POST /shops/:shopId/payouts', {
+    onSuccess({ id }) {
+      haptics.success();
+      toast.success(t('payouts.done'));
+      onClose();
+      nav.go('Payout', { payoutId: id });
+    },
+  });
+
+  // A visit can be completed while the owner is away in their bank's app.
+  const fresh = query.isFetching ? undefined : query.data;
+  function warning({ owedCents, unpaidCents }: Statement): string | undefined {
+    if (unpaidCents === 0) return t('payouts.errors.nothing_to_pay');
+    if (owedCents === offeredCents) return undefined;
+    const change = t('payouts.changed', {
+      before: formatMoney(offeredCents),
+      now: formatMoney(owedCents),
+    });
+    return paymentMethod === 'pix'
+      ? `${change} ${t('payouts.changedAfterPix')}`
+      : change;
+  }
+  const message = fresh && warning(fresh);
+
+  return (
+    <Sheet
+      title={t('payouts.title')}
+      subtitle={barberName}
+      onClose={onClose}
+      footer={
+        <>
+          {message && <Banner tone="warning" message={message} />}
+          {pay.error?.code !== 'amount_changed' && <WriteError write={pay} />}
+          <Button
+            label={t('payouts.confirm')}
+            icon="check"
+            busy={pay.isPending}
+            disabled={!fresh?.unpaidCents}
+            onPress={() =>
+              fresh &&
+              pay.mutate({
+                params: { shopId },
+                body: {
+                  ...period,
+                  barberId,
+                  paymentMethod,
+                  expectedCents: fresh.owedCents,
+                },
+              })
+            }
+          />
+        </>
+      }
+    >
+      <QueryView query={query}>
+        {(statement) => (
+          <>
+            <Stack gap="sm">
+              <Text variant="caption">
+                {dotted(
+                  periodTitle(period, today),
+                  countVisits(statement.unpaidVisits),
+                )}
+              </Text>
+              <ValueRow
+                label={t('payouts.unpaid')}
+                value={formatMoney(statement.unpaidCents)}
+              />
+              <ValueRow
+                label={t('commissions.deducted')}
+                value={formatMoney(-statement.deductedCents)}
+              />
+              <Divider />
+              <ValueRow
+                label={t('commissions.owed.owner')}
+                value={formatMoney(statement.owedCents)}
+                color="money"
+                strong
+              />
+              <CarriedNote cents={statement.carriedCents} />
+            </Stack>
+            {statement.owedCents > 0 && (
+              <>
+                <MethodField value={paymentMethod} onChange={setMethod} />
+                <PixCode
+                  statement={statement}
+                  onCopied={() => setMethod('pix')}
+                />
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,126 @@
+import type { LedgerEntry } from '@aprumo/domain/api/finance';
+import type { Sent } from '@aprumo/domain/api/types';
+import { formatRelativeDay } from '@aprumo/domain/format/days';
+import { capitalize, firstName } from '@aprumo/domain/format/text';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Stack } from '../../../components/layout';
+import { Text } from '../../../components/text';
+import { usePagedQuery } from '../../../hooks/use-api-query';
+import { useMoneyRead } from '../../../hooks/use-money-read';
+import { useWorkplace } from '../../../hooks/use-workplace';
+import { space } from '../../../theme/tokens';
+import { AmountCard } from '../../money/amount-row';
+import { MoneyList } from '../../money/money-list';
+import { dotted } from '../../money/wording';
+import { nav } from '../../navigation/nav';
+import { personOf, serviceNames } from '../../visit/visit-look';
+import { VisitRow } from '../../visit/visit-row';
+import { VisitSheet } from '../../visit/visit-sheet';
+import { ExpenseSheet } from '../expenses/expense-sheet';
+
+interface EntryProps {
+  entry: LedgerEntry;
+  onPress: () => void;
+}
+
+function EntryCard({ entry, onPress }: EntryProps): ReactElement {
+  const { t } = useTranslation();
+  const { paymentMethod } =
+    entry.type === 'visit' ? entry.visit : entry.expense;
+  const amount = {
+    cents: entry.amountCents,
+    caption: paymentMethod && t(`visit.payment.${paymentMethod}`),
+    onPress,
+  };
+  if (entry.type === 'expense') {
+    const { kind, category, barberName, note, repeatId } = entry.expense;
+    return (
+      <AmountCard
+        icon="arrow-up-right"
+        tone="danger"
+        title={kind === 'manual' ? category : t(`finance.ledger.${kind}`)}
+        details={[
+          dotted(repeatId && t('finance.ledger.monthly'), barberName, note),
+        ]}
+        {...amount}
+      />
+    );
+  }
+  const { visit } = entry;
+  if (visit.status !== 'completed')
+    return <VisitRow visit={visit} showBarber onPress={onPress} />;
+  return (
+    <AmountCard
+      icon="scissors"
+      color="money"
+      title={personOf(visit)}
+      details={[
+        serviceNames(visit),
+        dotted(visit.time, firstName(visit.barberName)),
+      ]}
+      {...amount}
+    />
+  );
+}
+
+interface LedgerListProps {
+  query: Sent<'GET /shops/:shopId/ledger', 'query'>;
+  header: ReactNode;
+  empty: ReactElement;
+}
+
+/** Visits and expenses under their days. Each opens where it can be changed. */
+export function LedgerList({ query, ...list }: LedgerListProps): ReactElement {
+  const { shopId, today } = useWorkplace();
+  const entries = usePagedQuery(
+    'GET /shops/:shopId/ledger',
+    { params: { shopId }, query },
+    useMoneyRead(),
+  );
+  const [open, setOpen] = useState<LedgerEntry | null>(null);
+  const onClose = (): void => setOpen(null);
+
+  function openEntry(entry: LedgerEntry): void {
+    if (entry.type === 'visit') return setOpen(entry);
+    const { payoutId, barberId } = entry.expense;
+    if (payoutId) nav.go('Payout', { payoutId });
+    else if (barberId)
+      nav.go('Statement', { barberId, from: query.from, to: query.to });
+    else setOpen(entry);
+  }
+
+  return (
+    <>
+      <MoneyList
+        {...list}
+        query={entries}
+        renderItem={(entry, index) => (
+          <Stack gap="sm">
+            {entry.date !== entries.data?.[index - 1]?.date && (
+              <Text
+                variant="label"
+                color="secondary"
+                role="heading"
+                aria-level={2}
+                style={styles.day}
+              >
+                {capitalize(formatRelativeDay(entry.date, today))}
+              </Text>
+            )}
+            <EntryCard entry={entry} onPress={() => openEntry(entry)} />
+          </Stack>
+        )}
+      />
+      {open?.type === 'visit' && (
+        <VisitSheet visitId={open.id} visit={open.visit} onClose={onClose} />
+      )}
+      {open?.type === 'expense' && (
+        <ExpenseSheet expense={open.expense} onClose={onClose} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ day: { paddingTop: space.sm } });

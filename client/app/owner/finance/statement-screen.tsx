@@ -1,1 +1,0 @@
-export const StatementScreen = (): null => null;
