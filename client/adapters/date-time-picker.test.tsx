@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DateField } from '../components/date-field';
+import { TimeField } from '../components/typed-fields';
 import { startI18n } from '../locales/i18n';
 import * as areas from '../locales/pt-br';
 import { ServicesContext } from '../services/services';
@@ -18,15 +19,13 @@ const onIos = Platform.OS === 'ios';
 const onChange = jest.fn();
 
 /** Gives what the library's picker was opened with. */
-async function openField(props) {
+async function open(field) {
   render(
     <ServicesContext value={{ DateTimePicker: SystemPicker }}>
-      <DateField label="Data" onChange={onChange} {...props} />
+      {field}
     </ServicesContext>,
   );
-  await act(async () =>
-    fireEvent.press(screen.getByRole('button', { name: 'Data' })),
-  );
+  await act(async () => fireEvent.press(screen.getByRole('button')));
   return onIos
     ? screen.UNSAFE_getByType('Picker').props
     : jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
@@ -35,7 +34,9 @@ async function openField(props) {
 test.each([0, 23])(
   'a day picked at %i o’clock stays that day',
   async (hour) => {
-    const picker = await openField({ value: '2027-03-01' });
+    const picker = await open(
+      <DateField label="Data" value="2027-03-01" onChange={onChange} />,
+    );
     expect(picker.value).toEqual(new Date(2027, 2, 1, 12));
     act(() => picker.onValueChange({}, new Date(2027, 2, 31, hour, 30)));
     if (onIos) fireEvent.press(screen.getByText('Confirmar'));
@@ -44,8 +45,25 @@ test.each([0, 23])(
 );
 
 test('an empty field opens inside its bounds, and closing it changes nothing', async () => {
-  const picker = await openField({ value: null, min: '2090-05-10' });
+  const picker = await open(
+    <DateField
+      label="Data"
+      value={null}
+      min="2090-05-10"
+      onChange={onChange}
+    />,
+  );
   expect(picker.value).toEqual(new Date(2090, 4, 10));
   if (onIos) fireEvent.press(screen.getByRole('button', { name: 'Fechar' }));
   expect(onChange).not.toHaveBeenCalled();
+});
+
+test('the clock opens at the time typed, and fills in the time picked', async () => {
+  const picker = await open(
+    <TimeField label="Abre às" value="930" onChangeText={onChange} />,
+  );
+  expect([picker.value.getHours(), picker.value.getMinutes()]).toEqual([9, 30]);
+  act(() => picker.onValueChange({}, new Date(2027, 2, 31, 18, 5)));
+  if (onIos) fireEvent.press(screen.getByText('Confirmar'));
+  expect(onChange.mock.calls).toEqual([['18:05']]);
 });

@@ -1,8 +1,13 @@
+import { minutesOf, timeOf } from '@aprumo/domain/days';
 import { formatAmount } from '@aprumo/domain/format/numbers';
 import { parseMoney } from '@aprumo/domain/typed/numbers';
 import { parseDuration, parseTime } from '@aprumo/domain/typed/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useService } from '../services/services';
+import { sizes } from '../theme/tokens';
+import { Icon } from './icon';
 import { TextField, type TextFieldProps } from './text-field';
 
 // These hold text as it was typed. On leaving, they show how it was understood.
@@ -26,15 +31,30 @@ export function MoneyField(props: Props): ReactElement {
   );
 }
 
+/** Typed, or picked on the system's clock. */
 export function TimeField(props: Props): ReactElement {
+  const { t } = useTranslation();
+  const DateTimePicker = useService('DateTimePicker');
+  const time = parseTime(props.value);
   const tidy = (): void => {
-    const time = parseTime(props.value);
     if (time.ok) props.onChangeText(time.value);
   };
   return (
     <TextField
       placeholder="--:--"
       inputMode="numeric"
+      right={
+        <DateTimePicker
+          mode="time"
+          label={t('device.chooseTime')}
+          value={time.ok ? timeOf(minutesOf(time.value)) : null}
+          onChange={props.onChangeText}
+        >
+          <View style={styles.clock}>
+            <Icon name="clock" />
+          </View>
+        </DateTimePicker>
+      }
       selectTextOnFocus
       {...props}
       onBlur={tidy}
@@ -72,3 +92,12 @@ export function PhoneField(props: TextFieldProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  clock: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,6 +1,7 @@
 export const device = {
   notificationChannel: 'Agendamentos e lembretes',
   chooseDate: 'Escolher data',
+  chooseTime: 'Escolher no relógio',
   openSettings: 'Abrir ajustes',
   location: {
     denied: 'Sem a sua permissão, não dá para usar a localização.',
