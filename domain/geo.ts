@@ -21,6 +21,11 @@ export function offsetBetween(from: Point, to: Point): Offset {
   };
 }
 
+export function kmBetween(a: Point, b: Point): number {
+  const { eastKm, northKm } = offsetBetween(a, b);
+  return Math.hypot(eastKm, northKm);
+}
+
 export function movedBy(from: Point, { eastKm, northKm }: Offset): Point {
   return {
     lat: from.lat + northKm / KM_PER_DEGREE,

@@ -1,5 +1,5 @@
 import type { ShopProfile } from './api/shops';
-import { offsetBetween, type Point } from './geo';
+import { kmBetween, type Point } from './geo';
 import { openDayCount } from './schedule/week';
 
 /** What a shop needs before it is published, in the order that it is asked. */
@@ -27,7 +27,6 @@ const CITY_REACH_KM = 50;
 
 /** How far a pin lies from its city's point, when that is far enough to be a slip. */
 export function doubtfulPinKm(city: Point, pin: Point): number | null {
-  const { eastKm, northKm } = offsetBetween(city, pin);
-  const km = Math.hypot(eastKm, northKm);
+  const km = kmBetween(city, pin);
   return km > CITY_REACH_KM ? km : null;
 }

@@ -10,6 +10,7 @@ jest.mock('react-native-maps', () => ({
 
 const center = { lat: -3.13, lng: -60.02 };
 const animateToRegion = jest.fn();
+const animateCamera = jest.fn();
 const props = {
   label: 'Mapa',
   center,
@@ -21,7 +22,7 @@ const props = {
 
 beforeEach(() => {
   render(<GoogleMap {...props} />, {
-    createNodeMock: () => ({ animateToRegion }),
+    createNodeMock: () => ({ animateToRegion, animateCamera }),
   });
 });
 
@@ -42,13 +43,16 @@ test('a tap on a pin picks no point, and a tap beside it does', () => {
   fireEvent.press(screen.getByLabelText('Navalha'));
   fireEvent.press(map, { nativeEvent: { action: 'marker-press', coordinate } });
   expect(props.onPinPress).toHaveBeenCalledWith('a');
+  expect(animateCamera).toHaveBeenCalledWith({
+    center: { latitude: -3.13, longitude: -60.02 },
+  });
   expect(props.onPick).not.toHaveBeenCalled();
 
   fireEvent.press(map, { nativeEvent: { coordinate } });
   expect(props.onPick).toHaveBeenCalledWith({ lat: -3.1, lng: -60 });
 });
 
-test('choosing a pin leaves the map where it was dragged; a new centre moves it', () => {
+test('choosing a pin keeps the zoom; a new centre frames the map again', () => {
   animateToRegion.mockClear();
   screen.rerender(
     <GoogleMap {...props} center={{ ...center }} selectedId="a" />,

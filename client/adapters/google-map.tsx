@@ -4,16 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import MapView, {
   Marker,
   PROVIDER_GOOGLE,
+  type LatLng,
   type Region,
 } from 'react-native-maps';
 import type { MapViewProps } from '../services/map';
 import { palettes } from '../theme/tokens';
 
+const coordinateOf = ({ lat, lng }: Point): LatLng => ({
+  latitude: lat,
+  longitude: lng,
+});
+
 function regionAround(center: Point, radiusKm: number): Region {
   const corner = movedBy(center, { eastKm: radiusKm, northKm: radiusKm });
   return {
-    latitude: center.lat,
-    longitude: center.lng,
+    ...coordinateOf(center),
     latitudeDelta: 2 * (corner.lat - center.lat),
     longitudeDelta: 2 * (corner.lng - center.lng),
   };
@@ -60,9 +65,12 @@ export function GoogleMap({
             // Android repaints a pin only when it is mounted anew.
             key={`${id} ${id === selectedId}`}
             accessibilityLabel={title}
-            coordinate={{ latitude: point.lat, longitude: point.lng }}
+            coordinate={coordinateOf(point)}
             pinColor={palettes[id === selectedId ? 'warning' : 'customer'].main}
-            onPress={() => onPinPress?.(id)}
+            onPress={() => {
+              map.current?.animateCamera({ center: coordinateOf(point) });
+              onPinPress?.(id);
+            }}
           />
         ))}
       </MapView>

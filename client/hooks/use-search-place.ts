@@ -1,7 +1,7 @@
 import type { City } from '@aprumo/domain/api/shops';
-import type { Point } from '@aprumo/domain/geo';
+import { kmBetween, type Point } from '@aprumo/domain/geo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -16,6 +16,9 @@ const useRemembered = create<{ city: City | null }>()(
   }),
 );
 onSessionEnd(() => useRemembered.setState({ city: null }));
+
+/** Two fixes never agree exactly, and a few steps are not worth a new list. */
+const isSameSpot = (a: Point, b: Point): boolean => kmBetween(a, b) < 0.1;
 
 /** Where to look for shops. At most one of `here` and `city` is set. */
 export interface SearchPlace {
@@ -51,7 +54,8 @@ export function useSearchPlace(): SearchPlace {
           // Not called after a reset, so a late fix never overrides a chosen city.
           onSuccess(located) {
             if (!located?.point) return;
-            setHere(located.point);
+            const { point } = located;
+            setHere((last) => (last && isSameSpot(last, point) ? last : point));
             setChoosing(false);
           },
         },
@@ -59,6 +63,11 @@ export function useSearchPlace(): SearchPlace {
     [mutate],
   );
   useEffect(() => find(false), [find]);
+  // The app may be brought back across town.
+  useEffect(
+    () => here && focusManager.subscribe((focused) => focused && find(false)),
+    [find, here],
+  );
 
   // The last city waits for the first attempt, or its shops would flash by.
   const starting = attempt.isIdle

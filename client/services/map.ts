@@ -21,6 +21,7 @@ export interface MapViewProps {
   here?: Point;
   /** A picture that takes no touches, for use inside a scrolling page. */
   still?: boolean;
+  /** The map also brings the tapped pin to its middle. */
   onPinPress?: (id: string) => void;
   /** A tap beside the pins. */
   onPick?: (point: Point) => void;

@@ -40,8 +40,8 @@ interface Address {
   city?: { name: string; uf: string } | null;
 }
 
+/** The street on one line; the district and city on the next. */
 export function formatAddress({ address, district, city }: Address): string {
-  return [address, district, city && formatCity(city)]
-    .filter(Boolean)
-    .join(', ');
+  const area = [district, city && formatCity(city)].filter(Boolean);
+  return `${address}\n${area.join(', ')}`;
 }

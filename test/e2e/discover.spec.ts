@@ -83,6 +83,8 @@ test('nearby shops show by distance, in the list and on the map', async ({
 
   await map.click({ position: { x: 20, y: 20 } });
   await expect(cards(page)).toHaveCount(0);
+  await button(page, 'Lista').click();
+  await button(page, 'Mapa').click();
   await map.getByRole('button', { name: longName }).click();
   await expect(cards(page)).toHaveCount(1);
   await inspect(page, 'discover-map');

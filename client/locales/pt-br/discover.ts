@@ -7,7 +7,7 @@ export const discover = {
   morePins: 'Mostrar mais barbearias',
   place: {
     useLocation: 'Usar minha localização',
-    reason: 'Para mostrar as barbearias a até {{km}} km de você.',
+    reason: 'Para ver as barbearias mais próximas.',
     locating: 'Buscando sua localização…',
     nearYou: 'Perto de você',
     change: 'Alterar',
@@ -15,7 +15,7 @@ export const discover = {
   },
   headings: {
     name: 'Resultados',
-    position: 'A até {{km}} km',
+    position: 'Num raio de {{km}} km',
     city: 'Em {{city}} e arredores',
   },
   start: {

@@ -104,14 +104,18 @@ function Viewport({
       )}
       {pins.map(({ id, title, point }) => {
         const selected = id === selectedId;
-        const style = [styles.pin, placeOf(point), selected && styles.raised];
+        const place = placeOf(point);
+        const style = [styles.pin, place, selected && styles.raised];
         return onPinPress ? (
           <Pressable
             key={id}
             role="button"
             aria-label={title}
             style={style}
-            onPress={() => onPinPress(id)}
+            onPress={() => {
+              setDrag({ x: origin.x - place.left, y: origin.y - place.top });
+              onPinPress(id);
+            }}
           >
             <Pin selected={selected} />
           </Pressable>

@@ -1,5 +1,4 @@
 import { formatCity } from '@aprumo/domain/format/text';
-import { limits } from '@aprumo/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
@@ -62,7 +61,7 @@ export function PlaceChooser({ place }: { place: SearchPlace }): ReactElement {
               )}
             </Text>
             <Text variant="caption" weight="regular" color="body">
-              {t('discover.place.reason', { km: limits.nearbyKm })}
+              {t('discover.place.reason')}
             </Text>
           </Stack>
         </Row>

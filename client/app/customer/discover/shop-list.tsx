@@ -63,9 +63,10 @@ function NoShops({
   place,
   name,
   onClearName,
-}: ShopListProps): ReactElement {
+}: ShopListProps): ReactElement | null {
   const { t } = useTranslation();
   if (place.choosing && !name) {
+    if (place.failure) return null;
     return (
       <Empty
         icon="scissors"

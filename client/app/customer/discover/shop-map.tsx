@@ -2,13 +2,19 @@ import type { ListedShop } from '@aprumo/domain/api/shop-search';
 import { spreadOf, type Point } from '@aprumo/domain/geo';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Badge } from '../../../components/badge';
 import { Button } from '../../../components/button';
 import { frame } from '../../../components/screen-styles';
 import type { PagedQuery } from '../../../hooks/use-api-query';
 import type { MapView as MapComponent } from '../../../services/map';
-import { shadows, space } from '../../../theme/tokens';
+import { shadows, sizes, space } from '../../../theme/tokens';
 import { ShopCard } from './shop-card';
 
 interface ShopMapProps {
@@ -29,6 +35,7 @@ export function ShopMap({
   paging,
 }: ShopMapProps): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const [tappedId, setTappedId] = useState<string>();
   const { center, radiusKm } = spreadOf(shops);
   const tapped = shops.find(({ id }) => id === tappedId);
@@ -36,6 +43,10 @@ export function ShopMap({
   const underPin = shops.filter(
     ({ lat, lng }) => lat === tapped?.lat && lng === tapped.lng,
   );
+
+  // The edge of the next card shows that there is one.
+  const peek = underPin.length > 1 ? space.xl : 0;
+  const cardWidth = Math.min(width, sizes.column) - 2 * space.gutter - peek;
 
   function tap(id?: string): void {
     Keyboard.dismiss();
@@ -69,21 +80,29 @@ export function ShopMap({
         />
       )}
       {tapped && (
-        <ScrollView
-          style={styles.cards}
-          contentContainerStyle={styles.cardsContent}
-        >
+        <View style={styles.tray}>
           {!tapped.pinExact && (
-            <Badge
-              tone="warning"
-              icon="map-pin"
-              label={t('shopProfile.location.approximate')}
-            />
+            <View style={styles.gutters}>
+              <Badge
+                tone="warning"
+                icon="map-pin"
+                label={t('shopProfile.location.approximate')}
+              />
+            </View>
           )}
-          {underPin.map((shop) => (
-            <ShopCard key={shop.id} shop={shop} />
-          ))}
-        </ScrollView>
+          <ScrollView
+            key={tapped.id}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.gutters}
+          >
+            {underPin.map((shop) => (
+              <View key={shop.id} style={{ width: cardWidth }}>
+                <ShopCard shop={shop} />
+              </View>
+            ))}
+          </ScrollView>
+        </View>
       )}
     </View>
   );
@@ -97,12 +116,12 @@ const styles = StyleSheet.create({
     boxShadow: shadows.raised,
   },
   // Clear of the corner where Google's logo has to stay in view.
-  cards: {
+  tray: {
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: space.xl,
-    maxHeight: '55%',
+    bottom: space.xxl,
+    gap: space.sm,
   },
-  cardsContent: { gap: space.sm, padding: space.md },
+  gutters: { gap: space.sm, paddingHorizontal: space.gutter },
 });
