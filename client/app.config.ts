@@ -4,14 +4,12 @@ const APP_ID = 'br.com.aprumo.app';
 const NAVY = '#0E203F';
 const LINK_PATHS = ['/b/', '/convite/'];
 
-const {
-  EXPO_PUBLIC_API_URL: serverUrl,
-  BUILD_NUMBER: buildNumber = '1',
-  GOOGLE_MAPS_ANDROID_KEY: androidMapsKey,
-  GOOGLE_MAPS_IOS_KEY: iosMapsKey,
-  FIREBASE_ANDROID_FILE: androidFirebaseFile,
-  FIREBASE_IOS_FILE: iosFirebaseFile,
-} = process.env;
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+const androidMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const iosMapsKey = process.env.GOOGLE_MAPS_IOS_KEY;
+const androidFirebaseFile = process.env.FIREBASE_ANDROID_FILE;
+const iosFirebaseFile = process.env.FIREBASE_IOS_FILE;
 
 /** The server also hosts the pages that booking and invite links point to. */
 const linkHosts = serverUrl ? [new URL(serverUrl).hostname] : [];

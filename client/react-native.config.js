@@ -1,14 +1,14 @@
 // Firebase's native build steps fail without its files, so a build that has
 // none does not link it.
-const { FIREBASE_ANDROID_FILE, FIREBASE_IOS_FILE } = process.env;
+const hasFirebase =
+  process.env.FIREBASE_ANDROID_FILE || process.env.FIREBASE_IOS_FILE;
 const unlinked = { platforms: { android: null, ios: null } };
 
 module.exports = {
-  dependencies:
-    FIREBASE_ANDROID_FILE || FIREBASE_IOS_FILE
-      ? {}
-      : {
-          '@react-native-firebase/app': unlinked,
-          '@react-native-firebase/crashlytics': unlinked,
-        },
+  dependencies: hasFirebase
+    ? {}
+    : {
+        '@react-native-firebase/app': unlinked,
+        '@react-native-firebase/crashlytics': unlinked,
+      },
 };

@@ -3,7 +3,7 @@ import { formatDate } from '@aprumo/domain/format/days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useService } from '../services/services';
+import { DateTimePicker } from './date-time-picker';
 import { palettes, sizes } from '../theme/tokens';
 import { Field, type FieldProps } from './field';
 import { Icon } from './icon';
@@ -25,7 +25,6 @@ export function DateField({
   ...field
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const DateTimePicker = useService('DateTimePicker');
   return (
     <Field {...field}>
       <DateTimePicker

@@ -5,7 +5,7 @@ import { parseDuration, parseTime } from '@aprumo/domain/typed/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useService } from '../services/services';
+import { DateTimePicker } from './date-time-picker';
 import { sizes } from '../theme/tokens';
 import { Icon } from './icon';
 import { TextField, type TextFieldProps } from './text-field';
@@ -34,7 +34,6 @@ export function MoneyField(props: Props): ReactElement {
 /** Typed, or picked on the system's clock. */
 export function TimeField(props: Props): ReactElement {
   const { t } = useTranslation();
-  const DateTimePicker = useService('DateTimePicker');
   const time = parseTime(props.value);
   const tidy = (): void => {
     if (time.ok) props.onChangeText(time.value);

@@ -16,7 +16,7 @@ import { IconButton } from '../../components/icon-button';
 import { Row, Stack } from '../../components/layout';
 import { Tap } from '../../components/tap';
 import { Text } from '../../components/text';
-import { useService } from '../../services/services';
+import { DateTimePicker } from '../../components/date-time-picker';
 import { colors, palettes, radii, sizes, space } from '../../theme/tokens';
 import { TEXT_GROWTH } from './grid-scale';
 
@@ -88,7 +88,6 @@ export function WeekStrip({
   onChange,
 }: WeekStripProps): ReactElement {
   const { t } = useTranslation();
-  const DateTimePicker = useService('DateTimePicker');
   const { from, to } = periodOf('week', date);
   return (
     <Stack gap="none" style={styles.strip}>

@@ -6,13 +6,13 @@ import { SearchField } from '../../../components/search-field';
 import { usePagedQuery } from '../../../hooks/use-api-query';
 import { useSearchPlace } from '../../../hooks/use-search-place';
 import { useSettled } from '../../../hooks/use-settled';
-import { useService } from '../../../services/services';
+import { useHasMap } from '../../../components/map-view';
 import { ShopList } from './shop-list';
 import { ShopMap } from './shop-map';
 
 export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation();
-  const MapView = useService('MapView');
+  const hasMap = useHasMap();
   const place = useSearchPlace();
   const [typed, setTyped] = useState('');
   const [prefersMap, setPrefersMap] = useState(false);
@@ -28,7 +28,7 @@ export function DiscoverScreen(): ReactElement {
   const choosing = place.choosing && !name;
   const shops = choosing ? [] : (query.data ?? []);
   // Whatever is not a shop (a question, a wait, a failure) shows in the list.
-  const mappable = MapView !== null && shops.length > 0;
+  const mappable = hasMap && shops.length > 0;
 
   return (
     <TabScreen
@@ -54,12 +54,7 @@ export function DiscoverScreen(): ReactElement {
       }
     >
       {mappable && prefersMap ? (
-        <ShopMap
-          MapView={MapView}
-          shops={shops}
-          here={place.here}
-          paging={query.paging}
-        />
+        <ShopMap shops={shops} here={place.here} paging={query.paging} />
       ) : (
         <ShopList
           shops={shops}

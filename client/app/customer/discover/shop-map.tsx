@@ -11,14 +11,13 @@ import {
 } from 'react-native';
 import { Badge } from '../../../components/badge';
 import { Button } from '../../../components/button';
+import { MapView } from '../../../components/map-view';
 import { frame } from '../../../components/screen-styles';
 import type { PagedQuery } from '../../../hooks/use-api-query';
-import type { MapView as MapComponent } from '../../../services/map';
 import { shadows, sizes, space } from '../../../theme/tokens';
 import { ShopCard } from './shop-card';
 
 interface ShopMapProps {
-  MapView: MapComponent;
   shops: ListedShop[];
   here?: Point;
   paging: PagedQuery<ListedShop>['paging'];
@@ -28,12 +27,7 @@ interface ShopMapProps {
 const MARGIN = 1.3;
 const CLOSEST_RADIUS_KM = 0.8;
 
-export function ShopMap({
-  MapView,
-  shops,
-  here,
-  paging,
-}: ShopMapProps): ReactElement {
+export function ShopMap({ shops, here, paging }: ShopMapProps): ReactElement {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const [tappedId, setTappedId] = useState<string>();

@@ -7,16 +7,18 @@ import { Card } from '../../../components/card';
 import { Stack } from '../../../components/layout';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
-import { useService } from '../../../services/services';
-
-const STREET_RADIUS_KM = 0.2;
-const CITY_RADIUS_KM = 4;
+import {
+  CITY_RADIUS_KM,
+  MapView,
+  STREET_RADIUS_KM,
+  useHasMap,
+} from '../../../components/map-view';
 
 export function PinMap({ shop }: { shop: ShopProfile }): ReactElement | null {
   const { t } = useTranslation();
-  const MapView = useService('MapView');
+  const hasMap = useHasMap();
   const { id, name, lat, lng, pinExact } = shop;
-  if (!MapView || lat === null || lng === null) return null;
+  if (!hasMap || lat === null || lng === null) return null;
   const point = { lat, lng };
   return (
     <Section title={t('shopProfile.location.title')}>

@@ -13,6 +13,7 @@ import { Card } from '../../../../components/card';
 import { Field } from '../../../../components/field';
 import { LocationWarning } from '../../../../components/location-warning';
 import { Text } from '../../../../components/text';
+import { useHasMap } from '../../../../components/map-view';
 import { useService } from '../../../../services/services';
 import { radii } from '../../../../theme/tokens';
 import { PinMap, PinSheet } from './pin-sheet';
@@ -32,7 +33,7 @@ export function PinField({
   error,
 }: PinFieldProps): ReactElement {
   const { t } = useTranslation();
-  const hasMap = useService('MapView') !== null;
+  const hasMap = useHasMap();
   const position = useService('location');
   const [picking, setPicking] = useState(false);
   const locate = useMutation({

@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/button';
 import { Sheet } from '../../../../components/sheet';
-import { useService } from '../../../../services/services';
-
-const STREET_RADIUS_KM = 0.3;
-const CITY_RADIUS_KM = 4;
+import {
+  CITY_RADIUS_KM,
+  MapView,
+  STREET_RADIUS_KM,
+} from '../../../../components/map-view';
 
 interface PinMapProps {
   city: Point;
@@ -21,22 +22,17 @@ export function PinMap({
   around,
   pin,
   onPick,
-}: PinMapProps): ReactElement | null {
+}: PinMapProps): ReactElement {
   const { t } = useTranslation();
-  const MapView = useService('MapView');
   return (
-    MapView && (
-      <MapView
-        label={t('shop.pin.map')}
-        center={around ?? city}
-        radiusKm={around ? STREET_RADIUS_KM : CITY_RADIUS_KM}
-        pins={
-          pin ? [{ id: 'shop', title: t('shop.pin.title'), point: pin }] : []
-        }
-        still={!onPick}
-        onPick={onPick}
-      />
-    )
+    <MapView
+      label={t('shop.pin.map')}
+      center={around ?? city}
+      radiusKm={around ? STREET_RADIUS_KM : CITY_RADIUS_KM}
+      pins={pin ? [{ id: 'shop', title: t('shop.pin.title'), point: pin }] : []}
+      still={!onPick}
+      onPick={onPick}
+    />
   );
 }
 
