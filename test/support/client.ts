@@ -2,7 +2,7 @@
  * Calls the API as one person. `get`, `post` and the rest give `{status, body}`;
  * the same under `must` give the body and throw unless the call succeeded.
  */
-export function apiClient(origin, token = '') {
+export function apiClient(origin, token = '', always = {}) {
   async function send(method, path, body, headers = {}) {
     const response = await fetch(
       `${origin}${path.startsWith('/dev/') ? '' : '/api/v1'}${path}`,
@@ -11,6 +11,7 @@ export function apiClient(origin, token = '') {
         headers: {
           'Content-Type': 'application/json',
           ...(token && { Authorization: `Bearer ${token}` }),
+          ...always,
           ...headers,
         },
         body: body instanceof Uint8Array ? body : JSON.stringify(body),
