@@ -9,9 +9,15 @@ import {
   periodProblem,
   type DayRange,
 } from '@aprumo/domain/periods';
-import { useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { space } from '../theme/tokens';
 import { Button } from './button';
 import { Chip } from './chip';
@@ -76,9 +82,24 @@ export function PeriodPicker({
   const [choosing, setChoosing] = useState(false);
   const current = kindOf(value);
   const otherDay = current === 'day' && value.from !== today;
+
+  // A small phone holds all but the last two chips.
+  const strip = useRef<ScrollView>(null);
+  const atEnd = current === 'year' || current === 'custom';
+  const showChosen = useCallback(() => {
+    if (atEnd) strip.current?.scrollToEnd({ animated: false });
+    else strip.current?.scrollTo({ x: 0, animated: false });
+  }, [atEnd]);
+  useEffect(showChosen, [showChosen]);
+
   return (
     <Stack gap="xs">
-      <Strip role="radiogroup" aria-label={t('periods.label')}>
+      <Strip
+        ref={strip}
+        onContentSizeChange={showChosen}
+        role="radiogroup"
+        aria-label={t('periods.label')}
+      >
         {calendarKinds.map((kind) => (
           <Chip
             key={kind}

@@ -19,11 +19,12 @@ export function useAgenda(
   date: Day,
   options?: ReadOptions,
 ): UseQueryResult<Agenda> {
-  const { shopId } = useWorkplace();
+  // What was saved before a deactivation holds phones, and is no longer read.
+  const { shopId, active } = useWorkplace();
   return useApiQuery(
     AGENDA,
     { params: { shopId }, query: { date } },
-    { saved: true, ...options },
+    { saved: active, ...options },
   );
 }
 

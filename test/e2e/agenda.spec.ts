@@ -82,6 +82,11 @@ test('the walk-in sheet suggests, refuses an overlap, asks about a break and blo
   await expect(page.getByRole('alert')).toContainText('já tem um atendimento');
   await inspect(page, 'agenda-walk-in-refused');
   await page.getByLabel('Horário', { exact: true }).fill('12h30');
+  await page.getByLabel('Telefone').fill('99123-4567');
+  await button(page, 'Agendar').click();
+  await expect(page.getByText(/^Falta o DDD/)).toBeVisible();
+  await expect(page.getByLabel('Telefone')).toBeFocused();
+  await page.getByLabel('Telefone').fill('092 99123.4567');
   await button(page, 'Agendar').click();
   await answer(page, 'Agendar mesmo assim');
   await closed(page);
@@ -183,10 +188,16 @@ test('the visit sheet reassigns, moves, marks a no-show and cancels', async ({
   await expect(block(page, LONG_NAME)).toHaveCount(0);
   expect(await saved(LONG_NAME, monday)).toMatchObject({ time: '09:15' });
 
-  await block(page, 'Rafael.*Em aberto').click();
+  await expect(block(page, 'Rafael.*Em aberto')).toBeVisible();
+  await block(page, 'Carlos').click();
   await button(page, 'Faltou').click();
   await answer(page, 'Marcar falta');
-  await expect(block(page, 'Rafael.*Faltou')).toBeVisible();
+  await expect(block(page, 'Carlos.*Faltou')).toBeVisible();
+  await inspect(page, 'agenda-no-show');
+  await button(page, 'Agendar com Davi Rocha às 10:30').click({
+    position: { x: 60, y: 20 },
+    trial: true,
+  });
 
   await block(page, 'Marcos').click();
   await expect(button(page, 'Remarcar')).toBeVisible();
@@ -287,7 +298,7 @@ test('a deactivated barber reads their history, without phones or actions', asyn
     active: false,
   });
   const page = await open('/barbeiro', { as: bruno });
-  await expect(block(page, 'Carlos')).toBeVisible();
+  await expect(button(page, /Carlos Mendes/)).toBeVisible();
   await expect(page.getByText('Você não está mais na equipe')).toBeVisible();
   await expect(button(page, /Tiago|^Agendar|^Novo/)).toHaveCount(0);
   await inspect(page, 'barber-deactivated');

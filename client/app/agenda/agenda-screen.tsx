@@ -34,8 +34,8 @@ export function AgendaScreen({
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<RouteParams, 'Agenda'>>();
   const focused = useIsFocused();
-  const { shop, role, today, now } = useWorkplace();
-  const window = staffWindow(useNow(), shop.utcOffsetMin);
+  const { shop, role, active, today, now } = useWorkplace();
+  const horizon = staffWindow(useNow(), shop.utcOffsetMin);
   const [asList, setAsList] = useState(false);
   const [tapped, setTapped] = useState<Seat | null>(null);
 
@@ -48,7 +48,7 @@ export function AgendaScreen({
   const day = agenda.isPlaceholderData ? undefined : agenda.data;
 
   const midnight = startOfDay(date);
-  const bookable = window.start <= midnight && midnight < window.end;
+  const bookable = horizon.start <= midnight && midnight < horizon.end;
   const soonest =
     day && bookable && soonestSeat(day.columns, day.items, now - midnight);
   const offered = soonest
@@ -88,11 +88,13 @@ export function AgendaScreen({
           {date !== today && (
             <Chip label={t('common.today')} onPress={() => openDay(today)} />
           )}
-          <IconButton
-            icon={asList ? 'columns' : 'list'}
-            label={t(asList ? 'agenda.showGrid' : 'agenda.showList')}
-            onPress={() => setAsList(!asList)}
-          />
+          {active && (
+            <IconButton
+              icon={asList ? 'columns' : 'list'}
+              label={t(asList ? 'agenda.showGrid' : 'agenda.showList')}
+              onPress={() => setAsList(!asList)}
+            />
+          )}
           <NoticeBell />
         </>
       }
@@ -102,7 +104,7 @@ export function AgendaScreen({
           day ? (
             <DayView
               agenda={day}
-              asList={asList}
+              asList={asList || !active}
               onVisit={openVisit}
               onSlot={offered ? setTapped : undefined}
               onRefresh={agenda.refetch}

@@ -2,6 +2,7 @@ import type { Agenda } from '@aprumo/domain/api/agenda';
 import { startOfDay } from '@aprumo/domain/days';
 import {
   HOUR_MIN,
+  ROW_MIN,
   gridHours,
   gridRows,
 } from '@aprumo/domain/schedule/day-grid';
@@ -32,7 +33,7 @@ function MeasuredGrid({
   onRefresh,
   ...taps
 }: DayGridProps & { width: number }): ReactElement {
-  const { now, today } = useWorkplace();
+  const { now, today, role } = useWorkplace();
   const { fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const [sideways] = useState(() => new Animated.Value(0));
@@ -48,7 +49,8 @@ function MeasuredGrid({
   function openAtNow(): void {
     if (opened.current || date !== today) return;
     opened.current = true;
-    const { top } = scale.place({ start: minute - HOUR_MIN, end: minute });
+    const rowBefore = minute - (minute % ROW_MIN) - ROW_MIN;
+    const { top } = scale.place({ start: rowBefore, end: minute });
     scroller.current?.scrollTo({ y: top, animated: false });
   }
 
@@ -69,10 +71,12 @@ function MeasuredGrid({
       )}
     >
       <View>
-        <View style={styles.names}>
-          <Animated.View style={pinned} />
-          <BarberNames columns={columns} scale={scale} />
-        </View>
+        {role === 'owner' && (
+          <View style={styles.names}>
+            <Animated.View style={pinned} />
+            <BarberNames columns={columns} scale={scale} />
+          </View>
+        )}
         <ScrollView
           ref={scroller}
           tabIndex={0}
@@ -92,6 +96,14 @@ function MeasuredGrid({
                 ]}
               />
             ))}
+            {nowShown && (
+              <View
+                style={[
+                  styles.now,
+                  { top: scale.place({ start: minute, end: minute }).top },
+                ]}
+              />
+            )}
             <Animated.View style={pinned}>
               <HourLabels scale={scale} now={nowShown ? minute : null} />
             </Animated.View>
@@ -108,14 +120,6 @@ function MeasuredGrid({
                 {...taps}
               />
             ))}
-            {nowShown && (
-              <View
-                style={[
-                  styles.now,
-                  { top: scale.place({ start: minute, end: minute }).top },
-                ]}
-              />
-            )}
           </View>
         </ScrollView>
       </View>

@@ -1,5 +1,6 @@
 import type { Appointment } from '@aprumo/domain/api/appointments';
-import type { WallMinute } from '@aprumo/domain/days';
+import { startOfDay, type WallMinute } from '@aprumo/domain/days';
+import { firstName } from '@aprumo/domain/format/text';
 import { ROW_MIN, type Block } from '@aprumo/domain/schedule/day-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ interface VisitBlockProps {
   onPress: () => void;
 }
 
-/** From this width on, the status is also written out. */
+/** From this width on, the whole name and the status are written out. */
 const ROOMY_WIDTH = 140;
 const TWO_LINES_MIN = 20;
 
@@ -31,7 +32,11 @@ export function VisitBlock({
   onPress,
 }: VisitBlockProps): ReactElement {
   const { t } = useTranslation();
-  const { visit, lane, lanes } = block;
+  const { visit, lane } = block;
+  // A no-show steps aside while its time can still be given to someone else.
+  const vacated =
+    visit.status === 'no_show' && startOfDay(visit.date) + block.end > now;
+  const lanes = Math.max(block.lanes, vacated ? 2 : 1);
   const { label, icon, tone } = visitLook(visit, now);
   const { main, tint, border } = usePalette(tone);
   const width = (scale.columnWidth - 1) / lanes;
@@ -61,7 +66,7 @@ export function VisitBlock({
             struck={visit.status === 'no_show'}
             grow
           >
-            {personOf(visit)}
+            {roomy ? personOf(visit) : firstName(personOf(visit))}
           </GridText>
           {visit.note ? (
             <Icon name="message-square" size={12} color="warning" />

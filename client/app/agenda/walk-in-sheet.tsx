@@ -6,8 +6,9 @@ import { capitalize, firstName } from '@aprumo/domain/format/text';
 import { limits } from '@aprumo/domain/limits';
 import { doesAll } from '@aprumo/domain/schedule/workday';
 import { totals } from '@aprumo/domain/visit';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Button } from '../../components/button';
 import { ValueRow } from '../../components/detail-rows';
 import { Field } from '../../components/field';
@@ -42,6 +43,7 @@ export function WalkInSheet({
   const { shopId, today } = useWorkplace();
   const shop = useSavedShop();
   const bookAnyway = useBookAnyway();
+  const phoneField = useRef<TextInput>(null);
   const [form, setForm] = useState(BLANK);
   const [tappedIds, setTappedIds] = useState<string[]>([]);
   const [pickedName, setPickedName] = useState('');
@@ -56,6 +58,8 @@ export function WalkInSheet({
       onClose();
     },
     async onError(error, { params, body }): Promise<void> {
+      // The field can be out of view, and focusing brings it in.
+      if (error.details.fields?.walkInPhone) phoneField.current?.focus();
       if (await bookAnyway(error))
         book.mutate({ params, body: { ...body, outsideHours: true } });
     },
@@ -101,7 +105,7 @@ export function WalkInSheet({
 
   const footer = (
     <>
-      <SeatError write={book} fields={['walkInName']} />
+      <SeatError write={book} fields={['walkInName', 'walkInPhone']} />
       {at && chosen.length > 0 && (
         <ValueRow
           label={t('agenda.walkIn.until', {
@@ -194,6 +198,7 @@ export function WalkInSheet({
         />
       )}
       <PhoneField
+        ref={phoneField}
         label={t('agenda.walkIn.phone')}
         optional
         value={form.walkInPhone}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../components/list-row';
 import { useApiQuery } from '../../hooks/use-api-query';
+import { useSettled } from '../../hooks/use-settled';
 import { useWorkplace } from '../../hooks/use-workplace';
 
 interface WalkInSuggestionsProps {
@@ -20,7 +21,7 @@ export function WalkInSuggestions({
 }: WalkInSuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
   const { shopId } = useWorkplace();
-  const q = typed.trim();
+  const q = useSettled(typed.trim());
   const enabled = q.length >= SHORTEST_SEARCH;
   const { data } = useApiQuery(
     'GET /shops/:shopId/walk-ins',

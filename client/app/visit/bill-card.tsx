@@ -144,17 +144,19 @@ function AddService({ bill }: { bill: Bill }): ReactElement | null {
 /** The services of a visit that can be completed now, to add to or reprice. */
 export function BillEditor(props: BillEditorProps): ReactElement {
   return (
-    <Card gap="none" padding="xs" style={styles.editor}>
-      {props.bill.lines.map((line) => (
-        <Line key={line.serviceId} line={line} {...props} />
-      ))}
-      <AddService bill={props.bill} />
+    <Card padding="xs">
+      <Stack gap="none" style={styles.editor}>
+        {props.bill.lines.map((line) => (
+          <Line key={line.serviceId} line={line} {...props} />
+        ))}
+        <AddService bill={props.bill} />
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { paddingLeft: space.lg },
+  editor: { paddingLeft: space.md },
   line: { minHeight: sizes.touch },
   inset: { paddingRight: space.md },
   spaced: { paddingVertical: space.sm },

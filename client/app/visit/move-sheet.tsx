@@ -4,12 +4,8 @@ import { formatShortDay } from '@aprumo/domain/format/days';
 import { limits } from '@aprumo/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/button';
-import { Chip } from '../../components/chip';
 import { IconRow } from '../../components/detail-rows';
-import { Field } from '../../components/field';
-import { Grid } from '../../components/layout';
 import { QueryView } from '../../components/query-view';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
@@ -17,7 +13,7 @@ import { toast } from '../../components/toast';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useWorkplace } from '../../hooks/use-workplace';
-import { radii, space } from '../../theme/tokens';
+import { TimeGrid } from '../customer/booking/time-grid';
 import { BarberChoice, SeatError, WhenFields } from './seat-fields';
 import { useBookAnyway, useSeat, type SeatDraft } from './use-seat';
 import { personOf } from './visit-look';
@@ -38,33 +34,24 @@ function FreeTimes({
       query: { barberId: seat.barberId },
     },
   );
-  const times = availability.data?.days
-    .find(({ date }) => date === seat.date)
-    ?.times.filter(
-      (time) => wallMinuteAt(seat.date, time) > now - limits.slotStepMin,
-    );
   return (
-    <Field label={t('visit.move.freeTimes')}>
-      <QueryView query={availability}>
-        {() =>
-          times?.length ? (
-            <Grid columns={4} gap="sm">
-              {times.map((time) => (
-                <Chip
-                  key={time}
-                  label={time}
-                  selected={time === seat.at?.time}
-                  onPress={() => seat.change({ time })}
-                  style={styles.time}
-                />
-              ))}
-            </Grid>
-          ) : (
-            <Text color="secondary">{t('visit.move.noFreeTimes')}</Text>
-          )
-        }
-      </QueryView>
-    </Field>
+    <QueryView query={availability}>
+      {({ days }) => {
+        const day = days.find(({ date }) => date === seat.date);
+        const times = day?.times.filter(
+          (time) => wallMinuteAt(day.date, time) > now - limits.slotStepMin,
+        );
+        return day && times?.length ? (
+          <TimeGrid
+            day={{ ...day, times }}
+            value={seat.at?.time}
+            onChange={(time) => seat.change({ time })}
+          />
+        ) : (
+          <Text color="secondary">{t('visit.move.noFreeTimes')}</Text>
+        );
+      }}
+    </QueryView>
   );
 }
 
@@ -171,7 +158,3 @@ export function MoveSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  time: { paddingHorizontal: space.none, borderRadius: radii.sm },
-});

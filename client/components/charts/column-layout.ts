@@ -3,7 +3,7 @@ import { axisMarks, type ChartPoint } from './chart';
 
 export const AXIS_FONT_SIZE = 11;
 
-const MARGIN = { left: 46, top: 26, bottom: 38 };
+const MARGIN = { left: 46, right: 12, top: 26, bottom: 38 };
 const TICK_ROOM = 21;
 const CHARACTER_WIDTH = 7;
 const WIDEST_COLUMN = 32;
@@ -29,11 +29,11 @@ export function columnLayout(
   width: number,
   height: number,
 ): ColumnLayout {
-  const { left, top, bottom } = MARGIN;
+  const { left, right, top, bottom } = MARGIN;
   const plot = {
     left,
     top,
-    width: width - left,
+    width: width - left - right,
     height: height - top - bottom,
   };
   const axis = axisMarks(points);

@@ -29,8 +29,8 @@ export const reports = {
     noShows: 'Faltas (%)',
   },
   timeline: {
-    day: { title: 'Receita por dia', point: 'Dia' },
-    month: { title: 'Receita por mês', point: 'Mês' },
+    day: { title: 'Receita por dia', point: 'Dia', table: 'Dia a dia' },
+    month: { title: 'Receita por mês', point: 'Mês', table: 'Mês a mês' },
   },
   services: { title: 'Principais serviços', point: 'Serviço' },
   barbers: { title: 'Receita por barbeiro', point: 'Barbeiro' },

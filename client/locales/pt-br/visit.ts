@@ -70,8 +70,7 @@ export const visit = {
   move: {
     action: 'Remarcar',
     reassign: 'Trocar barbeiro',
-    now: '{{name}} · {{day}}, {{time}}',
-    freeTimes: 'Horários livres',
+    now: 'Marcado para {{day}}, {{time}} · {{name}}',
     noFreeTimes: 'Nenhum horário livre. Tente outro dia ou digite um horário.',
     confirm: 'Mover para {{day}}, {{time}}',
     customerIsTold: 'O cliente recebe um aviso da mudança.',

@@ -113,7 +113,7 @@ export const clientsTable = ({ clients }: Report): Table => ({
 });
 
 export const timelineTable = (report: Report): Table => ({
-  title: t(`reports.timeline.${report.step}.title`),
+  title: t(`reports.timeline.${report.step}.table`),
   columns: [t(`reports.timeline.${report.step}.point`), ...takingsColumns()],
   rows: report.timeline
     .filter(({ visits }) => visits > 0)
