@@ -4,6 +4,7 @@ import { useMe } from '../../hooks/use-me';
 import { useUnreadCount } from '../../hooks/use-notices';
 import { postOf } from '../../hooks/use-workplace';
 import { useSession, type Portal } from '../../services/session';
+import { AccentContext } from '../../theme/accent';
 import { Gate } from './gate';
 import { routes, tabsOf, type RouteParams } from './routes';
 import { screenOf } from './screens';
@@ -25,7 +26,13 @@ export function PortalTabs({ portal }: { portal: Portal }): ReactElement {
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       backBehavior="history"
-      tabBar={(props) => admitted && <TabBar {...props} counts={counts} />}
+      tabBar={(props) =>
+        admitted && (
+          <AccentContext value={portal === 'customer' ? 'customer' : 'shop'}>
+            <TabBar {...props} counts={counts} />
+          </AccentContext>
+        )
+      }
     >
       {tabsOf(portal)
         .filter((name) => !(free && name === 'BarberCommissions'))

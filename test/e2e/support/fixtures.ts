@@ -24,8 +24,9 @@ interface Fixtures {
 }
 
 // Chromium logs this for each refusal and each lost connection, which the app
-// is meant to meet.
-const EXPECTED = /^Failed to load resource: (net::|.* status of 4\d\d)/;
+// is meant to meet, and when the print frame's sandbox stops Playwright's own scripts.
+const EXPECTED =
+  /^Failed to load resource: (net::|.* status of 4\d\d)|^Blocked script execution in 'about:srcdoc'/;
 
 async function empty(server: Server) {
   const tables = await server.sql(
