@@ -20,7 +20,7 @@ const server = await startDevServer({
   console.error(error.message);
   process.exit(1);
 });
-const worker = await startWorker(server.runtime);
+const worker = startWorker(server.runtime);
 console.log(`API: ${server.url}/api/v1`);
 
 for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -35,7 +35,7 @@ async function start(): Promise<void> {
         .use(httpsOnly(publicUrl)),
     after: (late) => late.use(publicSite(runtime, settings.site, SITE)),
   });
-  const worker = await startWorker(runtime);
+  const worker = startWorker(runtime);
   const listener = await listen(app, settings);
 
   let stopping = false;

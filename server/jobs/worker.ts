@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import {
   Logger,
   parseCronItems,
@@ -11,6 +13,7 @@ import { describeError } from '../log';
 import { jobs } from './index';
 import type { Job } from './job';
 
+const RESTART_MS = 1000;
 const allJobs = Object.entries<Job<never>>(jobs);
 
 function taskFor(runtime: Runtime, name: string, job: Job<never>): Task {
@@ -41,15 +44,44 @@ export function workerOptions(runtime: Runtime): RunnerOptions {
   };
 }
 
-/** Runs queued and periodic jobs until stopped. */
-export function startWorker(runtime: Runtime): Promise<Runner> {
+function startRunner(runtime: Runtime): Promise<Runner> {
   return run({
     ...workerOptions(runtime),
     concurrency: 3,
+    // Unbatched, a connection cut while a result is recorded crashes the process.
+    preset: { worker: { completeJobBatchDelay: 50, failJobBatchDelay: 50 } },
     parsedCronItems: parseCronItems(
       allJobs.flatMap(([task, { cron }]) =>
         cron ? [{ task, match: cron, options: { jobKey: task } }] : [],
       ),
     ),
   });
+}
+
+/** Runs queued and periodic jobs until stopped. A runner that loses the database ends, so another follows it. */
+export function startWorker(runtime: Runtime): { stop: () => Promise<void> } {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  async function keepRunning(): Promise<void> {
+    const stopped = once(signal, 'abort');
+    while (!signal.aborted) {
+      try {
+        const runner = await startRunner(runtime);
+        await Promise.race([runner.promise, stopped]);
+        if (signal.aborted) await runner.stop();
+      } catch (error) {
+        runtime.log.error({ error: describeError(error) }, 'jobs interrupted');
+        await setTimeout(RESTART_MS);
+      }
+    }
+  }
+
+  const ended = keepRunning();
+  return {
+    stop(): Promise<void> {
+      stopping.abort();
+      return ended;
+    },
+  };
 }

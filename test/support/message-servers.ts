@@ -13,10 +13,12 @@ export async function startSmtp(options = {}) {
     disableReverseLookup: true,
     onAuth: ({ username, password }, _, done) =>
       done(null, { user: `${username}:${password}` }),
-    async onData(stream, { envelope, user }, done) {
+    onData(stream, { envelope, user }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
-      received.push({ user, to, raw: await text(stream) });
-      done();
+      text(stream).then((raw) => {
+        received.push({ user, to, raw });
+        done();
+      }, done);
     },
     ...options,
   });
