@@ -77,6 +77,19 @@ test('groups walk-ins by name and phone, and never with an account', async () =>
   expect(history.items.map(({ time }) => time)).toEqual(['11:00', '10:00']);
 });
 
+test('shows deleted customers as one row that no search finds', async () => {
+  const shop = await openShop(server);
+  for (const time of ['09:00', '10:00']) {
+    const customer = await signUp(server);
+    await book(customer.must, shop, time);
+    await customer.must.post('/me/deletion', { confirmation: 'EXCLUIR' });
+  }
+  expect((await page(shop)).items).toMatchObject([
+    { kind: 'deleted', name: 'Cliente excluído', phone: null },
+  ]);
+  expect(await names(shop, 'carlos')).toEqual([]);
+});
+
 test('searches names and phones as people type them', async () => {
   const shop = await openShop(server);
   const [account, walker] = ['Antônio da Conceição', "Élio D'Ávila"];
@@ -100,7 +113,7 @@ test('searches names and phones as people type them', async () => {
   }
   for (const q of ['elio', 'd’avila', '7777'])
     expect(await names(shop, q), q).toEqual([walker]);
-  for (const q of ['%', '_', 'zeca 9'])
+  for (const q of ['%', '_', '\\', 'zeca 9'])
     expect(await names(shop, q), q).toEqual([]);
 });
 

@@ -128,6 +128,15 @@ describe('an invite', () => {
     expect(await teamOf(shop)).toHaveLength(1);
   });
 
+  test('ends when its shop closes', async () => {
+    const shop = await openShop(server);
+    const sent = await invite(shop);
+    await shop.owner.must.post(`${shop.path}/close`);
+    expect(outcome(await accept(await signUp(server), sent))).toBe(
+      '422 invite_revoked',
+    );
+  });
+
   test("cannot be renewed to hand a barber's place to someone else", async () => {
     const shop = await openShop(server);
     const barber = await hireBarber(server, shop);

@@ -7,7 +7,7 @@ export const invites = {
   ready: 'Convite pronto',
   code: 'Código do convite',
   validUntil: 'Vale para uma pessoa, até {{day}}.',
-  until: 'Vale até {{day}}',
+  until: 'Pendente até {{day}}',
   expiredOn: 'Expirou em {{day}}',
   expiredHint: 'Renove para gerar um novo código, válido por 7 dias.',
   send: 'Enviar convite',

@@ -79,11 +79,12 @@ function clientView(row: ClientRow): Client {
 /** Every word somewhere in the name, or the digits somewhere in the phone. */
 function matching(q: string): SQL | undefined {
   const name = folded(sql`coalesce("walkInName", users.name)`);
-  const words = (fold(q) || q).split(' ');
+  const words = fold(q) || q.replace(/[%_\\]/g, '\\$&');
+  const patterns = words.split(' ').map((word) => `%${word}%`);
   const phone = parsePhone(q);
   const digits = phone.ok ? phone.value : q.replace(/[\s().+-]/g, '');
   return or(
-    and(...words.map((word) => sql`strpos(${name}, ${word}) > 0`)),
+    sql`${name} like all(${sql.param(patterns)}::text[])`,
     /^\+?\d+$/.test(digits)
       ? sql`strpos(coalesce(walk_in_phone, users.phone), ${digits}) > 0`
       : undefined,

@@ -69,7 +69,10 @@ export async function updateBarber(
     });
   }
 
-  const affectedVisits = await scheduleChanged(ctx, ctx.shop);
+  const rescheduled = ['active', 'hours', 'serviceIds'].some(
+    (field) => field in changes,
+  );
+  const affectedVisits = rescheduled ? await scheduleChanged(ctx, ctx.shop) : 0;
   return { ...(await readBarber(ctx, id)), affectedVisits };
 }
 

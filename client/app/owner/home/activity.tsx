@@ -5,8 +5,11 @@ import { formatShortDate } from '@aprumo/domain/format/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { IconCircle } from '../../../components/icon';
-import { ListRow, RowGroup } from '../../../components/list-row';
+import { Row, Stack } from '../../../components/layout';
+import { RowGroup } from '../../../components/list-row';
 import { Section } from '../../../components/section';
+import { Tap } from '../../../components/tap';
+import { Text } from '../../../components/text';
 
 type Event = Home['activity'][number];
 
@@ -28,24 +31,54 @@ function ago(minutes: number): string {
     : t('home.activity.days', { count: Math.floor(minutes / DAY_MIN) });
 }
 
-function describe({ kind, visit, minutesAgo }: Event): string {
-  const when = t('home.when', { day: formatShortDate(visit.date), time: visit.time });
-  const what = t(`home.activity.${kind}`, { when, barber: visit.barberName });
-  return `${what} · ${ago(minutesAgo)}`;
+function EventRow({
+  event: { kind, visit, minutesAgo },
+  onPress,
+}: {
+  event: Event;
+  onPress: () => void;
+}): ReactElement {
+  const when = t('home.when', {
+    day: formatShortDate(visit.date),
+    time: visit.time,
+  });
+  return (
+    <Tap onPress={onPress}>
+      <Row padding="md">
+        <IconCircle size={36} {...looks[kind]} />
+        <Stack gap="xxs" grow>
+          <Row gap="sm">
+            <Text variant="label" numberOfLines={1} grow>
+              {visit.customerName}
+            </Text>
+            <Text variant="caption" weight="regular" tabular>
+              {ago(minutesAgo)}
+            </Text>
+          </Row>
+          <Text color="secondary" numberOfLines={2}>
+            {t(`home.activity.${kind}`, { when, barber: visit.barberName })}
+          </Text>
+        </Stack>
+      </Row>
+    </Tap>
+  );
 }
 
-export function Activity({ events, onOpen }: { events: Event[]; onOpen: (visit: Appointment) => void }): ReactElement | null {
+export function Activity({
+  events,
+  onOpen,
+}: {
+  events: Event[];
+  onOpen: (visit: Appointment) => void;
+}): ReactElement | null {
   if (events.length === 0) return null;
   return (
     <Section title={t('home.activity.title')}>
       <RowGroup>
         {events.map((event) => (
-          <ListRow
+          <EventRow
             key={event.id}
-            left={<IconCircle size={36} {...looks[event.kind]} />}
-            title={event.visit.customerName}
-            subtitle={describe(event)}
-            chevron={false}
+            event={event}
             onPress={() => onOpen(event.visit)}
           />
         ))}

@@ -22,13 +22,31 @@ import { DayFigures } from './day-figures';
 import { QuickActions } from './quick-actions';
 import { SetupSteps } from './setup-steps';
 
-function NextVisits({ home, onOpen }: { home: Home; onOpen: (visit: Appointment) => void }): ReactElement {
+function NextVisits({
+  home,
+  onOpen,
+}: {
+  home: Home;
+  onOpen: (visit: Appointment) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkplace();
   return (
-    <Section title={t('home.next')} action={{ label: t('home.seeAgenda'), onPress: () => nav.go('Agenda', { date: today }) }}>
+    <Section
+      title={t('home.next')}
+      action={{
+        label: t('home.seeAgenda'),
+        onPress: () => nav.go('Agenda', { date: today }),
+      }}
+    >
       {home.next.map((visit) => (
-        <VisitRow key={visit.id} visit={visit} showBarber showDate={visit.date !== today} onPress={() => onOpen(visit)} />
+        <VisitRow
+          key={visit.id}
+          visit={visit}
+          showBarber
+          showDate={visit.date !== today}
+          onPress={() => onOpen(visit)}
+        />
       ))}
       {home.next.length === 0 && (
         <Card>
@@ -57,18 +75,30 @@ export function OwnerHomeScreen(): ReactElement {
       onRefresh={day.refetch}
     >
       <QueryView query={day}>
-        {(home) => (
-          <>
-            <DayFigures home={home} />
-            <Attention counts={home.attention} />
-            {(home.next.length > 0 || home.setup.length === 0) && <NextVisits home={home} onOpen={setOpen} />}
-            <SetupSteps steps={home.setup} onInvite={invite} />
-            <QuickActions onInvite={invite} />
-            <Activity events={home.activity} onOpen={setOpen} />
-          </>
-        )}
+        {(home) => {
+          // Before its first visit, a new shop's figures are all zeros.
+          const inBusiness = !home.setup.some(
+            ({ step, done }) => step === 'visit' && !done,
+          );
+          return (
+            <>
+              {inBusiness && <DayFigures home={home} />}
+              <Attention counts={home.attention} />
+              {inBusiness && <NextVisits home={home} onOpen={setOpen} />}
+              <SetupSteps steps={home.setup} onInvite={invite} />
+              <QuickActions onInvite={invite} />
+              <Activity events={home.activity} onOpen={setOpen} />
+            </>
+          );
+        }}
       </QueryView>
-      {open && <VisitSheet visitId={open.id} visit={open} onClose={() => setOpen(null)} />}
+      {open && (
+        <VisitSheet
+          visitId={open.id}
+          visit={open}
+          onClose={() => setOpen(null)}
+        />
+      )}
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
     </TabScreen>
   );

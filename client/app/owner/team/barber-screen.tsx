@@ -1,13 +1,16 @@
+import { DELETED_BARBER } from '@aprumo/domain/account';
 import type { TeamBarber } from '@aprumo/domain/api/team';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
+import { ListRow, RowGroup } from '../../../components/list-row';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Empty } from '../../../components/states';
 import { useTeam } from '../../../hooks/use-team';
+import { useWorkplace } from '../../../hooks/use-workplace';
 import { nav } from '../../navigation/nav';
 import type { ScreenProps } from '../../navigation/routes';
 import { PersonCard } from '../person-card';
@@ -38,23 +41,43 @@ function InviteAgain({ name }: { name: string }): ReactElement {
           onPress: () => setInviting(true),
         }}
       />
-      {inviting && <InviteSheet name={name} onClose={() => setInviting(false)} />}
+      {inviting && (
+        <InviteSheet name={name} onClose={() => setInviting(false)} />
+      )}
     </>
   );
 }
 
 function BarberPage({ barber }: { barber: TeamBarber }): ReactElement {
   const { t } = useTranslation();
+  const { premium } = useWorkplace();
   const standing = useStanding(barber);
   const { invite, active, displayName } = barber;
   const state = invite?.state === 'expired' ? 'expired' : barber.state;
   return (
     <>
-      <PersonCard name={displayName} photo={barber.photo} phone={barber.isOwner ? null : barber.phone}>
+      <PersonCard
+        name={displayName}
+        photo={barber.photo}
+        phone={barber.isOwner ? null : barber.phone}
+      >
         <Badge label={t(`team.state.${state}`)} tone={stateTones[state]} />
       </PersonCard>
       {invite ? <OpenInvite invite={invite} /> : <FlaggedBanner />}
-      {state === 'left' ? <InviteAgain name={displayName} /> : <BarberSettings barber={barber} />}
+      {state === 'left' ? (
+        displayName !== DELETED_BARBER && <InviteAgain name={displayName} />
+      ) : (
+        <BarberSettings barber={barber} />
+      )}
+      {premium && !invite && (
+        <RowGroup>
+          <ListRow
+            icon="file-text"
+            title={t('team.commission.statement')}
+            onPress={() => nav.go('Statement', { barberId: barber.id })}
+          />
+        </RowGroup>
+      )}
       {active && <TimeOffSection barber={barber} />}
       {(active || state === 'inactive') && (
         <Button
@@ -70,7 +93,9 @@ function BarberPage({ barber }: { barber: TeamBarber }): ReactElement {
   );
 }
 
-export function BarberScreen({ route: { params } }: ScreenProps<'Barber'>): ReactElement {
+export function BarberScreen({
+  route: { params },
+}: ScreenProps<'Barber'>): ReactElement {
   const { t } = useTranslation();
   const team = useTeam();
   return (
@@ -84,7 +109,10 @@ export function BarberScreen({ route: { params } }: ScreenProps<'Barber'>): Reac
             <Empty
               icon="user-x"
               title={t('team.barber.gone')}
-              action={{ label: t('team.barber.seeTeam'), onPress: () => nav.go('Team') }}
+              action={{
+                label: t('team.barber.seeTeam'),
+                onPress: () => nav.go('Team'),
+              }}
             />
           );
         }}

@@ -1,6 +1,5 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import type { TeamBarber } from '@aprumo/domain/api/team';
-import { weekdayShort } from '@aprumo/domain/format/days';
 import { formatPercent } from '@aprumo/domain/format/numbers';
 import { formatList } from '@aprumo/domain/format/text';
 import { wholeWeek } from '@aprumo/domain/schedule/week';
@@ -39,8 +38,7 @@ function servicesSummary(
 function hoursSummary({ hours }: TeamBarber): string {
   if (!hours) return t('team.hours.shop');
   const worked = wholeWeek(hours).filter(({ closed }) => !closed);
-  const days = formatList(worked.map(({ weekday }) => weekdayShort(weekday)));
-  return days ? t('team.hours.own', { days }) : t('team.hours.none');
+  return t('team.hours.own', { count: worked.length });
 }
 
 function commissionSummary({ commissionPct }: TeamBarber): string {

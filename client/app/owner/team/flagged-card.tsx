@@ -1,6 +1,6 @@
 import type { FlaggedVisit } from '@aprumo/domain/api/home';
 import { formatRelativeDay } from '@aprumo/domain/format/days';
-import { capitalize } from '@aprumo/domain/format/text';
+import { capitalize, shortName } from '@aprumo/domain/format/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
@@ -63,7 +63,8 @@ export function FlaggedCard({
         toast.success(t('home.flagged.given', { name })),
     },
   );
-  const someoneFree = visit.freeBarbers.length > 0;
+  const freeNames = visit.freeBarbers.map(({ displayName }) => displayName);
+  const someoneFree = freeNames.length > 0;
   return (
     <Card role="group" aria-label={visit.customerName}>
       <Tap onPress={onOpen}>
@@ -85,7 +86,7 @@ export function FlaggedCard({
           {visit.freeBarbers.map(({ id, displayName: name }) => (
             <Button
               key={id}
-              label={name}
+              label={shortName(name, freeNames)}
               aria-label={t('home.flagged.giveToNamed', { name })}
               icon="user-check"
               variant="soft"
