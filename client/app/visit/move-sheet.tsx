@@ -34,6 +34,8 @@ function FreeTimes({
       query: { barberId: seat.barberId },
     },
   );
+  if (visit.flag === 'inactive' && seat.barberId === visit.barberId)
+    return <Text color="secondary">{t('visit.move.chooseBarber')}</Text>;
   return (
     <QueryView query={availability}>
       {({ days }) => {

@@ -71,6 +71,7 @@ export const visit = {
     action: 'Remarcar',
     reassign: 'Trocar barbeiro',
     now: 'Marcado para {{day}}, {{time}} · {{name}}',
+    chooseBarber: 'Escolha um barbeiro para ver os horários.',
     noFreeTimes: 'Nenhum horário livre. Tente outro dia ou digite um horário.',
     confirm: 'Mover para {{day}}, {{time}}',
     customerIsTold: 'O cliente recebe um aviso da mudança.',
