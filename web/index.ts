@@ -4,6 +4,7 @@ import { appointments } from '@aprumo/client/locales/pt-br/appointments';
 import { auth } from '@aprumo/client/locales/pt-br/auth';
 import { booking } from '@aprumo/client/locales/pt-br/booking';
 import { common } from '@aprumo/client/locales/pt-br/common';
+import { invites } from '@aprumo/client/locales/pt-br/invites';
 import { link } from '@aprumo/client/locales/pt-br/link';
 import { navigation } from '@aprumo/client/locales/pt-br/navigation';
 import { site } from '@aprumo/client/locales/pt-br/site';
@@ -17,6 +18,7 @@ startI18n({
   auth,
   booking,
   common,
+  invites,
   link,
   navigation,
   site,

@@ -54,7 +54,11 @@ export function createBackend({
     onReachable: (reachable) => onlineManager.setOnline(reachable),
     onServerTime: followServerClock,
     onSignedOut: () => endSession('lapsed'),
-    onLocked: () => void queries.invalidateQueries({ queryKey: ['GET /me'] }),
+    // These two tell of the plan, which must have lapsed since they were read.
+    onLocked() {
+      void queries.invalidateQueries({ queryKey: ['GET /me'] });
+      void queries.invalidateQueries({ queryKey: ['GET /links/:slug'] });
+    },
   });
 
   return { api, queries };

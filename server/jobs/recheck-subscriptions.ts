@@ -8,7 +8,7 @@ import { checkAgainAt, syncSubscription } from '../services/billing/syncing';
 import type { Job } from './job';
 
 // Asked side by side, so that a store that times out delays the job only once.
-const BATCH = 100;
+const BATCH = 50;
 const RETRY_MIN = 30;
 
 async function recheck(ctx: Context, row: Subscription): Promise<void> {

@@ -1,5 +1,6 @@
-import { cp, rm, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import * as areas from '../../client/locales/pt-br';
 import { addDays, weekdayOf } from '@aprumo/domain/days';
 import {
   everyDay,
@@ -63,9 +64,13 @@ test.describe.configure({ mode: 'default' });
 
 const tap = (page, name) => page.getByRole('button', { name }).click();
 
-async function bookAsNewCustomer(page, codes) {
+async function chooseCut(page, time) {
   await page.getByRole('checkbox', { name: /Corte/ }).click();
-  await page.getByRole('radio', { name: '10:00' }).click();
+  await page.getByRole('radio', { name: time }).click();
+}
+
+async function bookAsNewCustomer(page, codes) {
+  await chooseCut(page, '10:00');
   await tap(page, 'Confirmar');
   await signIn(page, codes, newPhone(), 'Ana Lima');
   await expect(page.getByText('Horário confirmado!')).toBeVisible();
@@ -91,8 +96,11 @@ test("acceptance 9: in the app, a premium shop's link opens its Booking directly
     { time: '10:00', source: 'link' },
   ]);
 
-  await setPlan(server, shop, 'lapsed');
+  // The plan lapses while the link is open.
   await page.goto(url);
+  await chooseCut(page, '11:00');
+  await setPlan(server, shop, 'lapsed');
+  await tap(page, 'Confirmar');
   await expect(page.getByText('Agendamento somente pelo app')).toBeVisible();
   await inspect(page, 'link-lapsed');
   await tap(page, 'Ver barbearia');
@@ -175,6 +183,21 @@ test('the booking page loads at most 300 kB of JavaScript, and shows before any 
         .map(({ display }) => display),
     ),
   ).toEqual(Array(4).fill('swap'));
+});
+
+test('the site loads every locale area that its screens use', async ({
+  build,
+}) => {
+  const folder = join(build, 'site/_expo/static/js/web');
+  const bundles = await Promise.all(
+    (await readdir(folder)).map((name) => readFile(join(folder, name), 'utf8')),
+  );
+  const entry = await readFile('web/index.ts', 'utf8');
+  const used = Object.keys(areas).filter((area) =>
+    new RegExp(`['"\`]${area}\\.[a-z]`).test(bundles.join()),
+  );
+  expect(used).toContain('booking');
+  expect(used.filter((area) => !entry.includes(`{ ${area} }`))).toEqual([]);
 });
 
 test('the site shows an invite and the legal pages, and deletes an account', async ({

@@ -64,7 +64,11 @@ export default function InvitePage({ code }: { code: string }): ReactElement {
           {state && state !== 'pending' ? (
             <Empty
               icon="mail"
-              title={t(`site.invite.${state}`)}
+              title={t(
+                state === 'unknown'
+                  ? 'site.invite.unknown'
+                  : `invites.join.${state}`,
+              )}
               message={t('site.invite.askAgain')}
             />
           ) : (

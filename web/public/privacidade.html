@@ -37,8 +37,8 @@
         </li>
         <li>
           <strong>De quem tem barbearia ou trabalha em uma:</strong> perfil,
-          fotos, equipe, horários, comissões, despesas e a situação da
-          assinatura.
+          fotos, equipe, horários, comissões, chave Pix, despesas e a situação
+          da assinatura.
         </li>
         <li>
           <strong>De clientes sem conta:</strong> o nome e o telefone que a

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Stack } from '../../components/layout';
+import { LegalLinks } from '../../components/legal-links';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { PhoneField } from '../../components/typed-fields';
@@ -59,6 +60,7 @@ function IdentifierStep({
         enterKeyHint="send"
       />
       <WriteError write={sendCode} fields={['identifier']} />
+      <LegalLinks />
     </Step>
   );
 }

@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { CopyButton } from '../../../components/copy-button';
 import { Row, Stack } from '../../../components/layout';
 import { ListRow, RowGroup } from '../../../components/list-row';
 import { PremiumHero } from '../../../components/premium-lock';
@@ -10,7 +10,6 @@ import { Locked, QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
-import { toast } from '../../../components/toast';
 import { useApiQuery } from '../../../hooks/use-api-query';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { useService } from '../../../services/services';
@@ -25,11 +24,6 @@ function LinkToShare({ url }: { url: string }): ReactElement {
   const { t } = useTranslation();
   const { shop } = useWorkplace();
   const sharing = useService('sharing');
-
-  async function copy(): Promise<void> {
-    await setStringAsync(url);
-    toast.success(t('link.copied'));
-  }
 
   return (
     <>
@@ -47,13 +41,10 @@ function LinkToShare({ url }: { url: string }): ReactElement {
             </Text>
           </Stack>
           <Row gap="sm" wrap>
-            <Button
+            <CopyButton
               label={t('common.copy')}
-              icon="copy"
-              variant="soft"
-              small
-              grow
-              onPress={copy}
+              text={url}
+              copied={t('link.copied')}
             />
             <Button
               label={t('common.share')}
