@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.heading,
   },
   thumbnail: { width: 136, height: 102 },
 });
