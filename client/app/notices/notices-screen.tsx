@@ -1,7 +1,7 @@
 import type { Notice } from '@aprumo/domain/api/notices';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/icon-button';
+import { Button } from '../../components/button';
 import { PagedList } from '../../components/paged-list';
 import { QueryView } from '../../components/query-view';
 import { Screen, TabScreen } from '../../components/screen';
@@ -29,9 +29,9 @@ export function NoticesScreen({
   }
 
   const markAll = useUnreadCount() > 0 && (
-    <IconButton
-      icon="check-circle"
-      tone="accent"
+    <Button
+      variant="plain"
+      small
       label={t('notices.markAllRead')}
       onPress={() =>
         markRead.mutate(

@@ -47,7 +47,9 @@ function useOpenOnTap(): void {
 export function useNoticeSync(): void {
   const push = useService('push');
   const crashReports = useService('crashReports');
-  const { data: inbox } = useInboxState({ refetchInterval: SYNC_EVERY_MS });
+  const { data: inbox, dataUpdatedAt } = useInboxState({
+    refetchInterval: SYNC_EVERY_MS,
+  });
   const { permission, register } = usePushRegistration();
 
   // The system's prompt waits until there is something to be told of.
@@ -59,10 +61,11 @@ export function useNoticeSync(): void {
     if (wanted) registerPhone();
   }, [wanted, registerPhone]);
 
+  // After every reply, even an unchanged one: the phone may have lost a reminder.
   useEffect(() => {
     if (!inbox || permission !== 'granted') return;
     applyInbox(push, inbox).catch((error) => crashReports.record(error));
-  }, [inbox, permission, push, crashReports]);
+  }, [inbox, dataUpdatedAt, permission, push, crashReports]);
 
   useEffect(() => onSessionEnd(() => void forgetInbox(push)), [push]);
   useRereadOnNews(inbox?.unread);

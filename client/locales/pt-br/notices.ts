@@ -1,6 +1,6 @@
 export const notices = {
   title: 'Avisos',
-  markAllRead: 'Marcar tudo como lido',
+  markAllRead: 'Marcar como lidos',
   unread: 'Não lido',
   receivedAt: '{{day}} · {{time}}',
   empty: {

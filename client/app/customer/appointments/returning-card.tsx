@@ -2,12 +2,13 @@ import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
-import { Card } from '../../../components/card';
 import { Icon } from '../../../components/icon';
 import { Row, Stack } from '../../../components/layout';
+import { Tap } from '../../../components/tap';
 import { Text } from '../../../components/text';
 import { useMyVisits } from '../../../hooks/use-my-visits';
 import { useNow } from '../../../hooks/use-now';
+import { HeroCard } from './hero-card';
 import { visitLinks } from './visit-links';
 import { servicesWithBarber, useDayAndTime, withZone } from './visit-words';
 
@@ -18,13 +19,15 @@ function Words(props: {
 }): ReactElement {
   return (
     <Stack gap="xxs" grow>
-      <Text variant="caption" weight="semibold" color="accent">
+      <Text variant="caption" weight="medium" color="inverseSoft">
         {props.label}
       </Text>
-      <Text variant="card" numberOfLines={2}>
+      <Text variant="card" color="inverse" numberOfLines={2}>
         {props.title}
       </Text>
-      <Text numberOfLines={2}>{props.detail}</Text>
+      <Text color="inverseSoft" numberOfLines={2}>
+        {props.detail}
+      </Text>
     </Stack>
   );
 }
@@ -33,23 +36,25 @@ function NextVisit({ visit }: { visit: AppointmentWithShop }): ReactElement {
   const { t } = useTranslation();
   const { name, utcOffsetMin } = visit.shop;
   return (
-    <Card tone="accent" onPress={() => visitLinks.onOpen(visit)}>
-      <Row>
-        <Words
-          label={withZone(t('appointments.next'), utcOffsetMin)}
-          title={useDayAndTime(visit)}
-          detail={name}
-        />
-        <Icon name="chevron-right" color="accent" />
-      </Row>
-    </Card>
+    <Tap onPress={() => visitLinks.onOpen(visit)}>
+      <HeroCard>
+        <Row>
+          <Words
+            label={withZone(t('appointments.next'), utcOffsetMin)}
+            title={useDayAndTime(visit)}
+            detail={name}
+          />
+          <Icon name="chevron-right" color="inverse" />
+        </Row>
+      </HeroCard>
+    </Tap>
   );
 }
 
 function LastVisit({ visit }: { visit: AppointmentWithShop }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card tone="accent">
+    <HeroCard>
       <Row>
         <Words
           label={t('appointments.last')}
@@ -59,11 +64,12 @@ function LastVisit({ visit }: { visit: AppointmentWithShop }): ReactElement {
         <Button
           label={t('appointments.repeat')}
           icon="repeat"
+          variant="outline"
           small
           onPress={() => visitLinks.onRepeat(visit)}
         />
       </Row>
-    </Card>
+    </HeroCard>
   );
 }
 

@@ -109,7 +109,7 @@ export function BarberPicker({
 }
 
 const styles = StyleSheet.create({
-  option: { width: 68, alignItems: 'center', gap: space.xs },
+  option: { width: 78, alignItems: 'center', gap: space.xs },
   ring: {
     padding: space.xxs,
     borderRadius: radii.pill,

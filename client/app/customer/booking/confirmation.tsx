@@ -1,16 +1,15 @@
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/button';
 import { IconCircle } from '../../../components/icon';
+import { Stack } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Text } from '../../../components/text';
 import { useMyVisit } from '../../../hooks/use-my-visits';
-import { gradients, radii, space } from '../../../theme/tokens';
 import { BeforeTheVisit } from '../appointments/before-the-visit';
+import { HeroCard } from '../appointments/hero-card';
 import { ShopHeading } from '../appointments/shop-heading';
 import { StatusBadge, useIsUpcoming } from '../appointments/status-badge';
 import { VisitSummary } from '../appointments/visit-summary';
@@ -23,24 +22,21 @@ function Confirmed({ visit }: { visit: AppointmentWithShop }): ReactElement {
   return (
     <>
       {upcoming ? (
-        <LinearGradient
-          colors={gradients.customer}
-          start={[0, 0]}
-          end={[1, 1]}
-          style={styles.hero}
-        >
-          <IconCircle name="check" tone="success" size={52} />
-          <Text
-            variant="title"
-            role="heading"
-            aria-level={2}
-            color="inverse"
-            align="center"
-          >
-            {t('booking.confirmation.heading')}
-          </Text>
-          <VisitTime visit={visit} hero />
-        </LinearGradient>
+        <HeroCard>
+          <Stack gap="sm" align="center">
+            <IconCircle name="check" tone="success" size={52} />
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={2}
+              color="inverse"
+              align="center"
+            >
+              {t('booking.confirmation.heading')}
+            </Text>
+            <VisitTime visit={visit} hero />
+          </Stack>
+        </HeroCard>
       ) : (
         <StatusBadge visit={visit} />
       )}
@@ -80,12 +76,3 @@ export function Confirmation({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: {
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.gutter,
-    borderRadius: radii.lg,
-  },
-});

@@ -3,10 +3,12 @@ import { formatRelativeDay } from '@aprumo/domain/format/days';
 import { capitalize } from '@aprumo/domain/format/text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/banner';
 import { IconRow } from '../../../components/detail-rows';
 import { Stack } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { Section } from '../../../components/section';
+import { wordError } from '../../../locales/wording';
 import { withZone } from '../appointments/visit-words';
 import { DayStrip } from './day-strip';
 import { NoRoomCard } from './no-room-card';
@@ -31,6 +33,8 @@ export function WhenPicker({
 }: WhenPickerProps): ReactElement {
   const { t } = useTranslation();
   const { availability, day } = choice;
+  // Against a rule, such as too long a visit: trying again would not help.
+  const refused = availability.error?.status === 422;
   return (
     <Section
       title={t('booking.when.title')}
@@ -42,7 +46,10 @@ export function WhenPicker({
         )
       }
     >
-      {hasServices ? (
+      {refused && (
+        <Banner tone="warning" message={wordError(availability.error)} />
+      )}
+      {hasServices && !refused && (
         <QueryView query={availability}>
           {({ days }) =>
             day && (
@@ -66,7 +73,8 @@ export function WhenPicker({
             )
           }
         </QueryView>
-      ) : (
+      )}
+      {!hasServices && (
         <IconRow icon="clock" color="secondary">
           {t('booking.when.needsService')}
         </IconRow>
