@@ -7,8 +7,9 @@ import {
   signUp,
 } from '../support/builders';
 import { TOMORROW, at } from '../support/time';
-import { button, confirmBooking, option, shown } from './support/booking';
+import { confirmBooking } from './support/booking';
 import { expect, test } from './support/fixtures';
+import { button, option, shown } from './support/locators';
 
 const reminderTimes = (page) =>
   expect.poll(() =>

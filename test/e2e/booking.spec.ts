@@ -11,14 +11,9 @@ import {
   walkIn,
 } from '../support/builders';
 import { TODAY, TOMORROW, at } from '../support/time';
-import {
-  button,
-  confirmBooking,
-  option,
-  service,
-  shown,
-} from './support/booking';
+import { confirmBooking, service } from './support/booking';
 import { expect, signIn, taps, test } from './support/fixtures';
+import { button, option, shown } from './support/locators';
 
 const bookingOf = (shop) => `/agendar/${shop.id}?serviceIds=${shop.serviceId}`;
 const visitsOf = async (customer) =>

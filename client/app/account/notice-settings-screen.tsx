@@ -1,9 +1,7 @@
 import type { Me } from '@aprumo/domain/api/auth';
 import type { NotificationSettings } from '@aprumo/domain/notices';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Banner } from '../../components/banner';
 import { SwitchRow } from '../../components/choice-rows';
 import type { IconName } from '../../components/icon';
@@ -17,29 +15,8 @@ import { useApiQuery } from '../../hooks/use-api-query';
 import { useMe } from '../../hooks/use-me';
 import { useEmailOnly } from '../../hooks/use-sign-in';
 import { wordError } from '../../locales/wording';
-import { useService } from '../../services/services';
+import { usePermissionBanner } from '../notices/use-permission-banner';
 import { IdentifierSheet } from './identifier-sheet';
-
-function BlockedBanner(): ReactElement | null {
-  const { t } = useTranslation();
-  const push = useService('push');
-  const { data: permission } = useQuery({
-    queryKey: ['push permission'],
-    queryFn: () => push.permission(),
-  });
-  if (permission !== 'denied') return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="bell-off"
-      message={t('account.notices.blocked')}
-      action={{
-        label: t('account.notices.unblock'),
-        onPress: () => Linking.openSettings(),
-      }}
-    />
-  );
-}
 
 function Switches({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
@@ -119,7 +96,7 @@ export function NoticeSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('account.notices.title')}>
-      <BlockedBanner />
+      {usePermissionBanner()}
       <QueryView query={useMe()}>{(me) => <Switches me={me} />}</QueryView>
     </Screen>
   );

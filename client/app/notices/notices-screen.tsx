@@ -47,7 +47,7 @@ export function NoticesScreen({
         <PagedList
           items={notices}
           {...inbox.paging}
-          header={hints.length > 0 && hints}
+          header={hints}
           renderItem={(notice) => (
             <NoticeCard notice={notice} onPress={() => open(notice)} />
           )}

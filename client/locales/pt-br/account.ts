@@ -46,8 +46,6 @@ export const account = {
   settings: 'Preferências e privacidade',
   notices: {
     title: 'Notificações',
-    blocked: 'As notificações do Aprumo estão bloqueadas neste aparelho.',
-    unblock: 'Abrir ajustes',
     what: 'O que avisar',
     reminders: 'Lembretes',
     remindersHint: 'Na véspera e 2 horas antes do seu horário',
