@@ -1,6 +1,5 @@
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import * as areas from '../../client/locales/pt-br';
 import { addDays, weekdayOf } from '@aprumo/domain/days';
 import {
   everyDay,
@@ -192,10 +191,11 @@ test('the site loads every locale area that its screens use', async ({
   const bundles = await Promise.all(
     (await readdir(folder)).map((name) => readFile(join(folder, name), 'utf8')),
   );
+  const areas = await readFile('client/locales/pt-br/index.ts', 'utf8');
   const entry = await readFile('web/index.ts', 'utf8');
-  const used = Object.keys(areas).filter((area) =>
-    new RegExp(`['"\`]${area}\\.[a-z]`).test(bundles.join()),
-  );
+  const used = areas
+    .match(/(?<={ )\w+/g)
+    .filter((area) => new RegExp(`['"\`]${area}\\.[a-z]`).test(bundles.join()));
   expect(used).toContain('booking');
   expect(used.filter((area) => !entry.includes(`{ ${area} }`))).toEqual([]);
 });
