@@ -91,6 +91,14 @@ export function stretchedBack({ to }: DayRange, from: Day): DayRange {
   return { from, to: to < latest ? to : latest };
 }
 
+/** The period cut into runs of seven days, and what is left. */
+export function inWeeks(period: DayRange): DayRange[] {
+  return Array.from({ length: Math.ceil(dayCount(period) / 7) }, (_, week) => {
+    const to = addDays(period.from, 7 * week + 6);
+    return { from: addDays(to, -6), to: to < period.to ? to : period.to };
+  });
+}
+
 /** For a day that comes from a link, where anything can be written. */
 export function isDay(text: string | undefined): text is Day {
   return (

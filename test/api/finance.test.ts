@@ -225,7 +225,7 @@ describe('spreadsheets', () => {
       Barbeiro: 'Bruno Barbeiro',
       Atendimentos: '3',
       'Comissão (R$)': '36,65',
-      'Descontos (R$)': '10,00',
+      'Vales e estornos (R$)': '10,00',
       'A pagar (R$)': '26,65',
     });
   });

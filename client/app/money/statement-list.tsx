@@ -7,6 +7,7 @@ import type { Payout } from '@aprumo/domain/api/payouts';
 import { formatMoney } from '@aprumo/domain/format/numbers';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/banner';
 import { Card } from '../../components/card';
 import { Stack } from '../../components/layout';
@@ -18,6 +19,7 @@ import { Text } from '../../components/text';
 import { usePagedQuery } from '../../hooks/use-api-query';
 import { useMoneyRead } from '../../hooks/use-money-read';
 import { useWorkplace } from '../../hooks/use-workplace';
+import { space } from '../../theme/tokens';
 import {
   CommissionSum,
   DeductionRow,
@@ -72,21 +74,23 @@ function StatementHead({
         <PixKeyRow pixKey={statement.pixKey} />
       )}
       {deductions.length > 0 && (
-        <Section
-          title={t('commissions.deductions.title')}
-          hint={t('commissions.deductions.hint')}
-        >
-          <RowGroup>
-            {deductions.map((deduction) => (
-              <DeductionRow
-                key={deduction.id}
-                deduction={deduction}
-                cents={deduction.openCents}
-                right={deductionAction?.(deduction)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+        <View style={styles.section}>
+          <Section
+            title={t('commissions.deductions.title')}
+            hint={t('commissions.deductions.hint')}
+          >
+            <RowGroup>
+              {deductions.map((deduction) => (
+                <DeductionRow
+                  key={deduction.id}
+                  deduction={deduction}
+                  cents={deduction.openCents}
+                  right={deductionAction?.(deduction)}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        </View>
       )}
     </>
   );
@@ -165,3 +169,5 @@ export function StatementList(props: StatementListProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ section: { paddingVertical: space.md } });

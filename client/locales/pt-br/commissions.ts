@@ -7,11 +7,10 @@ export const commissions = {
   statement: 'Extrato de comissões',
   earned: 'Comissão do período',
   rounding: 'Arredondamento',
-  paid: 'Já pago',
+  paid: 'Já pago ou abatido',
   deducted: 'Vales e estornos',
   owed: { owner: 'A pagar', barber: 'A receber' },
   carried: 'Ainda a descontar de próximos pagamentos: {{amount}}.',
-  noRate: 'Sem percentual',
   inactive: 'Inativo',
   setRate: 'Definir percentual',
   base: '{{visits}}, somando {{amount}}',
@@ -43,7 +42,7 @@ export const commissions = {
   },
   deductions: {
     title: 'A descontar',
-    hint: 'Sai do próximo pagamento, de qualquer período.',
+    hint: 'Sai do próximo pagamento.',
     advance: 'Vale',
     revert: 'Estorno',
     reverted: '{{name}}: conclusão desfeita depois de paga',
@@ -62,7 +61,7 @@ export const commissions = {
   },
   pix: {
     title: 'Minha chave Pix',
-    offer: 'Cadastre para receber o valor exato',
+    offer: 'Cadastre para receber por Pix',
     field: 'Chave Pix',
     hint: 'CPF, CNPJ, celular, e-mail ou chave aleatória. Só você e o dono da barbearia veem.',
     types: {

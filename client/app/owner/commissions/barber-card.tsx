@@ -63,9 +63,8 @@ export function BarberCard({
     active,
   } = commission;
   return (
-    <Card gap="sm" style={styles.card}>
+    <Card gap="none" padding="none">
       <ListRow
-        flush
         left={<Avatar name={barberName} photo={commission.photo} />}
         title={barberName}
         subtitle={dotted(
@@ -101,7 +100,5 @@ export function BarberCard({
 }
 
 const styles = StyleSheet.create({
-  // The row above brings its own padding.
-  card: { paddingVertical: space.xxs },
-  sums: { paddingBottom: space.md },
+  sums: { padding: space.lg, paddingTop: space.xs },
 });

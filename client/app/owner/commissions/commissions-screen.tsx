@@ -19,6 +19,10 @@ import { ExportButton } from '../finance/export-button';
 import { BarberCard } from './barber-card';
 import { PaySheet } from './pay-sheet';
 
+/** An owner who cuts is seldom the one to be paid. */
+const ownerLast = (team: Commission[]): Commission[] =>
+  [...team].sort((a, b) => Number(a.isOwner) - Number(b.isOwner));
+
 export function CommissionsScreen({
   route,
 }: ScreenProps<'Commissions'>): ReactElement {
@@ -53,7 +57,7 @@ export function CommissionsScreen({
               <Stack gap="xl">
                 <Stack>
                   <EarlierUnpaid since={unpaidSince} {...choice} />
-                  {items.map((commission) => (
+                  {ownerLast(items).map((commission) => (
                     <BarberCard
                       key={commission.barberId}
                       commission={commission}

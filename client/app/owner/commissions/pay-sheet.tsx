@@ -60,6 +60,9 @@ function PixCode({
           copyText(pixCode, t('commissions.pix.copied')).then(onCopied)
         }
       />
+      <Text variant="caption" color="body" weight="regular" selectable>
+        {pixCode}
+      </Text>
     </Card>
   );
 }

@@ -25,8 +25,8 @@ export function StatementScreen({
   const onClose = (): void => setSheet(null);
   return (
     <MoneyScreen
-      title={t('commissions.statement')}
-      subtitle={query.data?.barberName}
+      title={query.data?.barberName ?? t('commissions.title')}
+      subtitle={t('commissions.statement')}
       scroll={false}
       footer={
         query.data && (

@@ -63,9 +63,12 @@ function Figure({
   return (
     <Tap onPress={onPress} style={[styles.figure, !period && styles.pane]}>
       <Row gap="xs" justify="space-between" wrap>
-        <Text variant={period ? 'label' : 'caption'} color="inverse">
-          {label}
-        </Text>
+        <Row gap="xxs">
+          <Text variant={period ? 'label' : 'caption'} color="inverse">
+            {label}
+          </Text>
+          <Icon name="chevron-right" size={12} color="inverse" />
+        </Row>
         <Trend now={now} before={before} />
       </Row>
       <Text
