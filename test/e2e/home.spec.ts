@@ -95,4 +95,9 @@ test('home shows the day and leads to what needs attention, and to the clients',
     /Concluído/,
   ]);
   await inspect(page, 'client');
+
+  await page.route(/\/api\/|\/health/, (route) => route.abort());
+  await page.goto('/loja');
+  await expect(shown(page, /Sem conexão/)).toBeVisible();
+  await expect(button(page, /^Concluídos\s*2/)).toBeVisible();
 });

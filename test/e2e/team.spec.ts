@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { addDays } from '@aprumo/domain/days';
 import {
   book,
@@ -15,7 +16,7 @@ import { agree, button, option, shown } from './support/locators';
 const LONG_NAME =
   'Maximiliano Bartolomeu de Albuquerque Cavalcanti Nascimento Vasconcelos Sobrinho';
 
-test("the owner sets a barber's name, services, hours and rate", async ({
+test("the owner sets a barber's name, photo, services, hours and rate", async ({
   server,
   open,
   inspect,
@@ -37,6 +38,12 @@ test("the owner sets a barber's name, services, hours and rate", async ({
   await inspect(page, 'team');
   await card.click();
   await button(page, /Nome e foto/).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Escolher foto').click();
+  await (
+    await chooser
+  ).setFiles(join(import.meta.dirname, '../../client/assets/icon.png'));
+  await expect(button(page, 'Remover foto')).toBeEnabled();
   await page.getByLabel('Nome na agenda').fill('Bruninho');
   await inspect(page, 'barber-profile');
   await save();
@@ -66,6 +73,7 @@ test("the owner sets a barber's name, services, hours and rate", async ({
   await inspect(page, 'barber');
   expect((await server.guest.must.get(shop.path)).barbers[1]).toMatchObject({
     displayName: 'Bruninho',
+    photo: { smallUrl: expect.stringMatching(/^\/photos\//) },
     serviceIds: [shop.serviceId],
   });
   expect((await freeTimes(server, shop, { barberId, date: TOMORROW }))[0]).toBe(

@@ -47,7 +47,6 @@ export const invites = {
     openAgenda: 'Abrir minha agenda',
     elsewhere:
       'Você atende em {{shop}}. Para aceitar este convite, primeiro saia daquela equipe.',
-    openAccount: 'Abrir minha conta',
   },
   errors: {
     invite_unknown: 'Não encontramos esse convite. Confira o código.',
