@@ -1,7 +1,5 @@
 import { newPhone, signUp } from '../support/builders';
-import { expect, signIn, test } from './support/fixtures';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
+import { expect, press, signIn, test } from './support/fixtures';
 
 test('acceptance 1: a new owner completes the wizard, and a customer finds the shop by name', async ({
   server,

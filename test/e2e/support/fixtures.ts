@@ -109,6 +109,9 @@ export const test = base.extend<Fixtures, { workerServer: Server }>({
 
 export { expect };
 
+export const press = (within: Pick<Page, 'getByRole'>, name: string) =>
+  within.getByRole('button', { name }).click();
+
 /** Taps since the page was loaded, not counting those that focus a field. */
 export const taps = (page: Page): Promise<number> =>
   page.evaluate(() => window['taps']);
