@@ -373,4 +373,11 @@ test('acceptance 11: offline, the saved agenda shows and a new booking is refuse
   expect(await saved('Wagner Luz')).toBeUndefined();
   await button(page, 'Agendar').click();
   await expect(block(page, 'Wagner Luz')).toBeVisible();
+
+  // Any other day stays too, once it has been seen.
+  await page.getByRole('radio', { name: /^segunda, 1 de março/ }).click();
+  await expect(block(page, 'Carlos.*Faltou')).toBeVisible();
+  await page.route(API, (route) => route.abort());
+  await page.reload();
+  await expect(block(page, 'Carlos.*Faltou')).toBeVisible();
 });
