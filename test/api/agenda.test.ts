@@ -60,6 +60,39 @@ describe('the day', () => {
     expect(pluck(own.week, 'visits')).toEqual([1, 0, 0, 0, 0, 0, 0]);
   });
 
+  test('shows each visit exactly as the call for one visit does', async () => {
+    const { shop, owner, barberId, read, edit } = await twoChairs();
+    const customer = await signUp(server);
+    await book(customer.must, shop, '15:00', {
+      barberId,
+      guestName: 'Téo',
+      note: 'Tesoura',
+    });
+    await setStatus(
+      customer.must,
+      await book(customer.must, shop, '16:00'),
+      'cancelled',
+    );
+    const done = await walkIn(owner.must, shop, '09:07', {
+      walkInPhone: '92991234567',
+    });
+    server.clock.hold(at('10:00'));
+    await setStatus(owner.must, done, 'completed', {
+      paymentMethod: 'pix',
+      addedServiceIds: [shop.services[1].id],
+    });
+    await edit({ active: false });
+
+    const { items } = await read(owner, 'appointments');
+    expect(items).toHaveLength(3);
+    for (const item of items) {
+      expect(await owner.must.get(`/appointments/${item.id}`)).toEqual({
+        ...item,
+        shop: expect.anything(),
+      });
+    }
+  });
+
   test("is the shop's, also when it is tomorrow in UTC", async () => {
     const { shop, owner, read } = await twoChairs({
       hours: everyDay('09:00', '24:00'),

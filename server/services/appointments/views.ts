@@ -22,8 +22,27 @@ export type Viewer = Pick<UserContext, 'user' | 'now'> & {
   staff: Staff | null;
 };
 
+/** The part of a row that a view is made from. */
+export interface ShownRow extends Pick<
+  VisitRow,
+  'barberName' | 'accountName' | 'accountPhone'
+> {
+  visit: Pick<
+    Visit,
+    | (keyof Appointment & keyof Visit)
+    | 'day'
+    | 'startMinute'
+    | 'bookedServices'
+    | 'completedAt'
+    | 'anonymised'
+  >;
+}
+
 /** What the viewer may act as on this visit, strongest first. */
-export function rolesOn(visit: Visit, { user, staff }: Viewer): Role[] {
+export function rolesOn(
+  visit: ShownRow['visit'],
+  { user, staff }: Viewer,
+): Role[] {
   const held: Role[] = [];
   if (
     staff?.active &&
@@ -44,7 +63,7 @@ export function customerNameOf(
 }
 
 export function visitView(
-  { visit, barberName, accountName, accountPhone }: VisitRow,
+  { visit, barberName, accountName, accountPhone }: ShownRow,
   viewer: Viewer,
 ): Appointment {
   const held = rolesOn(visit, viewer);
