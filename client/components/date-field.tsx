@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimePicker } from './date-time-picker';
 import { palettes, sizes } from '../theme/tokens';
-import { Field, type FieldProps } from './field';
+import { Field, useErrorOfValue, type FieldProps } from './field';
 import { Icon } from './icon';
 import { inputBox } from './input';
 import { Text } from './text';
@@ -25,8 +25,9 @@ export function DateField({
   ...field
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
+  const error = useErrorOfValue(field.error, value);
   return (
-    <Field {...field}>
+    <Field {...field} error={error}>
       <DateTimePicker
         mode="date"
         label={field.label}
@@ -35,13 +36,7 @@ export function DateField({
         max={max}
         onChange={onChange}
       >
-        <View
-          style={[
-            inputBox,
-            styles.face,
-            Boolean(field.error) && styles.invalid,
-          ]}
-        >
+        <View style={[inputBox, styles.face, Boolean(error) && styles.invalid]}>
           <Icon name="calendar" />
           <Text
             variant="lead"

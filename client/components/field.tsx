@@ -1,5 +1,5 @@
 import type { FieldProblem } from '@aprumo/domain/typed/parsed';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordProblem } from '../locales/wording';
 import { Stack } from './layout';
@@ -8,11 +8,21 @@ import { Text } from './text';
 export interface FieldProps {
   label: string;
   hint?: string;
-  /** A field problem, or a message already worded. */
+  /** A save's problem, which goes at the next edit, or a message that stays. */
   error?: FieldProblem | string | null;
   optional?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
+}
+
+/** A problem speaks of the value that was refused, and of no later one. */
+export function useErrorOfValue(
+  error: FieldProps['error'],
+  value: unknown,
+): FieldProps['error'] {
+  const [refused, setRefused] = useState({ error, value });
+  if (error !== refused.error) setRefused({ error, value });
+  return typeof error === 'string' || value === refused.value ? error : null;
 }
 
 /** A label above any control, and its error or hint below. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Field, type FieldProps } from './field';
+import { Field, useErrorOfValue, type FieldProps } from './field';
 import { Input, type InputProps } from './input';
 
 export interface TextFieldProps
@@ -11,11 +11,12 @@ export interface TextFieldProps
 export function TextField({
   label,
   hint,
-  error,
+  error: given,
   optional,
   grow,
   ...input
 }: TextFieldProps): ReactElement {
+  const error = useErrorOfValue(given, input.value);
   return (
     <Field
       label={label}

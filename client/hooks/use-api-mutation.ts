@@ -4,7 +4,7 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { wordError, wordProblem } from '../locales/wording';
+import { wordError } from '../locales/wording';
 import { ApiError } from '../services/api/api-error';
 import type {
   CallInput,
@@ -12,6 +12,7 @@ import type {
   WriteName,
 } from '../services/api/call-input';
 import { useApi } from './use-api';
+import type { ErrorOf } from './use-problems';
 
 export interface WriteOptions<Result, Input> {
   onSuccess?: (result: Result, input: Input) => unknown;
@@ -28,7 +29,7 @@ export type Write<Result, Input> = UseMutationResult<
   /** Why the write failed, in the user's words. */
   errorText: string | undefined;
   /** Why a field was refused, by its dotted path such as `hours.1.closes`. */
-  fieldError: (path: string) => string | undefined;
+  fieldError: ErrorOf;
 };
 
 export type ApiMutation<Name extends WriteName> = Write<
@@ -67,10 +68,8 @@ export function useWrite<Result, Input = void>(
   return {
     ...mutation,
     errorText: error ? wordError(error) : undefined,
-    fieldError(path) {
-      const problem = error instanceof ApiError && error.details.fields?.[path];
-      return problem ? wordProblem(problem) : undefined;
-    },
+    fieldError: (path) =>
+      error instanceof ApiError ? error.details.fields?.[path] : undefined,
   };
 }
 

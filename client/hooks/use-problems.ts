@@ -1,8 +1,8 @@
 import type { Problems, ReadForm } from '@aprumo/domain/typed/form';
+import type { FieldProblem } from '@aprumo/domain/typed/parsed';
 import { useState } from 'react';
-import { wordProblem } from '../locales/wording';
 
-export type ErrorOf = (path: string) => string | undefined;
+export type ErrorOf = (path: string) => FieldProblem | undefined;
 
 interface FormProblems {
   errorOf: ErrorOf;
@@ -14,10 +14,7 @@ interface FormProblems {
 export function useProblems(serverErrorOf?: ErrorOf): FormProblems {
   const [problems, setProblems] = useState<Problems>({});
   return {
-    errorOf(path) {
-      const problem = problems[path];
-      return problem ? wordProblem(problem) : serverErrorOf?.(path);
-    },
+    errorOf: (path) => problems[path] ?? serverErrorOf?.(path),
     submit(form, send) {
       setProblems(form.ok ? {} : form.problems);
       if (form.ok) send(form.value);

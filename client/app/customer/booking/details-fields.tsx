@@ -5,11 +5,12 @@ import { SwitchRow } from '../../../components/choice-rows';
 import { RowGroup } from '../../../components/list-row';
 import { Section } from '../../../components/section';
 import { TextField } from '../../../components/text-field';
+import type { ErrorOf } from '../../../hooks/use-problems';
 import type { VisitDetails } from './use-visit-details';
 
 interface DetailsFieldsProps {
   details: VisitDetails;
-  fieldError: (path: string) => string | undefined;
+  fieldError: ErrorOf;
 }
 
 export function DetailsFields({

@@ -5,7 +5,7 @@ import { limits } from '@aprumo/domain/limits';
 import { readForm } from '@aprumo/domain/typed/form';
 import { parseMoney } from '@aprumo/domain/typed/numbers';
 import type { PaymentMethod } from '@aprumo/domain/visit';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/date-field';
 import { MethodField } from '../../../components/method-chips';
@@ -48,22 +48,15 @@ export function useSpendingForm<More extends object>(
     note: saved?.note ?? '',
     paymentMethod: saved?.paymentMethod ?? null,
   });
-  const problems = useProblems(serverErrorOf);
+  const { errorOf, submit } = useProblems(serverErrorOf);
   const typed = { ...own.draft, ...shared.draft };
-  const [tried, setTried] = useState<object>({});
-  // An error goes away as soon as its field is changed.
-  const errorOf: ErrorOf = (path) =>
-    Reflect.get(typed, path) === Reflect.get(tried, path)
-      ? problems.errorOf(path)
-      : undefined;
   return {
     ...own,
     errorOf,
     shared: { ...shared, errorOf },
     sheet: { dirty: own.dirty || shared.dirty, fields: Object.keys(typed) },
     submit(send) {
-      setTried(typed);
-      problems.submit(
+      submit(
         readForm((field) => ({
           ...typed,
           amountCents: field('amountCents', parseMoney(typed.amountCents)),

@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/sheet';
 import { toast } from '../../../components/toast';
 import { WriteError } from '../../../components/write-error';
 import { useDraft } from '../../../hooks/use-draft';
+import type { ErrorOf } from '../../../hooks/use-problems';
 import { useScheduleWrite } from '../../../hooks/use-schedule-write';
 
 const UPDATE = 'PATCH /shops/:shopId/barbers/:barberId';
@@ -24,7 +25,7 @@ interface BarberSheetProps<Values> extends EditingBarber {
   children: (
     draft: Values,
     change: (some: Partial<Values>) => void,
-    fieldError: (path: string) => string | undefined,
+    fieldError: ErrorOf,
   ) => ReactNode;
 }
 
