@@ -7,12 +7,15 @@ interface WriteErrorProps<Result, Input> {
   write: Write<Result, Input>;
   /** The paths whose problems the form shows beside their fields. */
   fields?: string[];
+  /** A form's own save, so that a retry takes what was typed since. */
+  onRetry?: () => unknown;
 }
 
 /** Why a save failed. After a timeout it offers to send the same again. */
 export function WriteError<Result, Input>({
   write,
   fields = [],
+  onRetry,
 }: WriteErrorProps<Result, Input>): ReactElement | null {
   const { t } = useTranslation();
   if (!write.isError || !write.errorText || fields.some(write.fieldError)) {
@@ -20,7 +23,7 @@ export function WriteError<Result, Input>({
   }
   const retry = {
     label: t('common.retry'),
-    onPress: (): void => write.mutate(write.variables),
+    onPress: onRetry ?? ((): void => write.mutate(write.variables)),
   };
   return (
     <Banner

@@ -41,6 +41,11 @@ export const common = {
     title: 'Algo deu errado',
     message: 'O que você já tinha salvado continua guardado.',
   },
+  savedEarlier: {
+    title: 'Já tinha dado certo',
+    message:
+      'A tentativa anterior foi salva, mas a resposta não chegou. O que você mudou depois dela ficou de fora.',
+  },
   discard: {
     title: 'Descartar alterações?',
     message: 'O que você preencheu ainda não foi salvo.',

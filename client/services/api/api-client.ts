@@ -10,6 +10,8 @@ interface CallOptions {
   signal?: AbortSignal;
   /** For a sign-in that is not yet the app's own. */
   token?: string;
+  /** For a caller that keeps the write's Idempotency-Key itself. */
+  key?: string;
 }
 
 export interface ApiClient {
@@ -108,7 +110,10 @@ export function createApiClient(settings: ApiSettings): ApiClient {
       if (method === 'GET') return await send(request, options.signal);
       const size = bytes && ('size' in bytes ? bytes.size : bytes.byteLength);
       return await withKey(`${method} ${request.url} ${json ?? size}`, (key) =>
-        send({ ...request, headers: { ...headers, 'Idempotency-Key': key } }),
+        send({
+          ...request,
+          headers: { ...headers, 'Idempotency-Key': options.key ?? key },
+        }),
       );
     } catch (error) {
       // A late refusal of an earlier sign-in says nothing about this one.

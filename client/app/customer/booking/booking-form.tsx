@@ -3,7 +3,7 @@ import type { ShopProfile } from '@aprumo/domain/api/shops';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
-import { useApiMutation } from '../../../hooks/use-api-mutation';
+import { useCreate } from '../../../hooks/use-create';
 import { ShopHeading } from '../appointments/shop-heading';
 import { BookingPage } from './booking-page';
 import { BookingSummary } from './booking-summary';
@@ -49,7 +49,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const serviceIds = services.map(({ id }) => id);
 
   const details = useVisitDetails(earlier?.guestName);
-  const book = useApiMutation('POST /appointments', {
+  const book = useCreate('POST /appointments', {
     onSuccess: useOnSaved(onBooked),
   });
   const choice = useBookingChoice({

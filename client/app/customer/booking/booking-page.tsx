@@ -71,7 +71,7 @@ export function BookingPage<Input>({
       scrollRef={attach}
       footer={
         <>
-          <ConfirmProblem write={write} lost={choice.lost} />
+          <ConfirmProblem write={write} lost={choice.lost} onRetry={confirm} />
           <ConfirmBar
             total={hasServices ? totals(services) : undefined}
             slot={choice.slot}

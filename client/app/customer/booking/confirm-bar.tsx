@@ -17,17 +17,19 @@ import type { BookingChoice, ChosenSlot } from './use-booking-choice';
 interface ConfirmProblemProps<Result, Input> {
   write: Write<Result, Input>;
   lost: BookingChoice['lost'];
+  onRetry: () => void;
 }
 
 /** Why Confirm failed, or why the time that was picked is picked no more. */
 export function ConfirmProblem<Result, Input>({
   write,
   lost,
+  onRetry,
 }: ConfirmProblemProps<Result, Input>): ReactElement | null {
   const { t } = useTranslation();
   if (write.error?.code === 'timeout') {
     const errorText = `${write.errorText} ${t('booking.confirm.mayBeSaved')}`;
-    return <WriteError write={{ ...write, errorText }} />;
+    return <WriteError write={{ ...write, errorText }} onRetry={onRetry} />;
   }
   if (write.isError || !lost) return <WriteError write={write} />;
   return lost.why === 'no_longer_fits' ? (
