@@ -44,9 +44,10 @@ async function start(): Promise<void> {
     if (stopping) return;
     stopping = true;
     log.info('stopping');
-    setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
+    setTimeout(() => process.exit(1), SHUTDOWN_MS);
     await Promise.all([listener.close(), worker.stop()]);
     await closeRuntime(runtime);
+    process.exit(0);
   }
   process.on('SIGINT', stop).on('SIGTERM', stop);
   // Node would print the error whole, with whatever personal data it quotes.

@@ -4,6 +4,7 @@ import { appointments } from '@aprumo/client/locales/pt-br/appointments';
 import { auth } from '@aprumo/client/locales/pt-br/auth';
 import { booking } from '@aprumo/client/locales/pt-br/booking';
 import { common } from '@aprumo/client/locales/pt-br/common';
+import { device } from '@aprumo/client/locales/pt-br/device';
 import { invites } from '@aprumo/client/locales/pt-br/invites';
 import { link } from '@aprumo/client/locales/pt-br/link';
 import { navigation } from '@aprumo/client/locales/pt-br/navigation';
@@ -18,6 +19,7 @@ startI18n({
   auth,
   booking,
   common,
+  device,
   invites,
   link,
   navigation,

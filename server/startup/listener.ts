@@ -28,18 +28,23 @@ export async function listen(
 ): Promise<Listener> {
   const server = tls ? https.createServer(tls, app) : http.createServer(app);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
+  const underWay = new Set<http.ServerResponse>();
+  server.on('request', (_request, response) => {
+    underWay.add(response.once('close', () => underWay.delete(response)));
+  });
   await once(server.listen(port, host), 'listening');
 
   return {
     port: (server.address() as AddressInfo).port,
     async close(): Promise<void> {
-      // `close` ends only the connections that are idle at that moment.
+      server.close();
       server.prependListener('request', (_request, response) =>
         response.setHeader('Connection', 'close'),
       );
-      const sweep = setInterval(() => server.closeIdleConnections(), 100);
-      await once(server.close(), 'close');
-      clearInterval(sweep);
+      // A set's loop also reaches what is added meanwhile.
+      for (const response of underWay) await once(response, 'close');
+      // Browsers open spare connections, for which `close` alone would wait.
+      server.closeAllConnections();
     },
   };
 }

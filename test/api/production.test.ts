@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import https from 'node:https';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import {
@@ -103,6 +104,17 @@ test('behind a proxy it answers only what reached that proxy over TLS', async ()
   expect(await status(wary, CITIES, VIA_PROXY)).toBe(308);
   expect(await status(trusting, '/health')).toBe(200);
   expect(await status(trusting, '/dev/outbox', VIA_PROXY)).toBe(404);
+});
+
+test("a browser's spare connection does not hold up a shutdown", async () => {
+  const server = await start();
+  const spare = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(
+    spare.on('error', () => {}),
+    'connect',
+  );
+  await fetch(`${server.url}/health`);
+  expect(await server.stop()).toBe(0);
 });
 
 test('on SIGTERM it finishes the request under way, whose code goes out by SMTP', async () => {

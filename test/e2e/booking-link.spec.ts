@@ -176,8 +176,8 @@ test('the booking page loads at most 300 kB of JavaScript, and shows before any 
   );
   expect(bytes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(300_000);
   expect(
-    await page.evaluate(() =>
-      [...document.fonts]
+    await page.evaluate(async () =>
+      [...(await document.fonts.ready)]
         .filter(({ family }) => family.includes('Inter'))
         .map(({ display }) => display),
     ),
