@@ -26,27 +26,29 @@ const ShownContext = createContext<Dispatch<SetStateAction<Shown>> | null>(
   null,
 );
 
-/** Tells the screen's banner when something that it shows was last read. */
-export function useSavedAt(savedAt: number): void {
+/** Tells the screen's banner the age of something that cannot be read again. */
+export function useSavedAt(savedAt: number, failed = false): void {
   const setShown = use(ShownContext);
-  const online = useOnline();
+  const stale = !useOnline() || failed;
   useEffect(() => {
-    if (online || !savedAt || !setShown) return;
+    if (!stale || !savedAt || !setShown) return;
     const entry = { savedAt };
     setShown((all) => [...all, entry]);
     return () => setShown((all) => all.filter((each) => each !== entry));
-  }, [online, savedAt, setShown]);
+  }, [stale, savedAt, setShown]);
 }
 
-function OfflineBanner({ shown }: { shown: Shown }): ReactElement {
+function OfflineBanner({ shown }: { shown: Shown }): ReactElement | null {
   const { t } = useTranslation();
   const clockSkewMs = useSession((session) => session.clockSkewMs);
+  const online = useOnline();
+  if (online && shown.length === 0) return null;
 
   function wordOldest(): string {
     const oldest = Math.min(...shown.map(({ savedAt }) => savedAt));
     const instant = new Date(oldest + clockSkewMs);
     const wall = wallAtOffset(instant, -instant.getTimezoneOffset());
-    return t('common.offline.saved', {
+    return t(`common.offline.${online ? 'unanswered' : 'saved'}`, {
       day: formatShortDate(dayOf(wall)),
       time: timeOf(wall),
     });
@@ -69,7 +71,7 @@ export function WithOfflineBanner({
   children: ReactNode;
 }): ReactElement {
   const [shown, setShown] = useState<Shown>([]);
-  const banner = useOnline() ? null : <OfflineBanner shown={shown} />;
+  const banner = <OfflineBanner shown={shown} />;
   return (
     <ShownContext value={setShown}>
       <BannerContext value={banner}>{children}</BannerContext>

@@ -37,7 +37,10 @@ export function QueryView<Data>({
   fill,
   children,
 }: QueryViewProps<Data>): ReactElement {
-  useSavedAt(dataUpdatedAt);
+  useSavedAt(
+    dataUpdatedAt,
+    error?.refused === false && error.code !== 'offline',
+  );
   if (error?.status === 403) return <Locked fill={fill} />;
   // Earlier data outlives a lost connection, but not a refusal to show it.
   const withdrawn = error?.status === 401 || error?.status === 404;

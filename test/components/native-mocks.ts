@@ -12,3 +12,8 @@ jest.mock(
 );
 // Expo's own mock answers with no UUID at all.
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+// Only a built app has a manifest to read its scheme from.
+jest.mock('expo-linking', () => ({ createURL: () => 'aprumo://' }));

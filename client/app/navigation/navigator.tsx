@@ -6,7 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { colors } from '../../theme/tokens';
 import { Gate } from './gate';
 import { createLinking } from './linking';
@@ -17,7 +17,7 @@ import { screenOf } from './screens';
 
 // Phones do this by default. In a browser, it keeps the keyboard's focus out
 // of the tabs that are not showing.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Stack = createNativeStackNavigator<RootParams>();
 

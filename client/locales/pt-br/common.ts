@@ -35,6 +35,7 @@ export const common = {
   legal: { terms: 'Termos de uso', privacy: 'Privacidade' },
   offline: {
     plain: 'Sem conexão',
+    unanswered: 'Sem resposta. Dados salvos em {{day}} às {{time}}.',
     saved: 'Sem conexão. Dados salvos em {{day}} às {{time}}.',
   },
   crash: {
