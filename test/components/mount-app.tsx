@@ -6,6 +6,8 @@ import { Linking } from 'react-native';
 import { phoneDevServices } from '../../dev/app/stand-ins/phone-dev-services';
 import { recordings } from '../../dev/app/stand-ins/recordings';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 export const ORIGIN = 'https://aprumo.test';
 
 configure({ asyncUtilTimeout: 10_000 });

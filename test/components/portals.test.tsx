@@ -22,7 +22,11 @@ let shop;
 let underWay = 0;
 
 beforeAll(async () => {
-  server = fork(`${__dirname}/busy-shop.ts`, { execArgv: ['--import', 'tsx'] });
+  // Real replies and timers arrive when they will, not inside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  server = fork(`${__dirname}/api-process.ts`, {
+    execArgv: ['--import', 'tsx'],
+  });
   ended = once(server, 'exit');
   [shop] = await Promise.race([once(server, 'message'), ended]);
   expect(server.exitCode).toBeNull();
@@ -78,7 +82,7 @@ test.each([
 ])(
   "the %s's portal opens, and every screen of it draws real data",
   async (portal, first, tabs) => {
-    await mountApp(transport, { token: shop.tokens[portal] });
+    await mountApp(transport, { token: shop.people[portal].token });
     await loaded(first);
     for (const name of tabs)
       expect(screen.getByRole('tab', { name })).toBeOnTheScreen();
