@@ -1,3 +1,5 @@
+import { sumOf } from './money/sum';
+
 export const visitStatuses = [
   'booked',
   'cancelled',
@@ -44,10 +46,7 @@ export function totals(
   services: Pick<VisitService, 'priceCents' | 'durationMin'>[],
 ): { priceCents: number; durationMin: number } {
   return {
-    priceCents: services.reduce((sum, { priceCents }) => sum + priceCents, 0),
-    durationMin: services.reduce(
-      (sum, { durationMin }) => sum + durationMin,
-      0,
-    ),
+    priceCents: sumOf(services, 'priceCents'),
+    durationMin: sumOf(services, 'durationMin'),
   };
 }

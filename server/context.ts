@@ -1,3 +1,5 @@
+import type { Day } from '@aprumo/domain/days';
+import { dayAt } from '@aprumo/domain/zone';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { FileStore } from './adapters/files';
@@ -73,3 +75,9 @@ export const contextOf = (runtime: Runtime): Context => ({
   ...runtime,
   now: runtime.adapters.clock(),
 });
+
+/** A shop at an instant. A `StaffContext` is one. */
+export type ShopMoment = Pick<StaffContext, 'shop' | 'now'>;
+
+export const shopToday = ({ shop, now }: ShopMoment): Day =>
+  dayAt(shop.timezone, now);

@@ -78,8 +78,8 @@ const statement = commission.extend({
 });
 export type Statement = z.infer<typeof statement>;
 
-export const advanceFields = expenseFields.omit({ category: true });
-export const pixKeyFields = z.object({ pixKey: f.typed(parsePixKey) });
+const advanceFields = expenseFields.omit({ category: true });
+const pixKeyFields = z.object({ pixKey: f.typed(parsePixKey) });
 
 export const commissionCalls = {
   'GET /shops/:shopId/commissions': {

@@ -47,7 +47,7 @@ export const expenseFields = z.object({
   paymentMethod: z.enum(paymentMethods).nullish(),
 });
 
-export const repeatFields = expenseFields
+const repeatFields = expenseFields
   .omit({ date: true })
   .extend({ dayOfMonth: z.int().min(1).max(31) });
 

@@ -51,13 +51,7 @@ export const noticeCalls = {
   'GET /notices': {
     summary: "The caller's inbox in all their roles, newest first",
     access: 'user',
-    query: z.object({
-      cursor: z
-        .string()
-        .regex(/^\d{1,15}$/)
-        .transform(Number)
-        .optional(),
-    }),
+    query: z.object({ cursor: f.position.optional() }),
     reply: f.list(notice),
   },
   'GET /notices/state': {

@@ -9,6 +9,7 @@ import { galleryPhoto } from './photos';
 import { service, serviceFields } from './services';
 
 export const city = z.object({
+  /** The municipality's IBGE code. */
   id: z.int(),
   name: z.string(),
   uf: z.string(),

@@ -1,3 +1,4 @@
+import { sumOf } from '../money/sum';
 import { subtract, type Span } from './hours';
 import type { Workday } from './workday';
 
@@ -20,7 +21,7 @@ export function chairTime(workday: Workday, visits: Span[]): ChairTime {
 
 /** A whole percent; null when nobody works. */
 export function occupancyPct(chairs: ChairTime[]): number | null {
-  const work = chairs.reduce((sum, { workMin }) => sum + workMin, 0);
-  const busy = chairs.reduce((sum, { busyMin }) => sum + busyMin, 0);
+  const work = sumOf(chairs, 'workMin');
+  const busy = sumOf(chairs, 'busyMin');
   return work === 0 ? null : Math.round((100 * busy) / work);
 }

@@ -2,21 +2,16 @@ import type { commissionCalls } from '@aprumo/domain/api/commissions';
 import type { Routes } from '../http/route';
 import { giveAdvance, voidAdvance } from '../services/commissions/advances';
 import { statementLines } from '../services/commissions/lines';
-import {
-  rateUnratedVisits,
-  saveOwnPixKey,
-  statementOf,
-} from '../services/commissions/statement';
+import { saveOwnPixKey } from '../services/commissions/pix-key';
+import { rateUnratedVisits } from '../services/commissions/rating';
+import { statementOf } from '../services/commissions/statement';
 import { commissionsOf, unpaidSince } from '../services/commissions/totals';
 
 export const commissionRoutes: Routes<typeof commissionCalls> = {
-  'GET /shops/:shopId/commissions': async (ctx, { query }) => {
-    const [items, since] = await Promise.all([
-      commissionsOf(ctx, query),
-      unpaidSince(ctx, query),
-    ]);
-    return { items, unpaidSince: since };
-  },
+  'GET /shops/:shopId/commissions': async (ctx, { query }) => ({
+    items: await commissionsOf(ctx, query),
+    unpaidSince: await unpaidSince(ctx, query),
+  }),
   'GET /shops/:shopId/commissions/:barberId': (ctx, { params, query }) =>
     statementOf(ctx, params.barberId, query),
   'GET /shops/:shopId/commissions/:barberId/visits': (ctx, { params, query }) =>

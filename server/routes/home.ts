@@ -1,8 +1,8 @@
 import type { homeCalls } from '@aprumo/domain/api/home';
 import type { Routes } from '../http/route';
+import { isLeftOpen } from '../services/appointments/conditions';
 import { latestVisits } from '../services/appointments/staff-list';
 import { ownerHome } from '../services/home/home';
-import { isLeftOpen } from '../services/home/open-visits';
 import { flaggedVisits, reassignAll } from '../services/team/reassigning';
 
 export const homeRoutes: Routes<typeof homeCalls> = {

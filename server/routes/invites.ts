@@ -1,11 +1,12 @@
 import type { inviteCalls } from '@aprumo/domain/api/invites';
 import type { Routes } from '../http/route';
+import { tryInviteCode } from '../services/team/invitations';
 import {
   inviteBarber,
   renewInvite,
   revokeInvite,
 } from '../services/team/invites';
-import { acceptInvite, tryInviteCode } from '../services/team/joining';
+import { acceptInvite } from '../services/team/joining';
 
 export const inviteRoutes: Routes<typeof inviteCalls> = {
   'POST /shops/:shopId/invites': (ctx, { body }) =>

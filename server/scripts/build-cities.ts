@@ -2,13 +2,13 @@
 // GeoNames (geonames.org, CC BY 4.0).
 import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import type { City } from '@aprumo/domain/api/shops';
 import { fold } from '@aprumo/domain/typed/text';
 import {
   getMunicipalities,
   type Municipality,
 } from '@brazilian-utils/brazilian-utils/get-municipalities';
 import { getTimezoneByState } from '@brazilian-utils/brazilian-utils/get-timezone-by-state';
-import type { City } from '../services/cities/cities';
 
 interface Place {
   name: string;

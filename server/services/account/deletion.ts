@@ -16,7 +16,7 @@ import { users, type User } from '../../models/users';
 import { waitingEntries } from '../../models/waiting-list';
 import { Refusal } from '../../refusal';
 import { changeVisit } from '../appointments/changes';
-import { lockUser } from '../auth/me';
+import { lockUser } from '../auth/users';
 import { dropDraft } from '../ownership/closing';
 import { scheduleChanged } from '../schedule/changes';
 import { lockShop } from '../shops/access';

@@ -2,8 +2,7 @@ import type { Agenda, AgendaColumn } from '@aprumo/domain/api/agenda';
 import { eachDay, startOfDay, type Day } from '@aprumo/domain/days';
 import { periodOf } from '@aprumo/domain/periods';
 import { workingSpans } from '@aprumo/domain/schedule/workday';
-import { dayAt } from '@aprumo/domain/zone';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { visitView } from '../appointments/views';
 import { photoOf } from '../photos/urls';
 import { loadDay, type Chair } from './load-day';
@@ -11,7 +10,7 @@ import { loadDay, type Chair } from './load-day';
 /** A day's visits with all that the grid draws around them. */
 export async function dayAgenda(
   ctx: StaffContext,
-  date: Day = dayAt(ctx.shop.timezone, ctx.now),
+  date: Day = shopToday(ctx),
 ): Promise<Agenda> {
   const { rows, closure, chairs, counts } = await loadDay(ctx, date);
   const week = periodOf('week', date);

@@ -4,7 +4,7 @@ import { and, between, lte, sql, type SQL } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { found } from '../../database/rows';
 import { appointments } from '../../models/appointments';
-import { visibleToStaff } from '../appointments/queries';
+import { visibleToStaff } from '../appointments/conditions';
 import { latestVisits } from '../appointments/staff-list';
 
 type Outcomes = Reply<'GET /shops/:shopId/history/totals'>;

@@ -11,7 +11,8 @@ import {
 } from '../../models/appointments';
 import { barbers } from '../../models/barbers';
 import { users } from '../../models/users';
-import { selectVisits, visibleToStaff } from '../appointments/queries';
+import { visibleToStaff } from '../appointments/conditions';
+import { selectVisits } from '../appointments/queries';
 import { visitView } from '../appointments/views';
 import { countOutcomes } from './history';
 

@@ -2,12 +2,11 @@ import type { PastWalkIn } from '@aprumo/domain/api/agenda';
 import { addDays, type Day } from '@aprumo/domain/days';
 import { limits } from '@aprumo/domain/limits';
 import { fold } from '@aprumo/domain/typed/text';
-import { dayAt } from '@aprumo/domain/zone';
 import { and, desc, gt, isNotNull, sql } from 'drizzle-orm';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { folded } from '../../database/text';
 import { appointments } from '../../models/appointments';
-import { visibleToStaff } from '../appointments/queries';
+import { visibleToStaff } from '../appointments/conditions';
 
 const SUGGESTIONS = 5;
 
@@ -19,7 +18,7 @@ export async function pastWalkIns(
   const words = fold(typed);
   if (!words) return [];
   const { walkInName, walkInPhone, day, clientId } = appointments;
-  const since = addDays(dayAt(ctx.shop.timezone, ctx.now), -limits.periodDays);
+  const since = addDays(shopToday(ctx), -limits.periodDays);
   const name = sql<string>`max(${walkInName})`;
   const lastDate = sql<Day>`max(${day})`;
   return ctx.db

@@ -3,7 +3,7 @@ import type { Availability } from '@aprumo/domain/api/slots';
 import type { Read } from '@aprumo/domain/api/types';
 import { dayAt } from '@aprumo/domain/zone';
 import type { UserContext } from '../../context';
-import { lockUser } from '../auth/me';
+import { lockUser } from '../auth/users';
 import { loadSchedule } from '../schedule/load';
 import { place } from '../schedule/placing';
 import { moveAvailability } from '../schedule/slots';

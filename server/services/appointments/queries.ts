@@ -1,5 +1,5 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
-import type { Context, StaffContext } from '../../context';
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context';
 import type { Db } from '../../database/connection';
 import { prepared } from '../../database/prepared';
 import { found } from '../../database/rows';
@@ -40,19 +40,4 @@ export async function loadVisitRow(
   id: string,
 ): Promise<VisitRow> {
   return found(await visitById(ctx.db).execute({ id }));
-}
-
-/** The owner sees the shop's visits, a barber their own, a deactivated one their own past. */
-export function visibleToStaff({
-  shop,
-  staff,
-  now,
-}: StaffContext): SQL | undefined {
-  return and(
-    eq(appointments.shopId, shop.id),
-    staff.role === 'owner'
-      ? undefined
-      : sql`${appointments.barberId} = ${staff.barberId}`,
-    staff.active ? undefined : lte(appointments.start, now),
-  );
 }

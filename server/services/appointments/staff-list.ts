@@ -8,7 +8,8 @@ import {
   type Cursor,
 } from '../../database/rows';
 import { appointments } from '../../models/appointments';
-import { selectVisits, visibleToStaff } from './queries';
+import { visibleToStaff } from './conditions';
+import { selectVisits } from './queries';
 import { visitView } from './views';
 
 /** A page of the visits that meet a condition and the caller may see, latest first. */

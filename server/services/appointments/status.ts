@@ -7,15 +7,13 @@ import {
   type VisitService,
   type VisitStatus,
 } from '@aprumo/domain/visit';
-import { eq } from 'drizzle-orm';
 import type { UserContext } from '../../context';
-import { found } from '../../database/rows';
-import { barbers } from '../../models/barbers';
 import { Refusal } from '../../refusal';
 import { deductIfPaid } from '../commissions/reverts';
 import { loadSchedule } from '../schedule/load';
 import { wallSpan } from '../schedule/placing';
 import { chooseServices } from '../schedule/wishes';
+import { loadBarber } from '../team/barbers';
 import { cancelVisit, changeVisit } from './changes';
 import { actAs, openVisitToChange, type OpenVisit } from './opening';
 import type { VisitRow } from './queries';
@@ -65,12 +63,7 @@ const complete: StatusMove = async (ctx, open, request) => {
   const services = altered
     ? await servicesDone(ctx, open, request)
     : visit.services;
-  const { commissionBp } = found(
-    await ctx.db
-      .select({ commissionBp: barbers.commissionBp })
-      .from(barbers)
-      .where(eq(barbers.id, visit.barberId)),
-  );
+  const { commissionBp } = await loadBarber(ctx, visit.barberId);
   return changeVisit(
     ctx,
     { kind: 'completed', shop, role, before: visit },

@@ -6,8 +6,9 @@ import type { UserContext } from '../../context';
 import { sessions } from '../../models/sessions';
 import { users } from '../../models/users';
 import { Refusal } from '../../refusal';
-import { lockUser, readMe } from './me';
+import { readMe } from './me';
 import { provedColumns } from './sessions';
+import { lockUser } from './users';
 
 /** Keeps whoever borrows the counter's phone from taking the account or the shop. */
 export function requireRecentSignIn({ user, now }: UserContext): void {

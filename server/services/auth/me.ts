@@ -2,14 +2,12 @@ import type { Me, Workplace } from '@aprumo/domain/api/auth';
 import type { Read } from '@aprumo/domain/api/types';
 import { tierAt } from '@aprumo/domain/premium';
 import { offsetAt } from '@aprumo/domain/zone';
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Context, UserContext } from '../../context';
-import { prepared } from '../../database/prepared';
-import { found } from '../../database/rows';
 import { barbers } from '../../models/barbers';
 import { shops, type Shop } from '../../models/shops';
-import { users, type User } from '../../models/users';
-import { Refusal } from '../../refusal';
+import { users } from '../../models/users';
+import { loadUser, lockUser } from './users';
 
 function workplaceOf(shop: Shop, now: Date): Workplace {
   return {
@@ -22,11 +20,9 @@ function workplaceOf(shop: Shop, now: Date): Workplace {
   };
 }
 
-export async function readMe(
-  { db, now }: Context,
-  userId: string,
-): Promise<Me> {
-  const user = found(await db.select().from(users).where(eq(users.id, userId)));
+export async function readMe(ctx: Context, userId: string): Promise<Me> {
+  const { db, now } = ctx;
+  const user = await loadUser(ctx, userId);
   const [owned] = await db
     .select()
     .from(shops)
@@ -68,24 +64,4 @@ export async function updateMe(
     .set({ name, phone, ...changes })
     .where(eq(users.id, id));
   return readMe(ctx, id);
-}
-
-const lockedUser = prepared('lock_user', (db) =>
-  db
-    .select()
-    .from(users)
-    .where(
-      and(
-        eq(users.id, sql.placeholder('id')),
-        isNull(users.deletionRequestedAt),
-      ),
-    )
-    .for('no key update'),
-);
-
-/** Puts the caller's writes in line, across shops. Take it before any shop's lock. */
-export async function lockUser(ctx: UserContext): Promise<User> {
-  const [user] = await lockedUser(ctx.db).execute({ id: ctx.user.id });
-  if (!user) throw new Refusal('signed_out');
-  return user;
 }

@@ -1,9 +1,8 @@
 import type { ShopPlan } from '@aprumo/domain/api/billing';
-import { dayOf } from '@aprumo/domain/days';
 import { tierAt } from '@aprumo/domain/premium';
 import { premiumProducts } from '@aprumo/domain/premium-products';
 import { planState, storeNames } from '@aprumo/domain/subscription';
-import { wallAt } from '@aprumo/domain/zone';
+import { dayAt } from '@aprumo/domain/zone';
 import { min } from 'date-fns/min';
 import { eq, sql } from 'drizzle-orm';
 import type { Context, StaffContext } from '../../context';
@@ -52,9 +51,7 @@ export async function readPlan(ctx: StaffContext): Promise<ShopPlan> {
     tier,
     state: planState(tier, leading?.status),
     until:
-      premiumUntil && tier === 'premium'
-        ? dayOf(wallAt(timezone, premiumUntil))
-        : null,
+      premiumUntil && tier === 'premium' ? dayAt(timezone, premiumUntil) : null,
     period: product?.period ?? null,
     store: leading?.store ?? null,
     soldIn: storeNames.filter((name) => ctx.adapters.stores[name]),

@@ -1,16 +1,7 @@
+import type { City } from '@aprumo/domain/api/shops';
 import { limits } from '@aprumo/domain/limits';
 import { fold } from '@aprumo/domain/typed/text';
 import table from '../../data/cities.json' with { type: 'json' };
-
-export interface City {
-  /** The municipality's IBGE code. */
-  id: number;
-  name: string;
-  uf: string;
-  lat: number;
-  lng: number;
-  timezone: string;
-}
 
 const CAPITALS = new Set([
   1100205, 1200401, 1302603, 1400100, 1501402, 1600303, 1721000, 2111300,

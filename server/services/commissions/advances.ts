@@ -1,14 +1,13 @@
 import type { Read } from '@aprumo/domain/api/types';
 import { isVoidable } from '@aprumo/domain/money/commission';
 import { linkedCategories } from '@aprumo/domain/money/expenses';
-import { dayAt } from '@aprumo/domain/zone';
 import { and, eq, not } from 'drizzle-orm';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { found } from '../../database/rows';
 import { deductions } from '../../models/deductions';
 import { expenses } from '../../models/expenses';
 import { Refusal } from '../../refusal';
-import { reachBarber } from '../shops/access';
+import { reachBarber } from '../team/barbers';
 
 /** An advance is an expense on its day, and a deduction from the next payout. */
 export async function giveAdvance(
@@ -17,7 +16,7 @@ export async function giveAdvance(
 ): Promise<{ id: string }> {
   const { joinedAt } = await reachBarber(ctx, request.barberId);
   if (!joinedAt) throw new Refusal('not_found');
-  const today = dayAt(ctx.shop.timezone, ctx.now);
+  const today = shopToday(ctx);
   const date = request.date ?? today;
   if (date > today) throw new Refusal('advance_in_future');
 

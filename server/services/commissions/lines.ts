@@ -17,7 +17,7 @@ import { users } from '../../models/users';
 import { selectVisits } from '../appointments/queries';
 import { customerNameOf } from '../appointments/views';
 import { completedIn } from '../finance/conditions';
-import { reachBarber } from '../shops/access';
+import { reachBarber } from '../team/barbers';
 
 const { day, startMinute, services, priceCents, commissionBp } = appointments;
 

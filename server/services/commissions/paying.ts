@@ -2,9 +2,8 @@ import type { Payout } from '@aprumo/domain/api/payouts';
 import type { Read } from '@aprumo/domain/api/types';
 import { settle } from '@aprumo/domain/money/commission';
 import { linkedCategories } from '@aprumo/domain/money/expenses';
-import { dayAt } from '@aprumo/domain/zone';
 import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { found } from '../../database/rows';
 import { appointments } from '../../models/appointments';
 import { deductions } from '../../models/deductions';
@@ -14,7 +13,7 @@ import { payouts } from '../../models/payouts';
 import { Refusal } from '../../refusal';
 import { completedIn } from '../finance/conditions';
 import { notify } from '../notices/notify';
-import { reachBarber } from '../shops/access';
+import { reachBarber } from '../team/barbers';
 import { openDeductions } from './deductions';
 import { workColumns } from './lines';
 import { isLatest, reachPayout } from './payouts';
@@ -128,7 +127,7 @@ export async function payBarber(
         periodEnd: request.to,
         commissionCents: unpaidCents,
         paidAt: ctx.now,
-        paidOn: dayAt(ctx.shop.timezone, ctx.now),
+        paidOn: shopToday(ctx),
       })
       .returning(),
   );
@@ -161,7 +160,7 @@ export async function undoPayout(
   if (payout.undoneOn) throw new Refusal('payout_undone');
   if (!(await isLatest(ctx, payout))) throw new Refusal('payout_not_latest');
 
-  const undoneOn = dayAt(ctx.shop.timezone, ctx.now);
+  const undoneOn = shopToday(ctx);
   await db.update(payouts).set({ undoneOn }).where(eq(payouts.id, id));
   await db
     .update(appointments)

@@ -7,10 +7,9 @@ import { barbers } from '../../models/barbers';
 import { deductions } from '../../models/deductions';
 import { payoutDeductions } from '../../models/payout-lines';
 import { payouts } from '../../models/payouts';
-import { reachBarber } from '../shops/access';
+import { ofBarber, reachBarber } from '../team/barbers';
 import { deductionsWhere } from './deductions';
 import { payoutLines } from './lines';
-import { ofBarber } from './totals';
 
 type History = 'GET /shops/:shopId/payouts';
 

@@ -13,19 +13,8 @@ import { barbers } from '../../models/barbers';
 import { deductions } from '../../models/deductions';
 import { completedIn, total } from '../finance/conditions';
 import { photoOf } from '../photos/urls';
+import { ofBarber } from '../team/barbers';
 import { stillOpen } from './deductions';
-
-/** Keeps a barber to their own rows, and anyone to those of `barberId` if given. */
-export function ofBarber(
-  { staff }: StaffContext,
-  column: Column,
-  barberId?: string,
-): SQL | undefined {
-  return and(
-    staff.role === 'owner' ? undefined : sql`${column} = ${staff.barberId}`,
-    barberId ? eq(column, barberId) : undefined,
-  );
-}
 
 export const totalShare = (
   visits: Record<'priceCents' | 'commissionBp', Column>,

@@ -9,7 +9,7 @@ import {
 } from '@aprumo/domain/money/expenses';
 import { dayAt } from '@aprumo/domain/zone';
 import { eq, getTableColumns } from 'drizzle-orm';
-import type { Context, StaffContext } from '../../context';
+import { type Context, shopToday, type StaffContext } from '../../context';
 import { found } from '../../database/rows';
 import { expenseRepeats, expenses } from '../../models/expenses';
 import type { Shop } from '../../models/shops';
@@ -35,9 +35,7 @@ export async function startRepeat(
   { date, ...spending }: typeof expenses.$inferInsert,
 ): Promise<string> {
   // A slip in the year would otherwise post years of rent.
-  if (
-    daysBetween(date, dayAt(ctx.shop.timezone, ctx.now)) > limits.periodDays
-  ) {
+  if (daysBetween(date, shopToday(ctx)) > limits.periodDays) {
     throw new Refusal('repeat_too_old');
   }
   if ((await repeatsOf(ctx, ctx.shop)).length >= limits.monthlyExpenses) {

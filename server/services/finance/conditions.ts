@@ -3,7 +3,7 @@ import { between, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { appointments } from '../../models/appointments';
 import { expenses } from '../../models/expenses';
-import { isLeftOpen } from '../home/open-visits';
+import { isLeftOpen } from '../appointments/conditions';
 
 // Every figure, list and file of money selects its rows with these, so they agree.
 // The statuses are written out, so that the partial indexes are used.

@@ -2,9 +2,8 @@ import type { CashFlow, Finance } from '@aprumo/domain/api/finance';
 import { sumOf } from '@aprumo/domain/money/sum';
 import { comparisonPeriod, type DayRange } from '@aprumo/domain/periods';
 import { paymentMethods, type PaymentMethod } from '@aprumo/domain/visit';
-import { dayAt } from '@aprumo/domain/zone';
 import { count } from 'drizzle-orm';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { appointments } from '../../models/appointments';
 import { expenses } from '../../models/expenses';
 import { commissionsOf } from '../commissions/totals';
@@ -34,7 +33,7 @@ export async function financeOf(
   ctx: StaffContext,
   period: DayRange,
 ): Promise<Finance> {
-  const before = comparisonPeriod(period, dayAt(ctx.shop.timezone, ctx.now));
+  const before = comparisonPeriod(period, shopToday(ctx));
   const [commissions, taken, spent, previous, open] = await Promise.all([
     commissionsOf(ctx, period),
     ctx.db

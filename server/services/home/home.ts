@@ -8,13 +8,12 @@ import { and, eq } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { appointments } from '../../models/appointments';
 import { shopPhotos } from '../../models/photos';
+import { isComing, isFlagged, isLeftOpen } from '../appointments/conditions';
 import { selectVisits } from '../appointments/queries';
 import { visitView } from '../appointments/views';
 import { loadTeam } from '../team/members';
-import { isComing, isFlagged } from '../team/reassigning';
 import { chairsToday } from '../team/today';
 import { recentActivity } from './activity';
-import { isLeftOpen } from './open-visits';
 
 const NEXT_SHOWN = 4;
 // Every step is optional: an owner who works alone is not asked for ever.

@@ -5,8 +5,10 @@ import { tierAt } from '@aprumo/domain/premium';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { notices } from '../../models/notices';
+import { loadUser } from '../auth/users';
 import { loadShop } from '../shops/access';
-import { loadRecipient, selectNotices, type NoticeRow } from './queries';
+import { bookingLink } from '../shops/links';
+import { type NoticeRow, selectNotices } from './queries';
 import { isMuted } from './settings';
 import { wordNotice } from './wording';
 
@@ -36,7 +38,7 @@ async function shopDetails(ctx: Context, shopId: string): Promise<string> {
     shop.name,
     shop.address,
     shop.phone && formatPhone(shop.phone),
-    hasLink && `${ctx.config.publicUrl}/b/${shop.slug}`,
+    hasLink && bookingLink(ctx, shop),
   ]
     .filter(Boolean)
     .join('\n');
@@ -47,7 +49,7 @@ export async function sendCopy(ctx: Context, noticeId: string): Promise<void> {
   const [row] = await selectNotices(ctx.db).where(eq(notices.id, noticeId));
   if (!row || isOutdated(row, ctx.now)) return;
   const { notice } = row;
-  const user = await loadRecipient(ctx, notice.userId);
+  const user = await loadUser(ctx, notice.userId);
   const settings = user.notificationSettings;
   if (isMuted(notice, settings)) return;
 

@@ -1,10 +1,9 @@
 import type { InboxState, Notice } from '@aprumo/domain/api/notices';
 import type { Reply } from '@aprumo/domain/api/types';
-import { limits } from '@aprumo/domain/limits';
 import { and, desc, eq, inArray, lt, not, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context';
 import { prepared } from '../../database/prepared';
-import { PAGE_ROWS, found } from '../../database/rows';
+import { found, PAGE_ROWS, toPage } from '../../database/rows';
 import { notices } from '../../models/notices';
 import { users } from '../../models/users';
 import { selectNotices, type NoticeRow } from './queries';
@@ -40,12 +39,8 @@ export async function listNotices(
     )
     .orderBy(desc(notices.sort))
     .limit(PAGE_ROWS);
-  const page = rows.slice(0, limits.pageSize);
-  const last = rows.length > page.length ? page.at(-1) : undefined;
-  return {
-    items: page.map((row) => noticeView(row, now)),
-    nextCursor: last?.notice.sort.toString(),
-  };
+  const page = toPage(rows, ({ notice }) => [notice.sort]);
+  return { ...page, items: page.items.map((row) => noticeView(row, now)) };
 }
 
 // Every open app asks for these again and again.

@@ -1,12 +1,10 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
 import type { Db } from '../../database/connection';
-import { found } from '../../database/rows';
 import { appointments } from '../../models/appointments';
 import { barbers } from '../../models/barbers';
 import { notices, type StoredNotice } from '../../models/notices';
 import { shops } from '../../models/shops';
-import { users, type User } from '../../models/users';
+import { users } from '../../models/users';
 import type { NamedNotice } from './wording';
 
 export interface NoticeRow extends NamedNotice {
@@ -29,7 +27,3 @@ export const selectNotices = (db: Db) =>
     .leftJoin(barbers, eq(barbers.id, notices.barberId))
     .leftJoin(appointments, eq(appointments.id, notices.appointmentId))
     .leftJoin(users, eq(users.id, appointments.customerId));
-
-export async function loadRecipient(ctx: Context, id: string): Promise<User> {
-  return found(await ctx.db.select().from(users).where(eq(users.id, id)));
-}

@@ -6,13 +6,12 @@ import { eq } from 'drizzle-orm';
 import type { UserContext } from '../../context';
 import type { StoredNotice } from '../../models/notices';
 import { users } from '../../models/users';
-import { lockUser } from '../auth/me';
-import { loadRecipient } from './queries';
+import { loadUser, lockUser } from '../auth/users';
 
 export async function readSettings(
   ctx: UserContext,
 ): Promise<NotificationSettings> {
-  return (await loadRecipient(ctx, ctx.user.id)).notificationSettings;
+  return (await loadUser(ctx, ctx.user.id)).notificationSettings;
 }
 
 export async function changeSettings(

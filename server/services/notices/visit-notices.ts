@@ -1,13 +1,11 @@
 import { timeOf } from '@aprumo/domain/days';
 import type { NoticeKind } from '@aprumo/domain/notices';
-import { eq } from 'drizzle-orm';
 import type { NewNotice } from '../../adapters/push';
-import type { Context, UserContext } from '../../context';
-import { found } from '../../database/rows';
+import type { UserContext } from '../../context';
 import type { Visit } from '../../models/appointments';
-import { barbers } from '../../models/barbers';
 import type { VisitChange } from '../appointments/changes';
 import type { VisitRow } from '../appointments/queries';
+import { loadBarber } from '../team/barbers';
 import { notify, type Addressed } from './notify';
 
 const NOTICE_OF: Partial<Record<VisitChange['kind'], NoticeKind>> = {
@@ -47,12 +45,6 @@ function isNews(visit: Visit, before: Visit | null, now: Date): boolean {
   return changed && (visit.end > now || before.end > now);
 }
 
-async function userOf(ctx: Context, barberId: string): Promise<string | null> {
-  return found(
-    await ctx.db.select().from(barbers).where(eq(barbers.id, barberId)),
-  ).userId;
-}
-
 /** Tells the customer, the barbers concerned and the owner. */
 export async function announceChange(
   ctx: UserContext,
@@ -73,7 +65,10 @@ export async function announceChange(
     before && before.barberId !== visit.barberId
       ? [
           toStaff(barberUserId, 'visit_assigned'),
-          toStaff(await userOf(ctx, before.barberId), 'visit_unassigned'),
+          toStaff(
+            (await loadBarber(ctx, before.barberId)).userId,
+            'visit_unassigned',
+          ),
         ]
       : [toStaff(barberUserId)];
   await notify(

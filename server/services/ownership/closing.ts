@@ -6,6 +6,7 @@ import { barbers } from '../../models/barbers';
 import { shops, type Shop } from '../../models/shops';
 import { waitingEntries } from '../../models/waiting-list';
 import { cancelVisit } from '../appointments/changes';
+import { isComing } from '../appointments/conditions';
 
 /** Closes a locked shop for good. Returns how many visits that cancelled. */
 export async function closeShop(ctx: UserContext, shop: Shop): Promise<number> {
@@ -21,13 +22,7 @@ export async function closeShop(ctx: UserContext, shop: Shop): Promise<number> {
   const upcoming = await db
     .select()
     .from(appointments)
-    .where(
-      and(
-        eq(appointments.shopId, shop.id),
-        eq(appointments.status, 'booked'),
-        gt(appointments.start, now),
-      ),
-    );
+    .where(and(isComing({ shop, now }), gt(appointments.start, now)));
   for (const visit of upcoming) {
     await cancelVisit(ctx, { ...shop, ...closed }, visit, 'owner');
   }

@@ -12,8 +12,9 @@ import { users } from '../../models/users';
 import { Refusal } from '../../refusal';
 import { eraseRepliesHolding, eraseRepliesOf } from '../account/stored-replies';
 import { readMe } from '../auth/me';
+import { loadUser } from '../auth/users';
 import { notify } from '../notices/notify';
-import { reachBarber } from '../shops/access';
+import { reachBarber } from '../team/barbers';
 import { dropDraft } from './closing';
 
 export async function readTransfer({
@@ -88,7 +89,7 @@ export async function acceptTransfer(ctx: StaffContext): Promise<Me> {
     users,
     sql`${users.id} = ${shop.ownerId} and ${shop.phone} in (${users.phone}, ${users.provedPhone})`,
   );
-  const { phone } = phoneLeaves ? await readMe(ctx, user.id) : shop;
+  const { phone } = phoneLeaves ? await loadUser(ctx, user.id) : shop;
   await db
     .update(shops)
     .set({ ownerId: user.id, phone })

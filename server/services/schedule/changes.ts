@@ -4,10 +4,11 @@ import {
   type Absence,
   type Schedule,
 } from '@aprumo/domain/schedule/workday';
-import { and, eq, gt, gte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { appointments, type Visit } from '../../models/appointments';
 import type { Shop } from '../../models/shops';
+import { isComing } from '../appointments/conditions';
 import { offerOpenings } from '../waiting-list/openings';
 import { loadSchedule } from './load';
 import { wallSpan } from './placing';
@@ -34,14 +35,7 @@ export async function scheduleChanged(
   const upcoming = await ctx.db
     .select()
     .from(appointments)
-    .where(
-      and(
-        eq(appointments.shopId, shop.id),
-        eq(appointments.status, 'booked'),
-        gte(appointments.day, range.from),
-        gt(appointments.end, ctx.now),
-      ),
-    );
+    .where(isComing({ ...ctx, shop }));
 
   let flagged = 0;
   for (const visit of upcoming) {

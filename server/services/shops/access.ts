@@ -1,9 +1,9 @@
 import { tierAt } from '@aprumo/domain/premium';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Context, Staff, StaffContext, UserContext } from '../../context';
+import type { Context, Staff, UserContext } from '../../context';
 import { prepared } from '../../database/prepared';
 import { found } from '../../database/rows';
-import { barbers, type Barber } from '../../models/barbers';
+import { barbers } from '../../models/barbers';
 import { shops, type Shop } from '../../models/shops';
 import { Refusal } from '../../refusal';
 
@@ -59,19 +59,4 @@ export async function staffOf(
 export function requirePremium(ctx: Context, shop: Shop): void {
   if (tierAt(shop.premiumUntil, ctx.now) === 'free')
     throw new Refusal('premium_required');
-}
-
-/** A barber of this shop whom the caller may act for: any to the owner, else themself. */
-export async function reachBarber(
-  { db, shop, staff }: StaffContext,
-  barberId: string,
-): Promise<Barber> {
-  if (staff.role !== 'owner' && staff.barberId !== barberId)
-    throw new Refusal('not_found');
-  return found(
-    await db
-      .select()
-      .from(barbers)
-      .where(and(eq(barbers.id, barberId), eq(barbers.shopId, shop.id))),
-  );
 }

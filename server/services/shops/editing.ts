@@ -6,7 +6,7 @@ import type { StaffContext, UserContext } from '../../context';
 import { found } from '../../database/rows';
 import { shops, type Shop } from '../../models/shops';
 import { invalidFields } from '../../refusal';
-import { lockUser } from '../auth/me';
+import { lockUser } from '../auth/users';
 import { findCity } from '../cities/cities';
 import { scheduleChanged } from '../schedule/changes';
 import { profileOf } from './profile';

@@ -12,7 +12,7 @@ import { found } from '../../database/rows';
 import { barbers } from '../../models/barbers';
 import { invites } from '../../models/invites';
 import { Refusal } from '../../refusal';
-import { reachBarber } from '../shops/access';
+import { reachBarber } from './barbers';
 import { checkTeamSize, inviteView } from './members';
 
 const randomCode = (): string =>

@@ -4,7 +4,7 @@ import {
   type PlacementRequest,
 } from '@aprumo/domain/schedule/placement';
 import { planReassignments } from '@aprumo/domain/schedule/reassignment';
-import { and, eq, gt, gte, isNotNull, type SQL } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import {
   PAGE_ROWS,
@@ -15,6 +15,7 @@ import {
 } from '../../database/rows';
 import { appointments, type Visit } from '../../models/appointments';
 import { changeVisit } from '../appointments/changes';
+import { isFlagged } from '../appointments/conditions';
 import { selectVisits } from '../appointments/queries';
 import { visitView } from '../appointments/views';
 import { loadSchedule, type ShopSchedule } from '../schedule/load';
@@ -22,18 +23,6 @@ import { wallSpan } from '../schedule/placing';
 import { bookableRange } from '../schedule/slots';
 import { moveWish } from '../schedule/wishes';
 import { loadTeam } from './members';
-
-/** Booked and not yet over. */
-export const isComing = (ctx: StaffContext): SQL | undefined =>
-  and(
-    eq(appointments.shopId, ctx.shop.id),
-    eq(appointments.status, 'booked'),
-    gte(appointments.day, bookableRange(ctx).from),
-    gt(appointments.end, ctx.now),
-  );
-
-export const isFlagged = (ctx: StaffContext): SQL | undefined =>
-  and(isComing(ctx), isNotNull(appointments.flag));
 
 const comingSchedule = (ctx: StaffContext): Promise<ShopSchedule> =>
   loadSchedule(ctx, { shopId: ctx.shop.id, ...bookableRange(ctx) });

@@ -9,7 +9,7 @@ import { found } from '../../database/rows';
 import { timeOff } from '../../models/barbers';
 import { Refusal } from '../../refusal';
 import { scheduleChanged } from '../schedule/changes';
-import { reachBarber } from '../shops/access';
+import { reachBarber } from './barbers';
 import { tellOwner } from './notices';
 
 type Add = 'POST /shops/:shopId/barbers/:barberId/time-off';

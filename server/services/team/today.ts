@@ -5,9 +5,8 @@ import {
   type ChairTime,
 } from '@aprumo/domain/schedule/occupancy';
 import { workdays } from '@aprumo/domain/schedule/workday';
-import { dayAt } from '@aprumo/domain/zone';
 import { and, eq, inArray } from 'drizzle-orm';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { appointments, type Visit } from '../../models/appointments';
 import { loadSchedule } from '../schedule/load';
 import { wallSpan } from '../schedule/placing';
@@ -22,7 +21,7 @@ interface Chair extends ChairTime {
 /** Each barber's working time today, and what fills it. */
 export async function chairsToday(ctx: StaffContext): Promise<Chair[]> {
   const shopId = ctx.shop.id;
-  const today = dayAt(ctx.shop.timezone, ctx.now);
+  const today = shopToday(ctx);
   const schedule = await loadSchedule(ctx, { shopId, from: today, to: today });
   const held = await ctx.db
     .select()

@@ -10,7 +10,7 @@ import { barbers } from '../../models/barbers';
 import { shops } from '../../models/shops';
 import { waitingEntries as entries } from '../../models/waiting-list';
 import { Refusal } from '../../refusal';
-import { lockUser } from '../auth/me';
+import { lockUser } from '../auth/users';
 import { bookingWindow, publicSchedule } from '../schedule/slots';
 import { newVisitWish } from '../schedule/wishes';
 import { lockShop } from '../shops/access';
