@@ -9,6 +9,7 @@ const point = { lat: -3.13, lng: -60.02 };
 
 beforeEach(() => {
   jest.useFakeTimers();
+  library.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   library.requestForegroundPermissionsAsync.mockResolvedValue({
     granted: true,
   });
@@ -34,6 +35,13 @@ test('a recent fix spares the wait for a new one', async () => {
   library.getLastKnownPositionAsync.mockResolvedValue(fix);
   expect(await location.locate()).toEqual({ point });
   expect(library.getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+test('a permission already given is not asked for again', async () => {
+  library.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  library.getLastKnownPositionAsync.mockResolvedValue(fix);
+  expect(await location.locate()).toEqual({ point });
+  expect(library.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('with no recent fix it takes a new one', async () => {

@@ -25,8 +25,12 @@ export const location: LocationService = {
   },
 
   async locate() {
-    const { granted, canAskAgain } =
-      await Location.requestForegroundPermissionsAsync();
+    // Android leaves the app for an instant even to grant what is granted
+    // already, and Discover locates again on each return.
+    const known = await Location.getForegroundPermissionsAsync();
+    const { granted, canAskAgain } = known.granted
+      ? known
+      : await Location.requestForegroundPermissionsAsync();
     if (!granted) return { failure: canAskAgain ? 'denied' : 'blocked' };
 
     // The library has no timeout, and indoors a fix may never come.

@@ -2,10 +2,13 @@ import { onlineManager } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { CrashBoundary } from '../components/crash-boundary';
 import { OverlayHost } from '../components/layer';
+import { RaisedWindowContext } from '../components/overlays/window';
 import { PhotoOriginContext } from '../components/photo';
 import { startI18n } from '../locales/i18n';
 import * as areas from '../locales/pt-br';
@@ -17,6 +20,8 @@ import { BackendProvider } from './backend-provider';
 import { Navigator } from './navigation/navigator';
 
 startI18n(areas);
+
+const raisedWindow = Platform.OS === 'ios' ? FullWindowOverlay : null;
 
 export interface AppProps {
   /** The server's origin. */
@@ -38,30 +43,29 @@ export function App({
     () => connectivity.subscribe((online) => onlineManager.setOnline(online)),
     [connectivity],
   );
-  useEffect(() => {
-    if (fontsReady) hideSplash();
-  }, [fontsReady]);
 
   if (!fontsReady) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <ServicesContext value={services}>
-          <CrashBoundary>
-            <BackendProvider
-              apiUrl={apiUrl}
-              transport={transport}
-              onFault={(error) => crashReports.record(error)}
-            >
-              <PhotoOriginContext value={apiUrl}>
-                <Navigator serverUrl={apiUrl} />
-              </PhotoOriginContext>
-              <AccountEffects />
-            </BackendProvider>
-          </CrashBoundary>
-        </ServicesContext>
-        <OverlayHost />
+        <RaisedWindowContext value={raisedWindow}>
+          <ServicesContext value={services}>
+            <CrashBoundary onCrash={hideSplash}>
+              <BackendProvider
+                apiUrl={apiUrl}
+                transport={transport}
+                onFault={(error) => crashReports.record(error)}
+              >
+                <PhotoOriginContext value={apiUrl}>
+                  <Navigator serverUrl={apiUrl} onReady={hideSplash} />
+                </PhotoOriginContext>
+                <AccountEffects />
+              </BackendProvider>
+            </CrashBoundary>
+          </ServicesContext>
+          <OverlayHost />
+        </RaisedWindowContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

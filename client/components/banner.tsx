@@ -4,8 +4,10 @@ import { usePalette, type Tone } from '../theme/accent';
 import { radii, space } from '../theme/tokens';
 import { Button, type Action } from './button';
 import { Icon, type IconName } from './icon';
+import { useKeptInSight } from './keep-in-sight';
 import { Row, Stack } from './layout';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   message: string;
@@ -29,10 +31,14 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tint, border } = usePalette(tone);
+  const wrong = tone === 'danger';
+  const view = useKeptInSight({ wrong });
+  useAnnouncement(wrong ? message : null);
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+      ref={view}
+      role={wrong ? 'alert' : undefined}
+      aria-live={wrong ? undefined : 'polite'}
       align="flex-start"
       padding="md"
       style={[styles.banner, { backgroundColor: tint, borderColor: border }]}

@@ -19,14 +19,19 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
 /** Reports an error thrown while drawing, and offers to try again. */
 export function CrashBoundary({
   children,
+  onCrash,
 }: {
   children: ReactNode;
+  onCrash?: () => void;
 }): ReactElement {
   const crashReports = useService('crashReports');
   return (
     <ErrorBoundary
       FallbackComponent={Crashed}
-      onError={(error) => crashReports.record(error)}
+      onError={(error) => {
+        crashReports.record(error);
+        onCrash?.();
+      }}
     >
       {children}
     </ErrorBoundary>

@@ -2,8 +2,10 @@ import type { FieldProblem } from '@aprumo/domain/typed/parsed';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordProblem } from '../locales/wording';
+import { useKeptInSight } from './keep-in-sight';
 import { Stack } from './layout';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -35,8 +37,16 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
+  const view = useKeptInSight({ focused, wrong: Boolean(error) });
   return (
-    <Stack gap="sm" grow={grow}>
+    <Stack
+      ref={view}
+      gap="sm"
+      grow={grow}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+    >
       <Text variant="label" color="body">
         {optional ? t('common.optional', { label }) : label}
       </Text>
@@ -54,10 +64,13 @@ export function Field({
 export function FieldError({
   error,
 }: Pick<FieldProps, 'error'>): ReactElement | null {
-  if (!error) return null;
+  const text =
+    error && (typeof error === 'string' ? error : wordProblem(error));
+  useAnnouncement(text);
+  if (!text) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="danger">
-      {typeof error === 'string' ? error : wordProblem(error)}
+      {text}
     </Text>
   );
 }

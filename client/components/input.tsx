@@ -1,4 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme/accent';
 import { colors, radii, sizes, space } from '../theme/tokens';
@@ -16,6 +24,9 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/** False while a field's window is too new for the keyboard to come to it. */
+export const CanFocusContext = createContext(true);
+
 /** The box of a field, without its label. */
 export function Input({
   icon,
@@ -24,10 +35,13 @@ export function Input({
   right,
   invalid = false,
   style,
+  autoFocus,
   onFocus,
   onBlur,
   ...rest
 }: InputProps): ReactElement {
+  const { t } = useTranslation();
+  const takesFocus = use(CanFocusContext) && Boolean(autoFocus);
   const [focused, setFocused] = useState(false);
   const { main, border } = usePalette(invalid ? 'danger' : 'accent');
   return (
@@ -46,6 +60,11 @@ export function Input({
         </Text>
       ) : null}
       <TextInput
+        // A field takes the focus only as it is mounted.
+        key={String(takesFocus)}
+        autoFocus={takesFocus}
+        // Gives iOS's number pads the return key that they lack.
+        inputAccessoryViewButtonLabel={t('common.done')}
         aria-invalid={invalid}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.secondary}

@@ -1,63 +1,41 @@
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
-import { Dialog } from './overlays/dialog';
-import { useOverlays } from './overlays/store';
+import { use, useEffect, useId, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { useCovered, useOverlays } from './overlays/store';
 import { ToastView } from './overlays/toast-view';
-import { frame } from './screen-styles';
+import { Window, type WindowProps } from './overlays/window';
+import { InViewContext } from './screen-context';
 
-interface LayerProps {
-  label: string;
-  /** Android's back button, or Escape. */
-  onRequestClose?: () => void;
-  children?: ReactNode;
-}
+/** iOS drops a modal that comes while the one that it replaces is still going. */
+const IOS_PAUSE_MS = 50;
 
-// iOS presents one modal at a time, so the dialog and the toast are not modals
-// of their own: the topmost one draws them.
-function Window({
-  label,
-  visible,
-  topmost,
-  onRequestClose,
-  children,
-}: LayerProps & { visible: boolean; topmost: boolean }): ReactElement {
-  const question = useOverlays((state) => (topmost ? state.question : null));
-  return (
-    <Modal
-      aria-label={label}
-      visible={visible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={question ? () => question.answer(false) : onRequestClose}
-    >
-      <View aria-hidden={question !== null} style={frame.fill}>
-        {children}
-      </View>
-      {question && <Dialog {...question} />}
-      {topmost && <ToastView />}
-    </Modal>
-  );
+function open(id: string): () => void {
+  const list = (): void =>
+    useOverlays.setState(({ layers }) => ({ layers: [...layers, id] }));
+  Keyboard.dismiss();
+  const pause =
+    Platform.OS === 'ios' ? setTimeout(list, IOS_PAUSE_MS) : undefined;
+  if (!pause) list();
+  return () => {
+    clearTimeout(pause);
+    useOverlays.setState(({ layers }) => ({
+      layers: layers.filter((other) => other !== id),
+    }));
+  };
 }
 
 /**
- * Covers the app while it is mounted: the base of sheets and viewers. One that
- * opens over another must be rendered among that one's children.
+ * Covers the app while it is mounted: the base of sheets and viewers. It steps
+ * aside while another screen is in front, as after a tapped notification.
  */
-export function Layer(props: LayerProps): ReactElement {
+export function Layer(props: WindowProps): ReactElement | null {
   const id = useId();
+  const inView = use(InViewContext);
   const layers = useOverlays((state) => state.layers);
-  useEffect(() => {
-    useOverlays.setState((state) => ({ layers: [...state.layers, id] }));
-    return () =>
-      useOverlays.setState((state) => ({
-        layers: state.layers.filter((other) => other !== id),
-      }));
-  }, [id]);
-  // Shown only once listed, by when a layer that it replaces has gone.
+  useEffect(() => (inView ? open(id) : undefined), [id, inView]);
+  if (!layers.includes(id)) return null;
   return (
     <Window
-      visible={layers.includes(id)}
+      raised={layers[0] !== id}
       topmost={layers.at(-1) === id}
       {...props}
     />
@@ -66,11 +44,11 @@ export function Layer(props: LayerProps): ReactElement {
 
 /** Draws the dialog and the toast while no layer is open. It goes last in the root. */
 export function OverlayHost(): ReactElement | null {
-  const covered = useOverlays((state) => state.layers.length > 0);
+  const covered = useCovered();
   const question = useOverlays((state) => state.question);
   if (covered) return null;
   return question ? (
-    <Window label={question.title} visible topmost />
+    <Window label={question.title} raised topmost />
   ) : (
     <ToastView />
   );

@@ -16,6 +16,7 @@ export interface StackProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the room that its parent has left. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Stack({

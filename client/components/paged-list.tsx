@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { space, type Space } from '../theme/tokens';
 import { Button } from './button';
+import { FormScroll } from './form-scroll';
 import { Stack } from './layout';
 import { frame } from './screen-styles';
 import { useRefreshControl } from './use-refresh-control';
@@ -43,7 +44,9 @@ export function PagedList<Item>({
   return (
     <FlatList
       ref={ref}
-      tabIndex={0}
+      renderScrollComponent={(props) => <FormScroll {...props} />}
+      // Android would detach what is out of sight, and with it a row's open sheet.
+      removeClippedSubviews={false}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderItem(item, index)}
@@ -64,7 +67,6 @@ export function PagedList<Item>({
       onEndReached={loadMore}
       onEndReachedThreshold={0.5}
       refreshControl={useRefreshControl(onRefresh)}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         frame.content,
         frame.column,

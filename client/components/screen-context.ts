@@ -8,3 +8,6 @@ export const BannerContext = createContext<ReactNode>(null);
 
 /** The action of inner screens that have none of their own. The site gives it. */
 export const BarActionContext = createContext<ReactNode>(null);
+
+/** False while another screen is in front of this one. */
+export const InViewContext = createContext(true);

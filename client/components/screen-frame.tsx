@@ -1,7 +1,9 @@
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, type Space } from '../theme/tokens';
+import { BottomInset } from './bottom-inset';
+import { FormScroll } from './form-scroll';
 import { BannerContext } from './screen-context';
 import { frame } from './screen-styles';
 import { useRefreshControl } from './use-refresh-control';
@@ -24,7 +26,7 @@ export interface BodyProps {
 
 interface ScreenFrameProps extends BodyProps {
   bar: ReactNode;
-  /** A tab bar below already clears the home bar. */
+  /** A tab bar below already clears the home bar and the keyboard. */
   aboveTabs?: boolean;
 }
 
@@ -44,14 +46,10 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const banner = use(BannerContext);
   const refreshControl = useRefreshControl(onRefresh);
-  const bottom = aboveTabs ? 0 : insets.bottom;
   const column = !wide && frame.column;
   const body = [column, padded && frame.padded, { gap: space[gap] }];
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar, so that room is not needed twice.
-      keyboardVerticalOffset={-bottom}
+    <View
       style={[
         frame.page,
         { paddingLeft: insets.left, paddingRight: insets.right },
@@ -65,25 +63,23 @@ export function ScreenFrame({
       </View>
       {banner}
       {scroll ? (
-        <ScrollView
+        <FormScroll
           ref={scrollRef}
-          tabIndex={0}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={[frame.content, body]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[frame.fill, body]}>{children}</View>
       )}
-      <View
-        style={[Boolean(footer) && frame.footer, { paddingBottom: bottom }]}
-      >
+      <View style={Boolean(footer) && frame.footer}>
         {footer ? (
           <View style={[frame.column, frame.footerContent]}>{footer}</View>
         ) : null}
+        {!aboveTabs && <BottomInset />}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }

@@ -38,6 +38,7 @@ const pressBack = () => fireEvent(theModal(), 'requestClose');
 beforeEach(async () => {
   jest.useFakeTimers();
   await renderAsync(<Form />);
+  await screen.findByText('Serviço');
 });
 
 test('back asks before dropping typed text, and closes the question before the sheet', async () => {

@@ -3,22 +3,24 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
-  KeyboardAvoidingView,
+  Keyboard,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '../theme/tokens';
+import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
+import { CanFocusContext } from './input';
 import { Layer } from './layer';
 import { Row, Stack } from './layout';
 import { frame } from './screen-styles';
 import { Text } from './text';
 import { useConfirmDiscard } from './use-confirm';
+import { isKeyboardOpen, useBottomInset } from './use-keyboard';
 
 interface SheetProps {
   title: string;
@@ -46,102 +48,113 @@ function slide(
   });
 }
 
-/** A form or a detail that slides up. It is open while it is mounted. */
-export function Sheet({
+function Panel({
   title,
   subtitle,
-  onClose,
-  dirty,
   footer,
   scroll = true,
   tall = !scroll,
   children,
-}: SheetProps): ReactElement {
+  shown,
+  close,
+}: SheetProps & { shown: Animated.Value; close: () => void }): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
   const { height } = useWindowDimensions();
-  const confirmDiscard = useConfirmDiscard();
-  const [shown] = useState(() => new Animated.Value(0));
+  // Android opens no keyboard for a field that is focused as its modal appears.
+  const [canFocus, setCanFocus] = useState(Platform.OS !== 'android');
   useEffect(() => {
-    slide(shown, 1).start();
+    slide(shown, 1).start(() => setCanFocus(true));
     return () => shown.stopAnimation();
   }, [shown]);
-
-  const close = async (): Promise<void> => {
-    if (dirty && !(await confirmDiscard())) return;
-    slide(shown, 0).start(({ finished }) => {
-      if (!finished) return;
-      onClose();
-      // Comes back if its owner keeps it, to show an earlier step.
-      slide(shown, 1).start();
-    });
-  };
   const translateY = shown.interpolate({
     inputRange: [0, 1],
     outputRange: [height, 0],
   });
 
   return (
-    <Layer label={title} onRequestClose={() => void close()}>
+    <View style={[styles.place, { paddingTop: top + space.xl }]}>
       <Animated.View style={[styles.scrim, { opacity: shown }]} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.place, { paddingTop: insets.top + space.xl }]}
+      <Pressable
+        testID="outside-sheet"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => (isKeyboardOpen() ? Keyboard.dismiss() : close())}
+        style={styles.outside}
+      />
+      <Animated.View
+        testID="sheet"
+        style={[
+          frame.column,
+          styles.sheet,
+          tall && styles.tall,
+          { paddingBottom, transform: [{ translateY }] },
+        ]}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => void close()}
-          style={styles.outside}
-        />
-        <Animated.View
-          style={[
-            frame.column,
-            styles.sheet,
-            tall && styles.tall,
-            { paddingBottom: insets.bottom, transform: [{ translateY }] },
-          ]}
-        >
-          <Row style={styles.header}>
-            <Stack gap="none" grow>
-              <Text
-                variant="section"
-                role="heading"
-                aria-level={2}
-                numberOfLines={2}
-              >
-                {title}
+        <Row style={styles.header}>
+          <Stack gap="none" grow>
+            <Text
+              variant="section"
+              role="heading"
+              aria-level={2}
+              numberOfLines={2}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text color="secondary" numberOfLines={2}>
+                {subtitle}
               </Text>
-              {subtitle ? (
-                <Text color="secondary" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Stack>
-            <IconButton
-              icon="x"
-              variant="plain"
-              label={t('common.close')}
-              onPress={close}
-            />
-          </Row>
+            ) : null}
+          </Stack>
+          <IconButton
+            icon="x"
+            variant="plain"
+            label={t('common.close')}
+            onPress={close}
+          />
+        </Row>
+        <CanFocusContext value={canFocus}>
           {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
+            <FormScroll
+              style={!tall && styles.snug}
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={frame.fill}>{children}</View>
           )}
-          {footer ? (
-            <View style={[frame.footer, frame.footerContent]}>{footer}</View>
-          ) : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </CanFocusContext>
+        {footer ? (
+          <View style={[frame.footer, frame.footerContent]}>{footer}</View>
+        ) : null}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** A form or a detail that slides up. It is open while it is mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  const { title, dirty, onClose } = props;
+  const confirmDiscard = useConfirmDiscard();
+  const [shown] = useState(() => new Animated.Value(0));
+
+  async function close(): Promise<void> {
+    if (dirty && !(await confirmDiscard())) return;
+    Keyboard.dismiss();
+    slide(shown, 0).start(({ finished }) => {
+      if (!finished) return;
+      onClose();
+      // Comes back if its owner keeps it, to show an earlier step.
+      slide(shown, 1).start();
+    });
+  }
+
+  return (
+    <Layer label={title} onRequestClose={close}>
+      <Panel {...props} shown={shown} close={close} />
     </Layer>
   );
 }
@@ -162,6 +175,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tall: { flexGrow: 1 },
+  // On a phone, a child that may grow stretches its parent as far as there is room.
+  snug: { flexGrow: 0 },
   header: {
     paddingLeft: space.gutter,
     paddingRight: space.sm,

@@ -54,6 +54,7 @@ export function Text({
         grow && styles.grow,
         struck && styles.struck,
         style,
+        rest.adjustsFontSizeToFit && styles.fitted,
       ]}
       {...rest}
     />
@@ -64,5 +65,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'], flexShrink: 0 },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  // With a line height, iOS may shrink text that fits until it cannot be read.
+  fitted: { lineHeight: undefined },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -2,15 +2,17 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 
-/** Loads the typeface. True once there is nothing more to wait for. */
+/** Loads the typeface and the icons. True once there is nothing more to wait for. */
 export function useInter(): boolean {
   const [loaded, error] = useFonts({
     Inter_400Regular,
     Inter_500Medium,
     Inter_600SemiBold,
     Inter_700Bold,
+    ...Feather.font,
   });
   return loaded || error !== null;
 }

@@ -6,7 +6,7 @@ import { WithOfflineBanner } from '../../components/offline-banner';
 import { PremiumLock } from '../../components/premium-lock';
 import { LockContext, QueryView } from '../../components/query-view';
 import { TabScreen } from '../../components/screen';
-import { BackContext } from '../../components/screen-context';
+import { BackContext, InViewContext } from '../../components/screen-context';
 import { SaveAgendaAhead } from '../../hooks/use-agenda';
 import { useMe } from '../../hooks/use-me';
 import { PostContext, postOf } from '../../hooks/use-workplace';
@@ -68,6 +68,7 @@ function Admitted({ portal, tab, children }: GateProps): ReactElement {
  */
 export function Gate({ children, ...route }: GateProps): ReactElement {
   const portal = useSession((session) => route.portal ?? session.portal);
+  const focused = useIsFocused();
   const atWork = portal === 'owner' || portal === 'barber';
   const screen = (
     <WithOfflineBanner>
@@ -77,7 +78,9 @@ export function Gate({ children, ...route }: GateProps): ReactElement {
   return (
     <AccentContext value={route.accent ?? (atWork ? 'shop' : 'customer')}>
       <BackContext value={route.tab ? undefined : nav.back}>
-        {route.open ? screen : <Admitted {...route}>{screen}</Admitted>}
+        <InViewContext value={focused}>
+          {route.open ? screen : <Admitted {...route}>{screen}</Admitted>}
+        </InViewContext>
       </BackContext>
     </AccentContext>
   );

@@ -3,6 +3,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { useSession } from '../../services/session';
 import {
   portals,
@@ -41,6 +42,8 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL('/'), serverUrl],
     config: { screens },
+    // By default a link is dropped if a busy phone takes 150 ms to tell of it.
+    getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);
       const [top] = state?.routes ?? [];

@@ -26,7 +26,16 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 
-export function Navigator({ serverUrl }: { serverUrl: string }): ReactElement {
+interface NavigatorProps {
+  serverUrl: string;
+  /** The first screen is drawn. */
+  onReady: () => void;
+}
+
+export function Navigator({
+  serverUrl,
+  onReady,
+}: NavigatorProps): ReactElement {
   const { t } = useTranslation();
   const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
   return (
@@ -34,6 +43,7 @@ export function Navigator({ serverUrl }: { serverUrl: string }): ReactElement {
       ref={navigationRef}
       linking={linking}
       theme={theme}
+      onReady={onReady}
       documentTitle={{ formatter: () => t('navigation.appName') }}
     >
       <Stack.Navigator

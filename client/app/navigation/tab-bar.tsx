@@ -2,11 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BottomInset } from '../../components/bottom-inset';
 import { Icon, type IconName } from '../../components/icon';
 import { CountBubble } from '../../components/icon-button';
+import { useCovered } from '../../components/overlays/store';
 import { frame } from '../../components/screen-styles';
 import { Tap } from '../../components/tap';
 import { Text } from '../../components/text';
+import { useKeyboardOpen } from '../../components/use-keyboard';
 import { space } from '../../theme/tokens';
 import { routes, type RouteName, type Tab } from './routes';
 
@@ -32,13 +35,18 @@ interface TabBarProps extends BottomTabBarProps {
 export function TabBar({
   state,
   navigation,
-  insets,
   counts,
 }: TabBarProps): ReactElement {
   const { t } = useTranslation();
+  const covered = useCovered();
+  // The tabs give their room to the list that is being searched.
+  const typing = useKeyboardOpen() && !covered;
   return (
-    <View style={[frame.footer, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[frame.column, styles.tabs]}>
+    <View style={frame.footer}>
+      <View
+        role="tablist"
+        style={[frame.column, styles.tabs, typing && styles.away]}
+      >
         {state.routes.map(({ key, name, params }, index) => {
           const { tab = 'more' } = routes[name as RouteName];
           const label = t(`navigation.tabs.${tab}`);
@@ -70,12 +78,14 @@ export function TabBar({
           );
         })}
       </View>
+      <BottomInset />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
+  away: { display: 'none' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,10 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, space } from '../../theme/tokens';
 import { Button } from '../button';
 import { Stack } from '../layout';
 import { Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 import type { OpenQuestion } from './store';
 
 export function Dialog({
@@ -17,8 +19,10 @@ export function Dialog({
   answer,
 }: OpenQuestion): ReactElement {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   const box = useRef<View>(null);
   useEffect(() => box.current?.focus(), []);
+  useAnnouncement(title);
   return (
     <ScrollView
       style={styles.scrim}
@@ -31,7 +35,7 @@ export function Dialog({
         role="alertdialog"
         aria-modal
         aria-label={title}
-        style={styles.box}
+        style={[styles.box, { marginTop: top, marginBottom: bottom }]}
       >
         <Stack gap="sm">
           <Text variant="figure" role="heading" aria-level={2}>

@@ -33,3 +33,7 @@ export const useOverlays = create<Overlays>(() => ({
   question: null,
   toast: null,
 }));
+
+/** A layer lies over the screens. */
+export const useCovered = (): boolean =>
+  useOverlays(({ layers }) => layers.length > 0);

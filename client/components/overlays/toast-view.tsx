@@ -1,6 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import {
   colors,
   palettes,
@@ -12,14 +11,15 @@ import {
 import { Icon } from '../icon';
 import { Row } from '../layout';
 import { Text } from '../text';
+import { useBottomInset } from '../use-keyboard';
 import { useOverlays } from './store';
 
 /** Clears a pinned button or the tab bar. */
 const LIFT = 88;
 
-export function ToastView(): ReactElement {
+export function ToastView(): ReactElement | null {
   const toast = useOverlays((state) => state.toast);
-  const insets = useSafeAreaInsets();
+  const bottom = useBottomInset() + LIFT;
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
@@ -29,36 +29,26 @@ export function ToastView(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  const failed = toast?.kind === 'error';
+  if (!toast) return null;
+  const failed = toast.kind === 'error';
   return (
-    // Mounted even while empty, so that it knows of a keyboard that is already open.
-    <KeyboardAvoidingView behavior="padding" style={styles.place}>
-      {toast && (
-        <Row
-          role={failed ? 'alert' : 'status'}
-          style={[
-            styles.toast,
-            failed && styles.failed,
-            { marginBottom: insets.bottom + LIFT },
-          ]}
-        >
-          <Icon
-            name={failed ? 'alert-circle' : 'check-circle'}
-            color="inverse"
-          />
-          <Text weight="medium" color="inverse">
-            {toast.text}
-          </Text>
-        </Row>
-      )}
-    </KeyboardAvoidingView>
+    <View style={[styles.place, { bottom }]}>
+      <Row
+        role={failed ? 'alert' : 'status'}
+        style={[styles.toast, failed && styles.failed]}
+      >
+        <Icon name={failed ? 'alert-circle' : 'check-circle'} color="inverse" />
+        <Text weight="medium" color="inverse">
+          {toast.text}
+        </Text>
+      </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    bottom: 0,
     left: space.gutter,
     right: space.gutter,
     alignItems: 'center',

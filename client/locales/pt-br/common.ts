@@ -15,6 +15,7 @@ export const common = {
   edit: 'Editar',
   loading: 'Carregando',
   ok: 'Entendi',
+  done: 'OK',
   remove: 'Remover',
   retry: 'Tentar novamente',
   save: 'Salvar',
