@@ -88,7 +88,7 @@ export function BarberColumn(props: BarberColumnProps): ReactElement {
         <View key={away.start} style={[styles.cell, scale.place(away)]}>
           <Hatch />
           {away.end === open[1]?.start && (
-            <GridText>{t('agenda.break')}</GridText>
+            <GridText style={styles.onHatch}>{t('agenda.break')}</GridText>
           )}
         </View>
       ))}

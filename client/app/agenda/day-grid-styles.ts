@@ -45,6 +45,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  onHatch: { paddingHorizontal: space.xs, backgroundColor: colors.surface },
   timeOff: {
     position: 'absolute',
     left: space.xxs,

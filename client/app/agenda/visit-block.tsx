@@ -68,7 +68,7 @@ export function VisitBlock({
           >
             {roomy ? personOf(visit) : firstName(personOf(visit))}
           </GridText>
-          {visit.note ? (
+          {visit.note && lanes === 1 ? (
             <Icon name="message-square" size={12} color="warning" />
           ) : null}
           {visit.durationMin < TWO_LINES_MIN && (

@@ -64,7 +64,14 @@ export function WalkInSheet({
         book.mutate({ params, body: { ...body, outsideHours: true } });
     },
   });
-  const seat = useSeat(tapped, () => book.isError && book.reset());
+  function clearRefusal(): void {
+    if (book.isError) book.reset();
+  }
+  function edit(changes: Partial<typeof form>): void {
+    setForm({ ...form, ...changes });
+    clearRefusal();
+  }
+  const seat = useSeat(tapped, clearRefusal);
   const { barberId, date, at } = seat;
   const columns = useAgenda(tapped.date).data?.columns ?? [];
   const barber = columns.find((column) => column.barberId === barberId);
@@ -158,14 +165,13 @@ export function WalkInSheet({
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        onChangeText={(walkInName) => setForm({ ...form, walkInName })}
+        onChangeText={(walkInName) => edit({ walkInName })}
       />
       {form.walkInName !== pickedName && (
         <WalkInSuggestions
           typed={form.walkInName}
           onPick={({ name, phone }) => {
-            setForm({
-              ...form,
+            edit({
               walkInName: name,
               walkInPhone: formatPhone(phone ?? ''),
             });
@@ -204,7 +210,7 @@ export function WalkInSheet({
         value={form.walkInPhone}
         error={book.fieldError('walkInPhone')}
         autoComplete="off"
-        onChangeText={(walkInPhone) => setForm({ ...form, walkInPhone })}
+        onChangeText={(walkInPhone) => edit({ walkInPhone })}
       />
       <TextField
         label={t('visit.note')}
@@ -212,7 +218,7 @@ export function WalkInSheet({
         multiline
         value={form.note}
         maxLength={limits.noteLength}
-        onChangeText={(note) => setForm({ ...form, note })}
+        onChangeText={(note) => edit({ note })}
       />
     </Sheet>
   );

@@ -99,7 +99,6 @@ export function WhenFields({ seat }: { seat: SeatDraft }): ReactElement {
       <View style={styles.time}>
         <TimeField
           label={t('visit.seat.time')}
-          icon="clock"
           value={seat.typedTime}
           error={seat.timeProblem}
           onChangeText={(time) => seat.change({ time })}
