@@ -9,6 +9,7 @@ import {
   signUp,
 } from '../support/builders';
 import { outcome } from '../support/client';
+import { march, openBooks } from '../support/money';
 import { at } from '../support/time';
 
 const server = await serverForFile();
@@ -125,4 +126,24 @@ test("the export holds the person's own data and nobody else's", async () => {
     memberships: [{ id: shop.barberId }],
   });
   expect(JSON.stringify(owners)).not.toContain('Ana Lima');
+});
+
+test("an export holds a barber's own money, and none of it for their customer", async () => {
+  const books = await openBooks(server);
+  const customer = await signUp(server);
+  const visit = await book(customer.must, books.shop, '10:00', {
+    day: march(2),
+    barberId: books.barberId,
+  });
+  books.eveningOf(march(2));
+  await books.complete(visit);
+  await books.advance(500);
+  const payout = (await books.pay(1500)).body;
+  expect(JSON.stringify(await customer.must.get('/me/export'))).not.toContain(
+    payout.id,
+  );
+  expect(await books.barber.must.get('/me/export')).toMatchObject({
+    payouts: [{ amountCents: 1500 }],
+    deductions: [{ amountCents: 500 }],
+  });
 });

@@ -275,3 +275,42 @@ test('the confirmation must be typed, in any letter case', async () => {
     outcome(await person.post('/me/deletion', { confirmation: 'Excluir ' })),
   ).toBe('204');
 });
+
+test('the owner is told when an active barber deletes their account', async () => {
+  const shop = await openShop(server);
+  const barber = await hireBarber(server, shop);
+  await barber.must.post('/me/deletion', { confirmation: 'EXCLUIR' });
+  expect((await shop.owner.must.get('/notices')).items[0].body).toMatch(
+    /^Barbeiro excluído saiu da equipe/,
+  );
+});
+
+test("a deleted owner's closed shop shows its customers no part of its address", async () => {
+  const shop = await openShop(server);
+  const customer = await signUp(server);
+  const visit = await book(customer.must, shop, '10:00');
+  await shop.owner.must.post(`${shop.path}/close`);
+  await shop.owner.must.post('/me/deletion', { confirmation: 'EXCLUIR' });
+  expect(
+    (await customer.must.get(`/appointments/${visit.id}`)).shop,
+  ).toMatchObject({ name: shop.name, address: '', phone: null });
+});
+
+test('a sign-in that races a deletion never opens the deleted account', async () => {
+  for (let round = 0; round < 5; round++) {
+    const { identifier, post } = await signUp(server);
+    await server.guest.must.post('/auth/codes', { identifier });
+    await Promise.all([
+      post('/me/deletion', { confirmation: 'EXCLUIR' }),
+      server.guest.must.post('/auth/sessions', {
+        identifier,
+        code: lastCode(server, identifier),
+      }),
+    ]);
+  }
+  expect(
+    await server.sql(
+      'select user_id from sessions join users on id = user_id where deletion_requested_at is not null',
+    ),
+  ).toEqual([]);
+});

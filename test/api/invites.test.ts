@@ -225,3 +225,14 @@ describe('unknown codes', () => {
     );
   });
 });
+
+test('the place that a returning barber left unused cannot be invited to again', async () => {
+  const shop = await openShop(server);
+  const barber = await hireBarber(server, shop);
+  await barber.must.post(`${shop.path}/leave`);
+  const { code, barberId } = await invite(shop);
+  await barber.must.post(`/invites/${code}/accept`);
+  expect(
+    outcome(await shop.owner.post(`${shop.path}/barbers/${barberId}/invite`)),
+  ).toBe('422 invite_used');
+});

@@ -331,3 +331,15 @@ describe('notification settings', () => {
     expect(await copies(owner)).toEqual([]);
   });
 });
+
+test('a delayed message about a move is dropped once it is no longer true', async () => {
+  const shop = await openShop(server);
+  const customer = await signUp(server);
+  const visit = await book(customer.must, shop, '14:00');
+  await move(shop.owner.must, visit, '15:00');
+  await move(shop.owner.must, visit, '17:00');
+  server.clock.hold(at('07:10'));
+  expect(await copies(customer)).toMatchObject([
+    { text: expect.stringContaining('Agora é hoje, 1 de março, às 17:00') },
+  ]);
+});

@@ -126,3 +126,39 @@ describe('transferring a shop', () => {
     expect((await server.guest.must.get(shop.path)).phone).toBe(heir.phone);
   });
 });
+
+test.each(['closing', 'transferring'])(
+  'after %s, the former owner has no notices left that name its customers',
+  async (how) => {
+    const shop = await openShop(server, { ownerIsBarber: false });
+    const { owner, path } = shop;
+    const heir = await hireBarber(server, shop);
+    await book((await signUp(server, 'Zuleica Cliente')).must, shop, '15:00');
+    const inbox = async () => JSON.stringify(await owner.must.get('/notices'));
+    expect(await inbox()).toContain('Zuleica');
+    if (how === 'closing') await owner.must.post(`${path}/close`);
+    else {
+      await owner.must.put(`${path}/transfer`, { barberId: heir.barberId });
+      await heir.must.post(`${path}/transfer/accept`);
+    }
+    expect(await inbox()).not.toContain('Zuleica');
+  },
+);
+
+test('closing tells the team', async () => {
+  const shop = await openShop(server);
+  const barber = await hireBarber(server, shop);
+  await shop.owner.must.post(`${shop.path}/close`);
+  expect((await barber.must.get('/notices')).items).toMatchObject([
+    { kind: 'barber_deactivated' },
+  ]);
+});
+
+test('a draft that goes with its owner frees the barbers who had joined it', async () => {
+  const owner = await signUp(server);
+  const { id } = await owner.must.post('/shops', { name: 'Rascunho' });
+  const barber = await hireBarber(server, { owner, path: `/shops/${id}` });
+  await owner.must.post('/me/deletion', { confirmation: 'EXCLUIR' });
+  const { code } = await invite(await openShop(server));
+  expect(outcome(await barber.post(`/invites/${code}/accept`))).toBe('200');
+});

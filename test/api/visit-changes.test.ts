@@ -183,3 +183,16 @@ describe('moving', () => {
     );
   });
 });
+
+test('a revert cannot leave its customer in two chairs at once', async () => {
+  const services = [{ name: 'Platinado', priceCents: 15000, durationMin: 120 }];
+  const shop = await openShop(server, { services });
+  const customer = await signUp(server);
+  const visit = await book(customer.must, shop, '10:00');
+  server.clock.hold(at('10:10'));
+  await setStatus(shop.owner.must, visit, 'completed');
+  await book(customer.must, await openShop(server), '11:00');
+  expect(outcome(await setStatus(shop.owner, visit, 'booked'))).toBe(
+    '422 customer_overlap',
+  );
+});
