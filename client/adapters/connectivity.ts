@@ -17,6 +17,5 @@ export function createConnectivity(serverUrl: string): ConnectivityService {
           listener(isInternetReachable);
         }
       }),
-    refresh: () => void NetInfo.refresh(),
   };
 }

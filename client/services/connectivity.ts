@@ -1,6 +1,4 @@
 export interface ConnectivityService {
   /** Reports whether the API can be reached, once known and on each change. */
   subscribe(listener: (online: boolean) => void): () => void;
-  /** Checks again now, as after a request that got no answer. */
-  refresh(): void;
 }

@@ -81,6 +81,26 @@ test('a link and a lapsed sign-in both carry on where they were', async ({
   await expect(selected).toHaveAccessibleName('Mais');
 });
 
+test('a server without SMS offers e-mail alone, and says so', async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const { adapters } = server.runtime;
+  const { sms } = adapters;
+  adapters.sms = null;
+  try {
+    const page = await open('/entrar');
+    await expect(page.getByText('somente por e-mail')).toBeVisible();
+    await page.getByLabel('E-mail', { exact: true }).fill('92 99100-2030');
+    await page.getByRole('button', { name: 'Enviar código' }).click();
+    await expect(page.getByRole('alert')).toContainText('Use um e-mail');
+    await inspect(page, 'sign-in-email-only');
+  } finally {
+    adapters.sms = sms;
+  }
+});
+
 test('each account opens in its own portal, and in no other', async ({
   server,
   open,

@@ -2,6 +2,7 @@ import type { Me } from '@aprumo/domain/api/auth';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '../../components/legal-links';
 import { QueryView } from '../../components/query-view';
 import { Screen, TabScreen } from '../../components/screen';
 import { Section } from '../../components/section';
@@ -56,9 +57,9 @@ export function AccountScreen({ route }: ScreenProps<RouteName>): ReactElement {
         <>
           <GuestPrompt />
           <RoleSwitch />
-          <SettingsRows />
         </>
       )}
+      <LegalLinks />
     </Frame>
   );
 }

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { ListRow, RowGroup } from '../../components/list-row';
 import { toast } from '../../components/toast';
 import { useApi } from '../../hooks/use-api';
 import { useWrite } from '../../hooks/use-api-mutation';
 import { wordError } from '../../locales/wording';
 import { useService } from '../../services/services';
-import { useSignedIn } from '../../services/session';
 import { nav } from '../navigation/nav';
 
 export function SettingsRows(): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const sharing = useService('sharing');
-  const signedIn = useSignedIn();
   const download = useWrite(
     async () =>
       sharing.shareFile({
@@ -27,39 +24,25 @@ export function SettingsRows(): ReactElement {
 
   return (
     <RowGroup>
-      {signedIn && (
-        <ListRow
-          icon="bell"
-          title={t('account.notices.title')}
-          onPress={() => nav.go('NoticeSettings')}
-        />
-      )}
-      {signedIn && (
-        <ListRow
-          icon="download"
-          title={t('account.download')}
-          disabled={download.isPending}
-          onPress={() => download.mutate()}
-        />
-      )}
       <ListRow
-        icon="shield"
-        title={t('account.privacy')}
-        onPress={() => Linking.openURL(`${api.origin}/privacidade`)}
+        icon="bell"
+        title={t('account.notices.title')}
+        onPress={() => nav.go('NoticeSettings')}
       />
+
       <ListRow
-        icon="file-text"
-        title={t('account.terms')}
-        onPress={() => Linking.openURL(`${api.origin}/termos`)}
+        icon="download"
+        title={t('account.download')}
+        disabled={download.isPending}
+        onPress={() => download.mutate()}
       />
-      {signedIn && (
-        <ListRow
-          icon="trash-2"
-          tone="danger"
-          title={t('account.deletion.title')}
-          onPress={() => nav.go('DeleteAccount')}
-        />
-      )}
+
+      <ListRow
+        icon="trash-2"
+        tone="danger"
+        title={t('account.deletion.title')}
+        onPress={() => nav.go('DeleteAccount')}
+      />
     </RowGroup>
   );
 }
