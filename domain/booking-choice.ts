@@ -6,6 +6,9 @@ import { customerWindow } from './schedule/slots';
 
 export type BookableDay = Availability['days'][number];
 
+export const takesBookings = ({ services, barbers }: ShopProfile): boolean =>
+  services.length > 0 && barbers.length > 0;
+
 /** The day asked for; failing that the first with room, or else one worth waiting for. */
 export function dayToShow(
   days: BookableDay[],

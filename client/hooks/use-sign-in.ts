@@ -44,7 +44,7 @@ export function useSignIn(onDone?: () => void): SignInFlow {
   const [typed, setTyped] = useState({ identifier: '', name: '', phone: '' });
   const [sent, setSent] = useState<SentCode | null>(null);
   const [proved, setProved] = useState<NewSession | null>(null);
-  const { identifier } = typed;
+  const identifier = sent?.sentTo ?? '';
 
   function finish({ token, user }: NewSession): void {
     beginSession(token);

@@ -7,6 +7,7 @@ const waitingEntry = z.object({
   id: z.string(),
   shopId: z.string(),
   shopName: z.string(),
+  shopCover: f.photo.nullable(),
   date: z.string(),
   serviceIds: z.array(z.string()),
   serviceNames: z.array(z.string()),

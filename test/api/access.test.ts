@@ -1,7 +1,7 @@
 import { calls } from '@aprumo/domain/api/index';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
-import { setPlan, setStatus, signUp } from '../support/builders';
+import { setPlan, setStatus } from '../support/builders';
 import { openBusyShop } from '../support/busy-shop';
 import { outcome } from '../support/client';
 import { exampleOf, sendExample } from '../support/examples';

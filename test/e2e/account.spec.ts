@@ -7,11 +7,9 @@ import {
   signUp,
 } from '../support/builders';
 import { at } from '../support/time';
-import { enterCode, expect, test } from './support/fixtures';
+import { enterCode, expect, press, test } from './support/fixtures';
 
 const LONG_NAME = 'Maria Auxiliadora '.repeat(5).slice(0, 80);
-
-const tap = (page, name) => page.getByRole('button', { name }).click();
 
 test('acceptance 12: a deleted customer is signed out, and unnamed in the history', async ({
   server,
@@ -27,7 +25,7 @@ test('acceptance 12: a deleted customer is signed out, and unnamed in the histor
   const page = await open('/conta', { as: customer });
   await expect(page.getByText('Ana Lima')).toBeVisible();
   await inspect(page, 'account');
-  await tap(page, 'Excluir meus dados');
+  await press(page, 'Excluir meus dados');
   const confirmation = page.getByLabel('Digite EXCLUIR para confirmar');
   await confirmation.fill('EXCLU');
   await expect(
@@ -35,12 +33,12 @@ test('acceptance 12: a deleted customer is signed out, and unnamed in the histor
   ).toBeDisabled();
   await confirmation.fill('excluir');
   await inspect(page, 'account-delete');
-  await tap(page, 'Excluir meus dados');
+  await press(page, 'Excluir meus dados');
   await expect(page.getByRole('button', { name: 'Sou cliente' })).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp(`Ana Lima|${customer.token}`));
-  await tap(page, 'Sou cliente');
+  await press(page, 'Sou cliente');
   await page.getByRole('tab', { name: 'Conta' }).click();
   await expect(page.getByText('Entre na sua conta')).toBeVisible();
   await inspect(page, 'account-guest');
@@ -60,31 +58,31 @@ test('an owner edits their account, switches role and signs out', async ({
   const page = await open('/loja/mais', { as: owner });
   await expect(page.getByText('Premium')).toBeVisible();
   await inspect(page, 'more');
-  await tap(page, owner.name);
+  await press(page, owner.name);
 
-  await tap(page, 'Editar perfil');
+  await press(page, 'Editar perfil');
   await page.getByLabel('Seu nome').fill(LONG_NAME);
   await page.getByLabel('Telefone de contato').fill('(92) 9100-2030');
-  await tap(page, 'Salvar');
+  await press(page, 'Salvar');
   await expect(page.getByRole('alert')).toContainText('nono dígito');
   await inspect(page, 'account-profile');
   await page.getByLabel('Telefone de contato').fill('92991002030');
-  await tap(page, 'Salvar');
+  await press(page, 'Salvar');
   await expect(page.getByText(LONG_NAME).last()).toBeVisible();
   await inspect(page, 'account-owner');
 
   // The sign-in is an hour old, so the account is proved again first.
-  await tap(page, /^E-mail/);
+  await press(page, /^E-mail/);
   await page
     .getByRole('textbox', { name: 'E-mail' })
     .fill('otavio@example.com');
   await inspect(page, 'account-email');
-  await tap(page, 'Enviar código');
+  await press(page, 'Enviar código');
   await expect(
     page.getByText('Confirme que é você', { exact: true }),
   ).toBeVisible();
   await inspect(page, 'account-recheck');
-  await tap(page, 'Receber código por SMS');
+  await press(page, 'Receber código por SMS');
   await enterCode(page, server, owner.identifier);
   await expect(page.getByText('Enviamos um e-mail')).toBeVisible();
   await enterCode(page, server, 'otavio@example.com');
@@ -92,17 +90,17 @@ test('an owner edits their account, switches role and signs out', async ({
     page.getByRole('button', { name: 'otavio@example.com' }),
   ).toBeVisible();
 
-  await tap(page, /^Notificações/);
+  await press(page, /^Notificações/);
   await page.getByRole('switch', { name: /^E-mail/ }).click();
   await expect
     .poll(() => server.sql('select notification_settings saved from users'))
     .toMatchObject([{ saved: { email: false, reminders: true } }]);
   await expect(page.getByRole('switch', { name: /^E-mail/ })).not.toBeChecked();
   await inspect(page, 'account-notices');
-  await tap(page, 'Voltar');
+  await press(page, 'Voltar');
 
   const download = page.waitForEvent('download');
-  await tap(page, 'Baixar meus dados');
+  await press(page, 'Baixar meus dados');
   const copy = JSON.parse(
     await readFile(await (await download).path(), 'utf8'),
   );
@@ -114,8 +112,8 @@ test('an owner edits their account, switches role and signs out', async ({
   await page.goto('/');
   await page.getByRole('tab', { name: 'Conta' }).click();
   await expect(page).toHaveURL('/barbeiro/conta');
-  await tap(page, 'Sair da conta');
-  await tap(page.getByRole('alertdialog'), 'Sair');
+  await press(page, 'Sair da conta');
+  await press(page.getByRole('alertdialog'), 'Sair');
   await expect(page.getByRole('button', { name: 'Sou cliente' })).toBeVisible();
   await expect.poll(() => server.sql('select from sessions')).toEqual([]);
 });
@@ -132,31 +130,31 @@ test('an owner hands the shop over to be deleted, and its new owner closes it', 
   const page = await open('/conta/excluir', { as: shop.owner });
   await expect(page.getByRole('button', { name: barber.name })).toBeVisible();
   await inspect(page, 'account-delete-owner');
-  await tap(page, barber.name);
-  await tap(page, 'Enviar pedido');
+  await press(page, barber.name);
+  await press(page, 'Enviar pedido');
   await expect(page.getByText(`Aguardando ${barber.name}`)).toBeVisible();
   await inspect(page, 'transfer-waiting');
 
   const heir = await open('/barbeiro/conta', { as: barber });
   await expect(heir.getByText('Quer assumir a barbearia?')).toBeVisible();
   await inspect(heir, 'transfer-offer');
-  await tap(heir, 'Aceitar');
+  await press(heir, 'Aceitar');
   await heir.getByRole('tab', { name: 'Mais' }).click();
 
   await page.clock.fastForward(5000);
   await page.getByLabel('Digite EXCLUIR para confirmar').fill('EXCLUIR');
   await expect(page.getByText('Cancelar no Google Play')).toBeVisible();
-  await tap(page, 'Excluir meus dados');
+  await press(page, 'Excluir meus dados');
   await expect(page.getByRole('button', { name: 'Sou cliente' })).toBeVisible();
 
-  await tap(heir, 'Transferir ou encerrar');
+  await press(heir, 'Transferir ou encerrar');
   await expect(heir.getByText('Não há outro barbeiro ativo')).toBeVisible();
   await inspect(heir, 'ownership');
-  await tap(heir, 'Encerrar barbearia');
+  await press(heir, 'Encerrar barbearia');
   await expect(heir.getByRole('alertdialog')).toContainText(
     '1 agendamento será cancelado',
   );
   await inspect(heir, 'ownership-close');
-  await tap(heir, 'Encerrar de vez');
+  await press(heir, 'Encerrar de vez');
   await expect(heir).toHaveURL('/descobrir');
 });

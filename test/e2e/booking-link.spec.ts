@@ -14,7 +14,7 @@ import { startSmpp, startSmtp } from '../support/message-servers';
 import { buildProduction, startProduction } from '../support/production';
 import { TODAY } from '../support/time';
 import { exportSite } from './support/export-app';
-import { test as base, expect, signIn, taps } from './support/fixtures';
+import { test as base, expect, press, signIn, taps } from './support/fixtures';
 
 const test = base.extend({
   build: [
@@ -61,8 +61,6 @@ const test = base.extend({
 // In one worker, so that the site is exported once.
 test.describe.configure({ mode: 'default' });
 
-const tap = (page, name) => page.getByRole('button', { name }).click();
-
 async function chooseCut(page, time) {
   await page.getByRole('checkbox', { name: /Corte/ }).click();
   await page.getByRole('radio', { name: time }).click();
@@ -70,7 +68,7 @@ async function chooseCut(page, time) {
 
 async function bookAsNewCustomer(page, codes) {
   await chooseCut(page, '10:00');
-  await tap(page, 'Confirmar');
+  await press(page, 'Confirmar');
   await signIn(page, codes, newPhone(), 'Ana Lima');
   await expect(page.getByText('Horário confirmado!')).toBeVisible();
 }
@@ -99,10 +97,10 @@ test("acceptance 9: in the app, a premium shop's link opens its Booking directly
   await page.goto(url);
   await chooseCut(page, '11:00');
   await setPlan(server, shop, 'lapsed');
-  await tap(page, 'Confirmar');
+  await press(page, 'Confirmar');
   await expect(page.getByText('Agendamento somente pelo app')).toBeVisible();
   await inspect(page, 'link-lapsed');
-  await tap(page, 'Ver barbearia');
+  await press(page, 'Ver barbearia');
   await expect(page).toHaveURL(`/barbearias/${shop.id}`);
 });
 
@@ -138,14 +136,14 @@ test('acceptance 9: on the production site a new customer books in 5 taps, and l
   await page.goto(`/b/${shop.slug}`);
   await expect(page.getByText('Agendamento somente pelo app')).toBeVisible();
   await inspect(page, 'site-lapsed');
-  await tap(page, 'Meus horários');
-  await tap(page, 'Remarcar');
+  await press(page, 'Meus horários');
+  await press(page, 'Remarcar');
   await page.getByRole('radio', { name: '11:00' }).click();
-  await tap(page, 'Confirmar');
+  await press(page, 'Confirmar');
   await expect(page.getByText(/^Remarcado para .* 11:00$/)).toBeVisible();
   await inspect(page, 'site-visits');
-  await tap(page, 'Cancelar');
-  await tap(page, 'Cancelar agendamento');
+  await press(page, 'Cancelar');
+  await press(page, 'Cancelar agendamento');
   await expect(page.getByText('Nenhum agendamento ainda')).toBeVisible();
   expect(
     await server.sql('select status, start_minute from appointments'),
@@ -225,10 +223,10 @@ test('the site shows an invite and the legal pages, and deletes an account', asy
   await page.getByRole('link', { name: 'Excluir minha conta' }).click();
   await expect(page.getByText('Exclua sua conta do Aprumo')).toBeVisible();
   await inspect(page, 'site-deletion');
-  await tap(page, 'Entrar para continuar');
+  await press(page, 'Entrar para continuar');
   await signIn(page, site, customer.identifier);
   await page.getByLabel(/EXCLUIR/).fill('EXCLUIR');
-  await tap(page, 'Excluir meus dados');
+  await press(page, 'Excluir meus dados');
   await expect(page.getByText('Conta excluída')).toBeVisible();
   expect((await customer.get('/me')).status).toBe(401);
 });

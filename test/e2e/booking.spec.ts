@@ -12,8 +12,8 @@ import {
 } from '../support/builders';
 import { TODAY, TOMORROW, at } from '../support/time';
 import { confirmBooking, service } from './support/booking';
-import { expect, signIn, taps, test } from './support/fixtures';
-import { button, option, shown } from './support/locators';
+import { expect, fieldsFilled, signIn, taps, test } from './support/fixtures';
+import { agree, button, option, shown } from './support/locators';
 
 const bookingOf = (shop) => `/agendar/${shop.id}?serviceIds=${shop.serviceId}`;
 const visitsOf = async (customer) =>
@@ -80,30 +80,35 @@ test('acceptance 3: of two who confirm one time, one is told that it was just ta
   ]);
 });
 
-test('a guest goes from first launch to a booking in 8 taps or fewer', async ({
+test('a guest goes from first launch to a booking in 8 taps and 3 fields', async ({
   server,
   open,
   inspect,
 }) => {
-  await openShop(server);
-  const page = await open('/');
+  await openShop(server, { lat: -3.11, lng: -60.02 });
+  const page = await open('/', {
+    geolocation: { latitude: -3.12, longitude: -60.02 },
+  });
   await button(page, /^Sou cliente/).click();
-  await page
-    .getByRole('searchbox', { name: 'Buscar barbearia' })
-    .fill('sao jorge');
+  const locate = button(page, /^Usar minha localização/);
+  await locate.waitFor();
+  // Stands for the answer to the system's prompt, which that tap brings up.
+  await page.context().grantPermissions(['geolocation']);
+  await locate.click();
   await button(page, /^Navalha São Jorge/).click();
   await button(page, /^Corte/).click();
   await option(page, '10:00').click();
   await button(page, 'Confirmar').click();
-  await expect(
-    page.getByRole('dialog', { name: 'Entre para confirmar' }),
-  ).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('heading')).toHaveText([
+    'Entre para confirmar',
+  ]);
   await inspect(page, 'booking-sign-in');
   await signIn(page, server, newPhone(), 'Ana Lima');
 
   await expect(shown(page, 'Horário confirmado!')).toBeVisible();
   await expect(shown(page, '10:00 às 10:30')).toBeVisible();
   expect(await taps(page)).toBeLessThanOrEqual(8);
+  expect(await fieldsFilled(page)).toBe(3);
 });
 
 test('several services for a child, into the calendar and My Appointments', async ({
@@ -141,7 +146,8 @@ test('several services for a child, into the calendar and My Appointments', asyn
   ).toBeVisible();
   await expect(shown(page, 'R$ 60,90')).toBeVisible();
   await option(page, 'Bruno Lima').click();
-  await expect(option(page, 'quarta, 3 de março, fechado')).toBeVisible();
+  await button(page, 'Ver horários').click();
+  await expect(option(page, 'quarta, 3 de março, fechado')).toBeInViewport();
   await option(page, 'amanhã').click();
   await option(page, '09:30').click();
   await expect(
@@ -154,6 +160,8 @@ test('several services for a child, into the calendar and My Appointments', asyn
   await expect(shown(page, 'Preencha este campo.')).toBeInViewport();
   await page.getByLabel('Nome de quem será atendido').fill(' Davi ');
   await inspect(page, 'booking-details');
+  await button(page, 'Voltar').click();
+  await agree(page, 'Continuar editando');
   await confirmBooking(page);
   await inspect(page, 'confirmation');
 
@@ -166,7 +174,7 @@ test('several services for a child, into the calendar and My Appointments', asyn
   await button(page, 'Adicionar às minhas visitas').click();
   const card = button(
     page,
-    /09:30 às 10:15.*Corte \+ Sobrancelha para Davi, com Bruno Lima/,
+    /^Navalha São Jorge Corte \+ Sobrancelha para Davi, com Bruno Lima.*09:30/,
   );
   await expect(card).toBeInViewport();
   await inspect(page, 'appointments');
@@ -258,7 +266,7 @@ test('a full day offers the next free one and the waiting list, whose notice lea
   ]);
 });
 
-test('a retry after a lost reply gives the same visit, never "just taken"', async ({
+test('a retry after a lost reply gives the same visit, edited or not, and never "just taken"', async ({
   server,
   open,
   inspect,
@@ -266,24 +274,44 @@ test('a retry after a lost reply gives the same visit, never "just taken"', asyn
   const shop = await openShop(server);
   const customer = await signUp(server);
   const page = await open(bookingOf(shop), { as: customer });
-  await page.route('**/api/v1/appointments', (route) => route.fetch(), {
-    times: 1,
-  });
-  await option(page, '10:00').click();
-  await button(page, 'Confirmar').click();
-  await expect.poll(() => visitsOf(customer)).toHaveLength(1);
+  async function loseReply(time) {
+    await page.route('**/api/v1/appointments', (route) => route.fetch(), {
+      times: 1,
+    });
+    await option(page, time).click();
+    await button(page, 'Confirmar').click();
+    await expect
+      .poll(async () => (await visitsOf(customer)).at(-1)?.time)
+      .toBe(time);
+    await page.clock.fastForward(15_000);
+    await expect(page.getByRole('alert')).toContainText(
+      'O servidor demorou para responder.',
+    );
+  }
 
-  await page.clock.fastForward(15_000);
-  await expect(page.getByRole('alert')).toContainText(
-    'O servidor demorou para responder.',
-  );
-  // Long enough for the free times to be due for another look.
-  await page.clock.fastForward(60_000);
+  await loseReply('10:00');
   await inspect(page, 'booking-timeout');
-  await expect(option(page, '10:00')).toBeChecked();
   await button(page, 'Tentar novamente').click();
   await expect(shown(page, 'Horário confirmado!')).toBeVisible();
-  expect(await visitsOf(customer)).toHaveLength(1);
+
+  await page.goto(bookingOf(shop));
+  await loseReply('11:00');
+  await option(page, '11:15').click();
+  // Long enough for the free times to be due for another look.
+  await page.clock.fastForward(60_000);
+  await page.getByLabel('Observação').fill('Sem navalha');
+  await page.getByRole('switch', { name: 'É para outra pessoa' }).click();
+  await page.getByLabel('Nome de quem será atendido').fill('Davi');
+  await button(page, 'Confirmar').click();
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'A tentativa anterior foi salva',
+  );
+  await agree(page, 'Entendi');
+  await expect(shown(page, '11:00 às 11:30')).toBeVisible();
+  expect(await visitsOf(customer)).toMatchObject([
+    { time: '10:00' },
+    { time: '11:00', guestName: null },
+  ]);
 });
 
 for (const timezoneId of ['America/Sao_Paulo', 'UTC', 'Asia/Tokyo']) {
@@ -305,7 +333,7 @@ for (const timezoneId of ['America/Sao_Paulo', 'UTC', 'Asia/Tokyo']) {
     await expect(shown(page, /Amanhã, 31 de março\s*20:30/)).toBeVisible();
     await button(page, 'Adicionar às minhas visitas').click();
     await expect(
-      button(page, /Amanhã, 31 de março 20:30 às 21:00 \(horário de Manaus\)/),
+      button(page, /Amanhã, 31 de março · 20:30 \(horário de Manaus\)/),
     ).toBeVisible();
     expect(await visitsOf(customer)).toMatchObject([
       { start: '2027-04-01T00:30:00.000Z' },
@@ -326,10 +354,19 @@ test('the choice outlives being offline and a lapsed sign-in', async ({
   await page.context().setOffline(true);
   await button(page, 'Confirmar').click();
   await expect(page.getByRole('alert')).toContainText('Você está offline');
-  await customer.must.delete('/auth/sessions/current');
   await page.context().setOffline(false);
 
+  // The sign-in ends while Confirm is on its way.
+  await page.route(
+    '**/api/v1/appointments',
+    async (route) => {
+      await customer.must.delete('/auth/sessions/current');
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await button(page, 'Confirmar').click();
+  await expect(page.getByRole('dialog')).toContainText('Sua sessão terminou');
   await signIn(page, server, customer.identifier);
   await expect(shown(page, 'Horário confirmado!')).toBeVisible();
   expect(await server.sql('select note from appointments')).toEqual([

@@ -88,8 +88,12 @@ test('a shop with no barbers offers no booking, and one that is gone says so', a
     0,
   );
 
+  await page.goto(`/agendar/${shop.id}`);
+  await expect(page.getByText('Agenda fechada por enquanto')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'WhatsApp' })).toBeVisible();
+
   await server.sql('update shops set published = false');
-  await page.reload();
+  await page.goto(`/barbearias/${shop.id}`);
   await page.getByRole('button', { name: 'Ver outras barbearias' }).click();
   await expect(page.getByRole('searchbox')).toBeVisible();
 });

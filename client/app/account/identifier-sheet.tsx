@@ -44,7 +44,9 @@ export function IdentifierSheet({
   );
   const check: Write<Me, string> = useWrite(
     (code: string) =>
-      api.call('POST /me/identifiers', { body: { identifier: typed, code } }),
+      api.call('POST /me/identifiers', {
+        body: { identifier: sent?.sentTo ?? '', code },
+      }),
     {
       onSuccess() {
         toast.success(t(`account.access.${channel}.saved`));
@@ -69,12 +71,14 @@ export function IdentifierSheet({
     );
   }
 
+  const sendCode = (): unknown => send.isPending || send.mutate(typed);
   const field = {
     label: t(`account.access.${channel}.label`),
     hint: t('account.access.hint'),
     error: send.fieldError('identifier'),
     value: typed,
     onChangeText: setTyped,
+    onSubmitEditing: sendCode,
     autoFocus: true,
   };
   return (
@@ -85,7 +89,7 @@ export function IdentifierSheet({
         <Button
           label={t('auth.identify.send')}
           busy={send.isPending}
-          onPress={() => send.mutate(typed)}
+          onPress={sendCode}
         />
       }
     >
@@ -100,7 +104,7 @@ export function IdentifierSheet({
           inputMode="email"
         />
       )}
-      <WriteError write={send} fields={['identifier']} />
+      <WriteError write={send} fields={['identifier']} onRetry={sendCode} />
     </Sheet>
   );
 }

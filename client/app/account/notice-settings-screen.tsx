@@ -1,8 +1,7 @@
 import type { Me } from '@aprumo/domain/api/auth';
 import type { NotificationSettings } from '@aprumo/domain/notices';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/banner';
 import { SwitchRow } from '../../components/choice-rows';
 import type { IconName } from '../../components/icon';
 import { RowGroup } from '../../components/list-row';
@@ -16,12 +15,11 @@ import { useMe } from '../../hooks/use-me';
 import { useEmailOnly } from '../../hooks/use-sign-in';
 import { wordError } from '../../locales/wording';
 import { usePermissionBanner } from '../notices/use-permission-banner';
-import { IdentifierSheet } from './identifier-sheet';
+import { AddEmailBanner } from './add-email-banner';
 
 function Switches({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
   const emailOnly = useEmailOnly();
-  const [addingEmail, setAddingEmail] = useState(false);
   const settings = useApiQuery('GET /me/notification-settings', {});
   const save = useApiMutation('PATCH /me/notification-settings', {
     onSuccess: () => settings.refetch(),
@@ -68,24 +66,8 @@ function Switches({ me }: { me: Me }): ReactElement {
                   row('sms', 'message-square')}
               </RowGroup>
             )}
-            {me.email === null && (
-              <Banner
-                icon="mail"
-                message={t('account.notices.noEmail')}
-                action={{
-                  label: t('account.access.email.add'),
-                  onPress: () => setAddingEmail(true),
-                }}
-              />
-            )}
+            {me.email === null && <AddEmailBanner me={me} />}
           </Section>
-          {addingEmail && (
-            <IdentifierSheet
-              me={me}
-              channel="email"
-              onClose={() => setAddingEmail(false)}
-            />
-          )}
         </>
       )}
     </QueryView>

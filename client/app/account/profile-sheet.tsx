@@ -1,6 +1,6 @@
 import type { Me } from '@aprumo/domain/api/auth';
 import { formatPhone } from '@aprumo/domain/format/phone';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Sheet } from '../../components/sheet';
@@ -9,6 +9,7 @@ import { toast } from '../../components/toast';
 import { PhoneField } from '../../components/typed-fields';
 import { WriteError } from '../../components/write-error';
 import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useDraft } from '../../hooks/use-draft';
 
 interface ProfileSheetProps {
   me: Me;
@@ -17,27 +18,28 @@ interface ProfileSheetProps {
 
 export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
   const { t } = useTranslation();
-  const savedName = me.name ?? '';
-  const savedPhone = me.phone ? formatPhone(me.phone) : '';
-  const [name, setName] = useState(savedName);
-  const [phone, setPhone] = useState(savedPhone);
+  const { draft, change, dirty } = useDraft({
+    name: me.name ?? '',
+    phone: me.phone ? formatPhone(me.phone) : '',
+  });
   const save = useApiMutation('PATCH /me', {
     onSuccess() {
       toast.success(t('common.saved'));
       onClose();
     },
   });
+  const submit = (): void => save.mutate({ body: draft });
 
   return (
     <Sheet
       title={t('account.profile.edit')}
-      dirty={name !== savedName || phone !== savedPhone}
+      dirty={dirty}
       onClose={onClose}
       footer={
         <Button
           label={t('common.save')}
           busy={save.isPending}
-          onPress={() => save.mutate({ body: { name, phone } })}
+          onPress={submit}
         />
       }
     >
@@ -45,8 +47,8 @@ export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
         label={t('auth.profile.name')}
         icon="user"
         error={save.fieldError('name')}
-        value={name}
-        onChangeText={setName}
+        value={draft.name}
+        onChangeText={(name) => change({ name })}
         autoCapitalize="words"
         autoComplete="name"
       />
@@ -54,10 +56,10 @@ export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
         label={t('account.profile.phone')}
         hint={t('account.profile.phoneHint')}
         error={save.fieldError('phone')}
-        value={phone}
-        onChangeText={setPhone}
+        value={draft.phone}
+        onChangeText={(phone) => change({ phone })}
       />
-      <WriteError write={save} fields={['name', 'phone']} />
+      <WriteError write={save} fields={['name', 'phone']} onRetry={submit} />
     </Sheet>
   );
 }

@@ -1,31 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
-import { Stack } from '../../components/layout';
 import { LegalLinks } from '../../components/legal-links';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
 import { PhoneField } from '../../components/typed-fields';
 import { WriteError } from '../../components/write-error';
 import { useSignIn, type SignInFlow } from '../../hooks/use-sign-in';
+import { useSession } from '../../services/session';
 import { CodeEntry } from './code-entry';
-
-function Step({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Stack gap="xs">
-      <Text variant="figure" role="heading" aria-level={2}>
-        {title}
-      </Text>
-      <Stack gap="lg">{children}</Stack>
-    </Stack>
-  );
-}
 
 function IdentifierStep({
   emailOnly,
@@ -34,9 +18,16 @@ function IdentifierStep({
   sendCode,
 }: SignInFlow): ReactElement {
   const { t } = useTranslation();
+  const lapsed = useSession((session) => session.lapsed);
+  const send = (): unknown =>
+    sendCode.isPending || sendCode.mutate(typed.identifier);
   return (
-    <Step title={t('auth.identify.title')}>
-      <Text color="secondary">{t('auth.identify.hint')}</Text>
+    <>
+      {lapsed ? (
+        <Banner tone="warning" message={t('common.errors.signed_out')} />
+      ) : (
+        <Text color="secondary">{t('auth.identify.hint')}</Text>
+      )}
       <TextField
         label={t(`auth.identify.${emailOnly ? 'email' : 'label'}`)}
         placeholder={t(
@@ -49,9 +40,7 @@ function IdentifierStep({
         error={sendCode.fieldError('identifier')}
         value={typed.identifier}
         onChangeText={(identifier) => type({ identifier })}
-        onSubmitEditing={() =>
-          !sendCode.isPending && sendCode.mutate(typed.identifier)
-        }
+        onSubmitEditing={send}
         autoFocus
         autoCapitalize="none"
         autoComplete={emailOnly ? 'email' : 'username'}
@@ -59,9 +48,9 @@ function IdentifierStep({
         inputMode="email"
         enterKeyHint="send"
       />
-      <WriteError write={sendCode} fields={['identifier']} />
+      <WriteError write={sendCode} fields={['identifier']} onRetry={send} />
       <LegalLinks />
-    </Step>
+    </>
   );
 }
 
@@ -73,7 +62,7 @@ function ProfileStep({
 }: SignInFlow): ReactElement {
   const { t } = useTranslation();
   return (
-    <Step title={t('auth.profile.title')}>
+    <>
       <Text color="secondary">{t('auth.profile.hint')}</Text>
       {lacks?.name && (
         <TextField
@@ -98,17 +87,28 @@ function ProfileStep({
         />
       )}
       <WriteError write={saveProfile} fields={['name', 'phone']} />
-    </Step>
+    </>
   );
 }
 
+interface SignInStep {
+  title: string;
+  body: ReactElement;
+  button?: ReactElement;
+  /** A code has gone out, which leaving would waste. */
+  begun: boolean;
+}
+
 interface SignInFormProps {
+  /** The first step's title, where it can say what the sign-in is for. */
+  title?: string;
   onDone?: () => void;
-  /** Puts the current step and its button in a screen or a sheet. */
-  children: (step: ReactElement, button: ReactElement | null) => ReactElement;
+  /** Puts the current step in a screen or a sheet. */
+  children: (step: SignInStep) => ReactElement;
 }
 
 export function SignInForm({
+  title,
   onDone,
   children,
 }: SignInFormProps): ReactElement {
@@ -117,34 +117,43 @@ export function SignInForm({
   const { sendCode, checkCode, saveProfile } = flow;
 
   if (flow.lacks) {
-    return children(
-      <ProfileStep {...flow} />,
-      <Button
-        label={t('common.continue')}
-        busy={saveProfile.isPending}
-        onPress={() => saveProfile.mutate()}
-      />,
-    );
+    return children({
+      title: t('auth.profile.title'),
+      body: <ProfileStep {...flow} />,
+      button: (
+        <Button
+          label={t('common.continue')}
+          busy={saveProfile.isPending}
+          onPress={() => saveProfile.mutate()}
+        />
+      ),
+      begun: true,
+    });
   }
   if (flow.sent) {
-    return children(
-      <Step title={t('auth.code.title')}>
+    return children({
+      title: t('auth.code.title'),
+      body: (
         <CodeEntry
           sent={flow.sent}
           send={sendCode}
           check={checkCode}
           onChangeAddress={flow.startOver}
         />
-      </Step>,
-      null,
-    );
+      ),
+      begun: true,
+    });
   }
-  return children(
-    <IdentifierStep {...flow} />,
-    <Button
-      label={t('auth.identify.send')}
-      busy={sendCode.isPending}
-      onPress={() => sendCode.mutate(flow.typed.identifier)}
-    />,
-  );
+  return children({
+    title: title ?? t('auth.identify.title'),
+    body: <IdentifierStep {...flow} />,
+    button: (
+      <Button
+        label={t('auth.identify.send')}
+        busy={sendCode.isPending}
+        onPress={() => sendCode.mutate(flow.typed.identifier)}
+      />
+    ),
+    begun: false,
+  });
 }

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/sheet';
-import { useSignedIn } from '../../services/session';
+import { useSession } from '../../services/session';
 import { SignInForm } from './sign-in-form';
 
 interface SignInFirst {
@@ -13,8 +12,6 @@ interface SignInFirst {
 
 /** Asks for sign-in over a screen, which keeps whatever was chosen on it. */
 export function useSignInFirst(title?: string): SignInFirst {
-  const { t } = useTranslation();
-  const signedIn = useSignedIn();
   const [waiting, setWaiting] = useState<{ action?: () => void } | null>(null);
   const close = (): void => setWaiting(null);
 
@@ -24,16 +21,20 @@ export function useSignInFirst(title?: string): SignInFirst {
   }
 
   return {
-    signInFirst: (action) => (signedIn ? action?.() : setWaiting({ action })),
+    signInFirst(action) {
+      if (useSession.getState().token) action?.();
+      else setWaiting({ action });
+    },
     signInSheet: waiting && (
-      <SignInForm onDone={onDone}>
-        {(step, button) => (
+      <SignInForm title={title} onDone={onDone}>
+        {(step) => (
           <Sheet
-            title={title ?? t('auth.signIn')}
+            title={step.title}
+            dirty={step.begun}
             onClose={close}
-            footer={button}
+            footer={step.button}
           >
-            {step}
+            {step.body}
           </Sheet>
         )}
       </SignInForm>

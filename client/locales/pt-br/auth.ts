@@ -4,7 +4,7 @@ export const auth = {
   signIn: 'Entrar',
   identify: {
     title: 'Entre ou crie sua conta',
-    hint: 'Sem senha: enviamos um código de 6 dígitos.',
+    hint: 'Sem senha: enviamos um código de 6 dígitos. Na primeira vez, sua conta é criada na hora.',
     label: 'Celular ou e-mail',
     placeholder: '(11) 98765-4321',
     email: 'E-mail',
@@ -25,7 +25,7 @@ export const auth = {
   },
   profile: {
     title: 'Falta pouco',
-    hint: 'Só perguntamos uma vez. Aparece na agenda da barbearia.',
+    hint: 'Só perguntamos uma vez. É assim que você aparece na agenda da barbearia.',
     name: 'Seu nome',
     phone: 'Celular',
     phoneHint: 'Para falarem com você se algum horário mudar.',

@@ -8,6 +8,11 @@ export const booking = {
   title: 'Agendar horário',
   dayAndTime: '{{day}} · {{time}}',
   withZone: '{{text}} (horário de {{name}})',
+  none: {
+    title: 'Agenda fechada por enquanto',
+    message:
+      'Esta barbearia ainda não tem horários pelo app. Ligue ou chame no WhatsApp.',
+  },
   services: {
     title: 'Serviços',
     hint: 'Escolha até {{limit}} para a mesma visita.',
@@ -78,6 +83,7 @@ export const booking = {
     signIn: 'Entre para confirmar',
     needsService: 'Escolha um serviço',
     needsTime: 'Escolha um horário',
+    seeTimes: 'Ver horários',
     mayBeSaved: 'Tentar de novo não duplica o agendamento.',
   },
   deadline: {

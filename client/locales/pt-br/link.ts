@@ -21,7 +21,6 @@ export const link = {
     title: 'Agendamento somente pelo app',
     message:
       'Esta barbearia não recebe agendamentos por este link no momento, mas continua atendendo pelo app Aprumo.',
-    seeShop: 'Ver barbearia',
   },
   unknown: {
     title: 'Link não encontrado',

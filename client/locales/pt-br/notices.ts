@@ -8,13 +8,8 @@ export const notices = {
     message: 'Lembretes e mudanças nos agendamentos aparecem aqui.',
   },
   permission: {
-    message: 'As notificações estão desligadas neste celular.',
-    unasked: 'Ligar notificações',
+    message: 'As notificações estão desativadas neste celular.',
+    unasked: 'Ativar notificações',
     denied: 'Abrir ajustes',
-  },
-  email: {
-    message:
-      'Com o app fechado, os novos agendamentos chegam na hora só por e-mail.',
-    add: 'Adicionar e-mail',
   },
 } as const;

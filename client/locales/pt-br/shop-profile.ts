@@ -3,8 +3,6 @@ export const shopProfile = {
   book: 'Agendar',
   from: 'A partir de',
   fromPrice: 'A partir de {{price}}',
-  notBookable:
-    'Esta barbearia ainda não tem horários pelo app. Ligue ou chame no WhatsApp.',
   gone: {
     title: 'Barbearia não encontrada',
     message: 'Ela pode ter saído do Aprumo.',
@@ -27,12 +25,11 @@ export const shopProfile = {
   services: {
     title: 'Serviços',
     hint: 'Toque em um serviço para agendar.',
-    all: 'Ver todos os {{total}} serviços',
   },
   team: { title: 'Equipe', bookWith: 'Agendar com {{name}}' },
   hours: {
     title: 'Funcionamento',
-    hint: 'Toda semana',
+    zone: 'No horário de {{name}}',
     closures: 'Não abre nestes dias',
   },
   location: {

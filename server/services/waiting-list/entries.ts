@@ -11,6 +11,7 @@ import { shops } from '../../models/shops';
 import { waitingEntries as entries } from '../../models/waiting-list';
 import { Refusal } from '../../refusal';
 import { lockUser } from '../auth/users';
+import { photoOf } from '../photos/urls';
 import { bookingWindow, publicSchedule } from '../schedule/slots';
 import { newVisitWish } from '../schedule/wishes';
 import { lockShop } from '../shops/access';
@@ -22,6 +23,7 @@ export async function listEntries(ctx: UserContext): Promise<WaitingEntry[]> {
       id: entries.id,
       shopId: entries.shopId,
       shopName: shops.name,
+      coverFileId: shops.coverFileId,
       timezone: shops.timezone,
       date: entries.day,
       serviceIds: entries.serviceIds,
@@ -36,8 +38,10 @@ export async function listEntries(ctx: UserContext): Promise<WaitingEntry[]> {
     .leftJoin(barbers, eq(barbers.id, entries.barberId))
     .where(and(eq(entries.userId, ctx.user.id), eq(shops.published, true)))
     .orderBy(entries.day, shops.name);
-  return rows.flatMap(({ timezone, ...entry }) =>
-    entry.date >= dayAt(timezone, ctx.now) ? entry : [],
+  return rows.flatMap(({ timezone, coverFileId, ...entry }) =>
+    entry.date >= dayAt(timezone, ctx.now)
+      ? { ...entry, shopCover: photoOf(coverFileId) }
+      : [],
   );
 }
 

@@ -45,7 +45,10 @@ function signedInStorage(origin: string, token: string) {
 function prepareWindow() {
   if (!location.host) return;
   localStorage.setItem('aprumo.dev.panel', 'off');
-  Object.assign(window, { taps: 0 });
+  Object.assign(window, { taps: 0, fields: new Set() });
+  addEventListener('input', ({ target }) => window['fields'].add(target), {
+    capture: true,
+  });
   addEventListener(
     'pointerdown',
     ({ target }) => {
@@ -115,6 +118,10 @@ export const press = (within: Pick<Page, 'getByRole'>, name: string) =>
 /** Taps since the page was loaded, not counting those that focus a field. */
 export const taps = (page: Page): Promise<number> =>
   page.evaluate(() => window['taps']);
+
+/** Fields typed in since the page was loaded. */
+export const fieldsFilled = (page: Page): Promise<number> =>
+  page.evaluate(() => window['fields'].size);
 
 /** Goes through the open sign-in form. A new account also takes a name. */
 export async function signIn(

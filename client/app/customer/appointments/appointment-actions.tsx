@@ -7,7 +7,7 @@ import { Row } from '../../../components/layout';
 import { Sheet } from '../../../components/sheet';
 import { WriteError } from '../../../components/write-error';
 import { ShopContact } from './shop-contact';
-import { useIsUpcoming } from './status-badge';
+import { useIsUpcoming } from './use-is-upcoming';
 import { useVisitChanges } from './use-visit-changes';
 
 export interface VisitLinks {

@@ -9,9 +9,10 @@ import { Text } from '../../../components/text';
 import { usePalette } from '../../../theme/accent';
 import { AppointmentActions, type VisitLinks } from './appointment-actions';
 import { ShopHeading } from './shop-heading';
-import { StatusBadge, useIsUpcoming } from './status-badge';
-import { VisitTime } from './visit-time';
-import { servicesWithBarber } from './visit-words';
+import { StatusBadge } from './status-badge';
+import { useIsUpcoming } from './use-is-upcoming';
+import { servicesWithBarber, useDayAndTime, withZone } from './visit-words';
+import { WhenRow } from './when-row';
 
 export interface CardLinks extends VisitLinks {
   onOpen: (visit: AppointmentWithShop) => void;
@@ -29,26 +30,29 @@ export function AppointmentCard({
   ...links
 }: AppointmentCardProps): ReactElement {
   const { main } = usePalette();
+  const { shop } = visit;
   const upcoming = useIsUpcoming(visit);
   const unpaid = visit.status === 'cancelled' || visit.status === 'no_show';
   return (
     <Card style={highlighted && { borderColor: main }}>
       <Tap onPress={() => onOpen(visit)}>
         <Stack>
-          <Row justify="space-between" gap="sm" wrap>
-            <StatusBadge visit={visit} />
-            <Text
-              variant="card"
-              color={unpaid ? 'secondary' : 'money'}
-              struck={unpaid}
-              tabular
-            >
-              {formatMoney(visit.priceCents)}
-            </Text>
-          </Row>
-          <VisitTime visit={visit} />
-          <ShopHeading shop={visit.shop} subtitle={servicesWithBarber(visit)} />
-          {upcoming && <IconRow icon="map-pin">{visit.shop.address}</IconRow>}
+          <ShopHeading shop={shop} subtitle={servicesWithBarber(visit)}>
+            <Row justify="space-between" gap="xs" wrap>
+              <StatusBadge visit={visit} />
+              {!unpaid && (
+                <Text variant="card" color="money" tabular>
+                  {formatMoney(visit.priceCents)}
+                </Text>
+              )}
+            </Row>
+          </ShopHeading>
+          <Stack gap="xs">
+            <WhenRow>
+              {withZone(useDayAndTime(visit), shop.utcOffsetMin)}
+            </WhenRow>
+            {upcoming && <IconRow icon="map-pin">{shop.address}</IconRow>}
+          </Stack>
         </Stack>
       </Tap>
       <AppointmentActions visit={visit} small {...links} />

@@ -10,7 +10,8 @@ import { AppointmentActions, type VisitLinks } from './appointment-actions';
 import { BeforeTheVisit } from './before-the-visit';
 import { ShopContact } from './shop-contact';
 import { ShopHeading } from './shop-heading';
-import { StatusBadge, useIsUpcoming } from './status-badge';
+import { StatusBadge } from './status-badge';
+import { useIsUpcoming } from './use-is-upcoming';
 import { VisitSummary } from './visit-summary';
 import { VisitTime } from './visit-time';
 

@@ -2,12 +2,8 @@ import type { Appointment } from '@aprumo/domain/api/appointments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
-import { useNow } from '../../../hooks/use-now';
 import type { Tone } from '../../../theme/accent';
-
-export function useIsUpcoming({ status, end }: Appointment): boolean {
-  return useNow() < new Date(end) && status === 'booked';
-}
+import { useIsUpcoming } from './use-is-upcoming';
 
 const tones = {
   booked: 'success',

@@ -8,14 +8,16 @@ import { useShopClock } from '../../../hooks/use-now';
 import { serverNow } from '../../../services/clock';
 import { serviceNames } from '../../visit/visit-look';
 
-/** Adds "(horário de Manaus)" where the phone keeps another time than the shop. */
+/** The name of the shop's zone, where the phone keeps another time. */
+export function otherZoneName(utcOffsetMin: number): string | undefined {
+  if (utcOffsetMin === -serverNow().getTimezoneOffset()) return undefined;
+  return brazilianClocks.find((one) => one.utcOffsetMin === utcOffsetMin)?.name;
+}
+
+/** Adds "(horário de Manaus)" where it is needed. */
 export function withZone(text: string, utcOffsetMin: number): string {
-  const clock = brazilianClocks.find(
-    (one) => one.utcOffsetMin === utcOffsetMin,
-  );
-  return clock && utcOffsetMin !== -serverNow().getTimezoneOffset()
-    ? t('booking.withZone', { text, name: clock.name })
-    : text;
+  const name = otherZoneName(utcOffsetMin);
+  return name ? t('booking.withZone', { text, name }) : text;
 }
 
 export const servicesWithBarber = (visit: AppointmentWithShop): string =>

@@ -6,30 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
-import { IconRow } from '../../../components/detail-rows';
-import { Stack } from '../../../components/layout';
-import { Text } from '../../../components/text';
 import { useLeaveWaitingList } from '../../../hooks/use-waiting-list';
+import { ShopHeading } from './shop-heading';
+import { WhenRow } from './when-row';
 
 export function WaitingCard({ entry }: { entry: WaitingEntry }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <Badge label={t('appointments.waiting')} tone="warning" icon="bell" />
-      <Stack gap="xs">
-        <Text variant="card" numberOfLines={2}>
-          {entry.shopName}
-        </Text>
-        <IconRow icon="calendar">
-          {capitalize(formatLongDay(entry.date))}
-        </IconRow>
-        <IconRow icon="scissors">
-          {t('appointments.withBarber', {
-            services: entry.serviceNames.join(' + '),
-            barber: entry.barberName ?? t('booking.barber.any').toLowerCase(),
-          })}
-        </IconRow>
-      </Stack>
+      <ShopHeading
+        shop={{
+          id: entry.shopId,
+          name: entry.shopName,
+          cover: entry.shopCover,
+        }}
+        subtitle={t('appointments.withBarber', {
+          services: entry.serviceNames.join(' + '),
+          barber: entry.barberName ?? t('booking.barber.any').toLowerCase(),
+        })}
+      >
+        <Badge label={t('appointments.waiting')} tone="warning" icon="bell" />
+      </ShopHeading>
+      <WhenRow>{capitalize(formatLongDay(entry.date))}</WhenRow>
       <Button
         variant="outline"
         tone="neutral"

@@ -1,6 +1,7 @@
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { ShopProfile } from '@aprumo/domain/api/shops';
-import { useState, type ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
 import { useCreate } from '../../../hooks/use-create';
@@ -22,6 +23,8 @@ export interface BookingOptions extends Preset {
   serviceIds?: string[];
   source?: 'app' | 'link';
   onBooked: (visit: AppointmentWithShop) => void;
+  /** Asks before the page is left with text that was never sent. */
+  LeaveGuard?: ComponentType<{ dirty: boolean }>;
 }
 
 interface BookingFormProps extends BookingOptions {
@@ -40,8 +43,9 @@ function firstServiceIds({
 }
 
 export function BookingForm(props: BookingFormProps): ReactElement {
-  const { shop, earlier, source, onBooked, date, time } = props;
+  const { shop, earlier, source, onBooked, date, time, LeaveGuard } = props;
   const { t } = useTranslation();
+  const queries = useQueryClient();
   const [wantedIds, setWantedIds] = useState(() => firstServiceIds(props));
   const services = wantedIds.flatMap((id) =>
     shop.services.filter((service) => service.id === id),
@@ -51,6 +55,10 @@ export function BookingForm(props: BookingFormProps): ReactElement {
   const details = useVisitDetails(earlier?.guestName);
   const book = useCreate('POST /appointments', {
     onSuccess: useOnSaved(onBooked),
+    // Whoever gives up on a lost reply must still find the visit, if it was saved.
+    onError: ({ refused }) =>
+      refused ||
+      void queries.invalidateQueries({ queryKey: ['GET /appointments'] }),
   });
   const choice = useBookingChoice({
     shop,
@@ -81,6 +89,11 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       inputFor={inputFor}
       opening={
         <>
+          {LeaveGuard && (
+            <LeaveGuard
+              dirty={details.dirty && !book.isPending && !book.isSuccess}
+            />
+          )}
           <Card padding="md">
             <ShopHeading
               shop={shop}

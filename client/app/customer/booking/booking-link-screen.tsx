@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nav } from '../../navigation/nav';
 import type { ScreenProps } from '../../navigation/routes';
-import { Booking } from './booking';
+import { AppBooking } from './app-booking';
 import { AppOnly, LinkedShop } from './linked-shop';
 
 export function BookingLinkScreen({
@@ -19,18 +19,12 @@ export function BookingLinkScreen({
     >
       {(shop) =>
         shop.tier === 'premium' ? (
-          <Booking
-            shopId={shop.id}
-            source="link"
-            onBooked={({ id }) =>
-              nav.replace('Confirmation', { appointmentId: id })
-            }
-          />
+          <AppBooking shopId={shop.id} source="link" />
         ) : (
           <AppOnly
             shop={shop}
             wayOut={{
-              label: t('link.appOnly.seeShop'),
+              label: t('appointments.openShop'),
               onPress: () => nav.replace('ShopProfile', { shopId: shop.id }),
             }}
           />

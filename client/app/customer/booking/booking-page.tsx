@@ -58,10 +58,19 @@ export function BookingPage<Input>({
     if (taken) scrollTo('when');
   }, [taken, scrollTo]);
 
+  /** A sign-in that turns out to have lapsed is asked for again, in place. */
+  function send(input: Input): void {
+    signInFirst(() =>
+      write.mutate(input, {
+        onError: ({ status }) => status === 401 && send(input),
+      }),
+    );
+  }
+
   function confirm(): void {
-    if (!choice.slot) return scrollTo(hasServices ? 'when' : 'what');
+    if (!choice.slot) return scrollTo('when');
     const input = inputFor(choice.slot);
-    if (input) signInFirst(() => write.mutate(input));
+    if (input) send(input);
     else scrollTo('details');
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { nav } from '../../navigation/nav';
 import type { ScreenProps } from '../../navigation/routes';
-import { Booking } from './booking';
+import { AppBooking } from './app-booking';
 import { Reschedule } from './reschedule';
 
 export function BookingScreen({
@@ -19,10 +19,9 @@ export function BookingScreen({
       onMoved={nav.back}
     />
   ) : (
-    <Booking
+    <AppBooking
       key={key}
       {...{ shopId, repeatId, serviceIds, barberId, date, time }}
-      onBooked={({ id }) => nav.replace('Confirmation', { appointmentId: id })}
     />
   );
 }

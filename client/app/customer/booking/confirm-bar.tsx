@@ -93,7 +93,10 @@ export function ConfirmBar({
           </Text>
         </Stack>
         <Button
-          label={t('common.confirm')}
+          label={t(
+            total && !slot ? 'booking.confirm.seeTimes' : 'common.confirm',
+          )}
+          disabled={!total}
           variant={slot ? 'solid' : 'soft'}
           busy={busy}
           onPress={onConfirm}

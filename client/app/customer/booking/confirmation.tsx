@@ -11,7 +11,8 @@ import { useMyVisit } from '../../../hooks/use-my-visits';
 import { BeforeTheVisit } from '../appointments/before-the-visit';
 import { HeroCard } from '../appointments/hero-card';
 import { ShopHeading } from '../appointments/shop-heading';
-import { StatusBadge, useIsUpcoming } from '../appointments/status-badge';
+import { StatusBadge } from '../appointments/status-badge';
+import { useIsUpcoming } from '../appointments/use-is-upcoming';
 import { VisitSummary } from '../appointments/visit-summary';
 import { VisitTime } from '../appointments/visit-time';
 

@@ -62,16 +62,28 @@ interface ChoiceOptions {
   write: Pick<UseMutationResult, 'isIdle' | 'error' | 'reset'>;
 }
 
+/**
+ * Whether a write of this wish may have been saved unseen. Fresh times would
+ * then show the customer's own visit as a time that someone else took.
+ */
+function useMayBeSaved(
+  { isIdle, error }: ChoiceOptions['write'],
+  wish: string,
+): boolean {
+  const [unanswered, setUnanswered] = useState<string>();
+  const latest = error ? (error.refused ? undefined : wish) : unanswered;
+  if (latest !== unanswered) setUnanswered(latest);
+  return latest === wish || !(isIdle || error);
+}
+
 function useAvailability(
-  { shop, serviceIds, moving, write }: ChoiceOptions,
+  { shop, serviceIds, moving }: ChoiceOptions,
   barberId: string | undefined,
+  frozen: boolean,
 ): UseQueryResult<Availability> {
   const api = useApi();
-  // While a write may have been saved, fresh times would show the customer's
-  // own visit as a time that someone else took.
-  const settled = write.isIdle || write.error?.refused === true;
   const options = {
-    enabled: settled && serviceIds.length > 0,
+    enabled: !frozen && serviceIds.length > 0,
     keepPrevious: serviceIds.length > 0,
     refetchInterval: REFRESH_EVERY_MS,
   };
@@ -110,7 +122,8 @@ export function useBookingChoice(options: ChoiceOptions): BookingChoice {
     time: preset.time,
     wish,
   });
-  const availability = useAvailability(options, barber?.id);
+  const mayBeSaved = useMayBeSaved(write, wish);
+  const availability = useAvailability(options, barber?.id, mayBeSaved);
   const day = dayToShow(availability.data?.days ?? [], picked.date);
   const time = day?.date === picked.date ? picked.time : undefined;
 

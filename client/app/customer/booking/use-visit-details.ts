@@ -1,5 +1,6 @@
 import { cleanLine } from '@aprumo/domain/typed/text';
 import { useState } from 'react';
+import { useDraft } from '../../../hooks/use-draft';
 
 interface Typed {
   forGuest: boolean;
@@ -10,6 +11,7 @@ interface Typed {
 /** Whom a visit is for, and the note to the barber. */
 export interface VisitDetails extends Typed {
   change: (typed: Partial<Typed>) => void;
+  dirty: boolean;
   /** Confirm was pressed with the other person's name left blank. */
   nameMissing: boolean;
   /** The fields to send, or null while the name is missing. */
@@ -17,17 +19,18 @@ export interface VisitDetails extends Typed {
 }
 
 export function useVisitDetails(lastGuest?: string | null): VisitDetails {
-  const [typed, setTyped] = useState<Typed>({
+  const { draft, change, dirty } = useDraft<Typed>({
     forGuest: Boolean(lastGuest),
     guestName: lastGuest ?? '',
     note: '',
   });
   const [refused, setRefused] = useState(false);
-  const { forGuest, guestName, note } = typed;
+  const { forGuest, guestName, note } = draft;
   const blank = forGuest && cleanLine(guestName) === '';
   return {
-    ...typed,
-    change: (changes) => setTyped({ ...typed, ...changes }),
+    ...draft,
+    change,
+    dirty,
     nameMissing: refused && blank,
     submit() {
       setRefused(blank);

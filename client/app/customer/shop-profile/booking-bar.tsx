@@ -1,4 +1,5 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
+import { takesBookings } from '@aprumo/domain/booking-choice';
 import { formatMoney } from '@aprumo/domain/format/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +9,10 @@ import { Row, Stack } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { nav } from '../../navigation/nav';
 
-export const takesBookings = ({ services, barbers }: ShopProfile): boolean =>
-  services.length > 0 && barbers.length > 0;
-
 export function BookingBar({ shop }: { shop: ShopProfile }): ReactElement {
   const { t } = useTranslation();
   if (!takesBookings(shop)) {
-    return <Banner tone="neutral" message={t('shopProfile.notBookable')} />;
+    return <Banner tone="neutral" message={t('booking.none.message')} />;
   }
   const prices = shop.services.map(({ priceCents }) => priceCents);
   return (

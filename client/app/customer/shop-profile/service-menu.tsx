@@ -1,4 +1,5 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
+import { takesBookings } from '@aprumo/domain/booking-choice';
 import { formatDuration, formatMoney } from '@aprumo/domain/format/numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { Photo } from '../../../components/photo';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
 import { nav } from '../../navigation/nav';
-import { takesBookings } from './booking-bar';
 
 /** A long menu would bury the team and the hours. */
 const SHOWN_AT_FIRST = 8;
@@ -50,7 +50,7 @@ export function ServiceMenu({ shop }: { shop: ShopProfile }): ReactElement {
           <Button
             variant="plain"
             small
-            label={t('shopProfile.services.all', { total })}
+            label={t('booking.services.seeAll', { count: total })}
             onPress={() => setShown(total)}
           />
         )}
