@@ -1,10 +1,10 @@
 import type { Appointment } from '@aprumo/domain/api/appointments';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { PagedList } from '../../components/paged-list';
 import { QueryView } from '../../components/query-view';
 import type { PagedQuery } from '../../hooks/use-api-query';
+import { useVisitSheet } from '../visit/use-visit-sheet';
 import { VisitRow } from '../visit/visit-row';
-import { VisitSheet } from '../visit/visit-sheet';
 
 interface VisitListProps {
   query: PagedQuery<Appointment>;
@@ -14,7 +14,7 @@ interface VisitListProps {
 
 /** Visits of any day and barber, each of which opens its sheet. */
 export function VisitList({ query, ...parts }: VisitListProps): ReactElement {
-  const [open, setOpen] = useState<Appointment | null>(null);
+  const { openVisit, visitSheet } = useVisitSheet();
   return (
     <>
       <QueryView query={query} fill>
@@ -27,7 +27,7 @@ export function VisitList({ query, ...parts }: VisitListProps): ReactElement {
                 visit={visit}
                 showDate
                 showBarber
-                onPress={() => setOpen(visit)}
+                onPress={() => openVisit(visit)}
               />
             )}
             {...parts}
@@ -35,13 +35,7 @@ export function VisitList({ query, ...parts }: VisitListProps): ReactElement {
           />
         )}
       </QueryView>
-      {open && (
-        <VisitSheet
-          visitId={open.id}
-          visit={open}
-          onClose={() => setOpen(null)}
-        />
-      )}
+      {visitSheet}
     </>
   );
 }

@@ -13,8 +13,8 @@ import { useHome } from '../../../hooks/use-team';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { nav } from '../../navigation/nav';
 import { NoticeBell } from '../../notices/notice-bell';
+import { useVisitSheet } from '../../visit/use-visit-sheet';
 import { VisitRow } from '../../visit/visit-row';
-import { VisitSheet } from '../../visit/visit-sheet';
 import { InviteSheet } from '../team/invite-sheet';
 import { Activity } from './activity';
 import { Attention } from './attention';
@@ -63,42 +63,36 @@ export function OwnerHomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { shop } = useWorkplace();
   const name = firstName(useMe().data?.name ?? '');
-  const day = useHome();
-  const [open, setOpen] = useState<Appointment | null>(null);
+  const homeQuery = useHome();
+  const { openVisit, visitSheet } = useVisitSheet();
   const [inviting, setInviting] = useState(false);
-  const invite = (): void => setInviting(true);
+  const openInvite = (): void => setInviting(true);
   return (
     <TabScreen
       title={name ? t('home.greeting', { name }) : t('home.greetingPlain')}
       subtitle={shop.name}
       actions={<NoticeBell />}
-      onRefresh={day.refetch}
+      onRefresh={homeQuery.refetch}
     >
-      <QueryView query={day}>
+      <QueryView query={homeQuery}>
         {(home) => {
           // Before its first visit, a new shop's figures are all zeros.
-          const inBusiness = !home.setup.some(
+          const hasVisits = !home.setup.some(
             ({ step, done }) => step === 'visit' && !done,
           );
           return (
             <>
-              {inBusiness && <DayFigures home={home} />}
+              {hasVisits && <DayFigures home={home} />}
               <Attention counts={home.attention} />
-              {inBusiness && <NextVisits home={home} onOpen={setOpen} />}
-              <SetupSteps steps={home.setup} onInvite={invite} />
-              <QuickActions onInvite={invite} />
-              <Activity events={home.activity} onOpen={setOpen} />
+              {hasVisits && <NextVisits home={home} onOpen={openVisit} />}
+              <SetupSteps steps={home.setup} onInvite={openInvite} />
+              <QuickActions onInvite={openInvite} />
+              <Activity events={home.activity} onOpen={openVisit} />
             </>
           );
         }}
       </QueryView>
-      {open && (
-        <VisitSheet
-          visitId={open.id}
-          visit={open}
-          onClose={() => setOpen(null)}
-        />
-      )}
+      {visitSheet}
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
     </TabScreen>
   );

@@ -10,26 +10,40 @@ import { useLive } from '../../../hooks/use-live';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { nav } from '../../navigation/nav';
 import { MoveSheet } from '../../visit/move-sheet';
-import { VisitSheet } from '../../visit/visit-sheet';
+import { useVisitSheet } from '../../visit/use-visit-sheet';
 import { FlaggedCard } from './flagged-card';
 import { ReassignAllButton } from './reassign-all-button';
 
 export function FlaggedVisitsScreen(): ReactElement {
   const { t } = useTranslation();
   const params = { shopId: useWorkplace().shopId };
-  const flagged = usePagedQuery('GET /shops/:shopId/flagged-visits', { params }, useLive());
-  const [open, setOpen] = useState<Appointment | null>(null);
+  const flagged = usePagedQuery(
+    'GET /shops/:shopId/flagged-visits',
+    { params },
+    useLive(),
+  );
+  const { openVisit, visitSheet } = useVisitSheet();
   const [moving, setMoving] = useState<Appointment | null>(null);
-  const someFit = flagged.hasNextPage || flagged.data?.some(({ freeBarbers }) => freeBarbers.length > 0);
+  const canReassign =
+    flagged.hasNextPage ||
+    flagged.data?.some(({ freeBarbers }) => freeBarbers.length > 0);
   return (
-    <Screen title={t('home.flagged.title')} scroll={false} footer={someFit && <ReassignAllButton />}>
+    <Screen
+      title={t('home.flagged.title')}
+      scroll={false}
+      footer={canReassign && <ReassignAllButton />}
+    >
       <QueryView query={flagged} fill>
         {(visits) => (
           <PagedList
             items={visits}
             {...flagged.paging}
             renderItem={(visit) => (
-              <FlaggedCard visit={visit} onOpen={() => setOpen(visit)} onMove={() => setMoving(visit)} />
+              <FlaggedCard
+                visit={visit}
+                onOpen={() => openVisit(visit)}
+                onMove={() => setMoving(visit)}
+              />
             )}
             empty={
               <Empty
@@ -37,13 +51,16 @@ export function FlaggedVisitsScreen(): ReactElement {
                 tone="success"
                 title={t('home.flagged.empty')}
                 message={t('home.flagged.emptyHint')}
-                action={{ label: t('home.seeAgenda'), onPress: () => nav.go('Agenda') }}
+                action={{
+                  label: t('home.seeAgenda'),
+                  onPress: () => nav.go('Agenda'),
+                }}
               />
             }
           />
         )}
       </QueryView>
-      {open && <VisitSheet visitId={open.id} visit={open} onClose={() => setOpen(null)} />}
+      {visitSheet}
       {moving && <MoveSheet visit={moving} onClose={() => setMoving(null)} />}
     </Screen>
   );
