@@ -32,6 +32,8 @@ export const accountCalls = {
       notices: records,
       memberships: records,
       timeOff: records,
+      payouts: records,
+      deductions: records,
       shops: records,
     }),
   },

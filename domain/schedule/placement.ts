@@ -2,12 +2,12 @@ import { dayOf, type WallMinute } from '../days';
 import { limits } from '../limits';
 import type { Span } from './hours';
 import { candidates, type Wish } from './slots';
+import { createWaiver, type Waiver } from './waiver';
 import {
   absence,
   doesAll,
   isTaken,
   obstacle,
-  type Absence,
   type Schedule,
   type Workday,
 } from './workday';
@@ -21,13 +21,12 @@ export type PlacementRefusal =
   | 'slot_taken'
   | 'outside_hours';
 
-export interface Seat {
+export interface Assignment {
   barberId: string;
-  /** The absence that staff chose to book over, so that it raises no flag. */
-  waivedAbsence: Absence | null;
+  waiver: Waiver | null;
 }
 
-export type Placement = Seat | { refusal: PlacementRefusal };
+export type Placement = Assignment | { refusal: PlacementRefusal };
 
 export interface PlacementRequest extends Wish {
   start: WallMinute;
@@ -73,7 +72,7 @@ export function placeForCustomer(
     return { refusal: 'slot_unavailable' };
 
   const [barberId] = freeBarberIds(schedule, request);
-  if (barberId) return { barberId, waivedAbsence: null };
+  if (barberId) return { barberId, waiver: null };
 
   const able = ableBarbers(schedule, request);
   if (able.length === 0) return { refusal: 'barber_unavailable' };
@@ -81,7 +80,7 @@ export function placeForCustomer(
   return { refusal: atWork ? 'slot_taken' : 'slot_unavailable' };
 }
 
-/** Staff name the barber, may leave the grid and, once confirmed, the hours. */
+/** Staff may book off the 15-minute grid and, with `outsideHours`, during an absence. */
 export function placeForStaff(
   schedule: Schedule,
   request: PlacementRequest & { barberId: string; outsideHours?: boolean },
@@ -93,8 +92,8 @@ export function placeForStaff(
   const [workday] = ableBarbers(schedule, request);
   if (!workday) return { refusal: 'barber_unavailable' };
   if (isTaken(workday, spanOf(request))) return { refusal: 'slot_taken' };
-  const waivedAbsence = absence(workday, spanOf(request));
-  return waivedAbsence && !request.outsideHours
+  const waiver = createWaiver(workday, spanOf(request));
+  return waiver && !request.outsideHours
     ? { refusal: 'outside_hours' }
-    : { barberId: request.barberId, waivedAbsence };
+    : { barberId: request.barberId, waiver };
 }

@@ -43,7 +43,7 @@ CREATE TABLE "appointments" (
 	"anonymised" boolean DEFAULT false NOT NULL,
 	"client_id" uuid GENERATED ALWAYS AS (case when anonymised then md5('')::uuid else coalesce(customer_id, md5(coalesce(lower(translate(walk_in_name, $$áàâãäéèêëíìîïóòôõöúùûüçñÁÀÂÃÄÉÈÊËÍÌÎÏÓÒÔÕÖÚÙÛÜÇÑ'’$$, $$aaaaaeeeeiiiiooooouuuucnaaaaaeeeeiiiiooooouuuucn$$)), '') || coalesce(walk_in_phone, ''))::uuid) end) STORED,
 	"flag" text,
-	"waived_absence" text,
+	"waiver" jsonb,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "appointments_paid" CHECK (payout_id is null or commission_bp is not null),
 	CONSTRAINT "appointments_span" CHECK ("end" > start),

@@ -1,3 +1,4 @@
+import type { Waiver } from '@aprumo/domain/schedule/waiver';
 import { absences } from '@aprumo/domain/schedule/workday';
 import {
   cancellers,
@@ -82,8 +83,7 @@ export const appointments = pgTable(
     ),
     /** Why a booked visit needs the owner's attention. */
     flag: text({ enum: absences }),
-    /** The absence that staff chose to book over. */
-    waivedAbsence: text({ enum: absences }),
+    waiver: jsonb().$type<Waiver>(),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -12,19 +12,19 @@ import { at, TODAY } from '../support/time';
 
 const server = await serverForFile();
 
-const flagOf = async ({ owner }, visit) =>
+const getFlag = async ({ owner }, visit) =>
   (await owner.must.get(`/appointments/${visit.id}`)).flag;
 
 const today = { from: TODAY, to: TODAY };
-const block = (shop, times) =>
+const addTimeOff = (shop, times) =>
   blockTime(shop.owner.must, shop, shop.barberId, times);
 const setHours = ({ owner, path }, ...hours) =>
   owner.must.patch(path, { hours: everyDay(...hours) });
-const changes = {
+const scheduleChanges = {
   nothing: async () => {},
   'a lunch block': (shop) =>
-    block(shop, { startTime: '12:00', endTime: '13:00' }),
-  'a day off': (shop) => block(shop),
+    addTimeOff(shop, { startTime: '12:00', endTime: '13:00' }),
+  'a day off': (shop) => addTimeOff(shop),
   'a closure': ({ owner, path }) => owner.must.post(`${path}/closures`, today),
   'an earlier opening': (shop) => setHours(shop, '08:00', '18:00'),
   'closing that weekday': (shop) =>
@@ -42,31 +42,33 @@ describe('a visit that staff confirmed outside working time', () => {
     ['18:00', 'closing that weekday', 'an earlier opening', null],
   ])(
     'at %s after %s, then %s, has the flag %s',
-    async (time, first, later, flag) => {
+    async (time, changeBefore, changeAfter, expectedFlag) => {
       const shop = await openShop(server);
-      await changes[first](shop);
+      await scheduleChanges[changeBefore](shop);
       const visit = await walkIn(shop.owner.must, shop, time, {
         outsideHours: true,
       });
-      expect((await changes[later](shop)).affectedVisits).toBe(flag ? 1 : 0);
-      expect(await flagOf(shop, visit)).toBe(flag);
+      expect((await scheduleChanges[changeAfter](shop)).affectedVisits).toBe(
+        expectedFlag ? 1 : 0,
+      );
+      expect(await getFlag(shop, visit)).toBe(expectedFlag);
     },
   );
 
-  test('is not flagged when one of its causes goes', async () => {
+  test('is not flagged when one of two waived absences is removed', async () => {
     const shop = await openShop(server);
-    await changes['a closure'](shop);
+    await scheduleChanges['a closure'](shop);
     const visit = await walkIn(shop.owner.must, shop, '19:00', {
       outsideHours: true,
     });
     await shop.owner.must.delete(
       `${shop.path}/closures?${new URLSearchParams(today)}`,
     );
-    expect(await flagOf(shop, visit)).toBeNull();
+    expect(await getFlag(shop, visit)).toBeNull();
   });
 });
 
-test('a visit reverted while under way is flagged if its barber has gone since', async () => {
+test('reverting a visit in progress flags it if its barber is now inactive', async () => {
   const shop = await openShop(server);
   const owner = shop.owner.must;
   const visit = await walkIn(owner, shop, '10:00');
@@ -76,12 +78,12 @@ test('a visit reverted while under way is flagged if its barber has gone since',
   expect((await setStatus(owner, visit, 'booked')).flag).toBe('inactive');
 });
 
-test('a visit that a corrected zone puts ahead again is flagged like any other', async () => {
+test("a time zone change flags an inactive barber's visit that it moves into the future", async () => {
   const shop = await openShop(server);
   const owner = shop.owner.must;
   const visit = await walkIn(owner, shop, '10:00');
   server.clock.hold(at('10:45'));
   await changeBarber(owner, shop, shop.barberId, { active: false });
   await owner.patch(shop.path, { timezone: 'America/Rio_Branco' });
-  expect(await flagOf(shop, visit)).toBe('inactive');
+  expect(await getFlag(shop, visit)).toBe('inactive');
 });

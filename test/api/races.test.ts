@@ -129,7 +129,7 @@ test('the database itself refuses an overlap', async () => {
   ).rejects.toMatchObject({ constraint: 'appointments_no_overlap' });
 });
 
-test("two shops moving one customer's visits to the same time at once move one", async () => {
+test("concurrent moves by two shops cannot overlap one customer's visits", async () => {
   const shops = [await openShop(server), await openShop(server)];
   const customer = await signUp(server);
   const visits = [
@@ -137,9 +137,9 @@ test("two shops moving one customer's visits to the same time at once move one",
     await book(customer.must, shops[1], '10:00'),
   ];
   for (const time of ['11:00', '12:00', '13:00', '14:00', '15:00']) {
-    const answers = await Promise.all(
+    const responses = await Promise.all(
       shops.map(({ owner }, index) => move(owner, visits[index], time)),
     );
-    expect(tally(answers)).toEqual({ 200: 1, '422 customer_overlap': 1 });
+    expect(tally(responses)).toEqual({ 200: 1, '422 customer_overlap': 1 });
   }
 });

@@ -184,7 +184,7 @@ describe('moving', () => {
   });
 });
 
-test('a revert cannot leave its customer in two chairs at once', async () => {
+test("a revert is refused if it would overlap another of the customer's visits", async () => {
   const services = [{ name: 'Platinado', priceCents: 15000, durationMin: 120 }];
   const shop = await openShop(server, { services });
   const customer = await signUp(server);

@@ -158,36 +158,22 @@ test('only a full day can be waited for, and ten at most', async () => {
   expect(await entries(customer)).toHaveLength(10);
 });
 
-test('a service that is shortened until it fits opens a time', async () => {
+test('shortening a service so that it fits notifies the waiting customer', async () => {
   const shop = await openShop(server, { hours: everyDay('09:00', '09:45') });
-  const customer = await signUp(server);
-  await walkIn(shop.owner.must, shop, '09:00');
-  await customer.must.post('/waiting-list', {
-    shopId: shop.id,
-    date: TODAY,
-    serviceIds: [shop.serviceId],
-  });
+  await walkIn(shop.owner.must, shop, '09:00', { day });
+  const customer = await waitingCustomer(shop);
   await shop.owner.must.patch(`${shop.path}/services/${shop.serviceId}`, {
     durationMin: 15,
   });
-  expect((await customer.must.get('/notices')).items).toMatchObject([
-    { kind: 'time_opened', time: '09:30' },
-  ]);
+  expect(await offered(customer)).toEqual(['09:30']);
 });
 
-test('cancelling a visit that runs past midnight opens a time on the next day', async () => {
+test('cancelling a visit that runs past midnight notifies a customer waiting for the next day', async () => {
   const shop = await openShop(server, { hours: everyDay('00:00', '00:30') });
-  const customer = await signUp(server);
-  const late = await walkIn(shop.owner.must, shop, '23:45', {
+  const overnightVisit = await walkIn(shop.owner.must, shop, '23:45', {
     outsideHours: true,
   });
-  await customer.must.post('/waiting-list', {
-    shopId: shop.id,
-    date: TOMORROW,
-    serviceIds: [shop.serviceId],
-  });
-  await setStatus(shop.owner.must, late, 'cancelled');
-  expect((await customer.must.get('/notices')).items).toMatchObject([
-    { kind: 'time_opened', date: TOMORROW, time: '00:00' },
-  ]);
+  const customer = await waitingCustomer(shop);
+  await setStatus(shop.owner.must, overnightVisit, 'cancelled');
+  expect(await offered(customer)).toEqual(['00:00']);
 });

@@ -4,24 +4,26 @@ import type { UserContext } from '../../context';
 import { found } from '../../database/rows';
 import { appointments } from '../../models/appointments';
 import { barbers, timeOff } from '../../models/barbers';
+import { deductions } from '../../models/deductions';
 import { notices } from '../../models/notices';
+import { payouts } from '../../models/payouts';
 import { sessions } from '../../models/sessions';
 import { shops } from '../../models/shops';
 import { users } from '../../models/users';
 import { waitingEntries } from '../../models/waiting-list';
 import { timeOffView } from '../team/time-off';
 
-// The barber's rate and the owner's flags are the shop's, not the customer's.
-const { commissionBp, flag, waivedAbsence, ...visitColumns } =
+// These columns are the shop's internal data, so a customer's export omits them.
+const { commissionBp, payoutId, flag, waiver, ...visitColumns } =
   getTableColumns(appointments);
 
-/** The copy of their data that the LGPD gives a person the right to. */
+/** Returns the copy of their data that the LGPD entitles a user to. */
 export async function exportAccount({
   db,
   user: { id },
   now,
 }: UserContext): Promise<Reply<'GET /me/export'>> {
-  const absences = await db
+  const timeOffRows = await db
     .select(getTableColumns(timeOff))
     .from(timeOff)
     .innerJoin(barbers, eq(barbers.id, timeOff.barberId))
@@ -54,7 +56,17 @@ export async function exportAccount({
       .from(barbers)
       .innerJoin(shops, eq(shops.id, barbers.shopId))
       .where(eq(barbers.userId, id)),
-    timeOff: absences.map(timeOffView),
+    timeOff: timeOffRows.map(timeOffView),
+    payouts: await db
+      .select(getTableColumns(payouts))
+      .from(payouts)
+      .innerJoin(barbers, eq(barbers.id, payouts.barberId))
+      .where(eq(barbers.userId, id)),
+    deductions: await db
+      .select(getTableColumns(deductions))
+      .from(deductions)
+      .innerJoin(barbers, eq(barbers.id, deductions.barberId))
+      .where(eq(barbers.userId, id)),
     shops: await db.select().from(shops).where(eq(shops.ownerId, id)),
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { Read } from '@aprumo/domain/api/types';
-import type { Seat } from '@aprumo/domain/schedule/placement';
+import type { Assignment } from '@aprumo/domain/schedule/placement';
 import { totals, type Role } from '@aprumo/domain/visit';
 import { dayAt } from '@aprumo/domain/zone';
 import type { StaffContext, UserContext } from '../../context';
@@ -26,7 +26,7 @@ interface Order {
   outsideHours?: boolean;
 }
 
-type Plan = Seat &
+type Plan = Assignment &
   VisitTime &
   Pick<Visit, 'shopId' | 'services' | 'priceCents'>;
 type Person = Pick<

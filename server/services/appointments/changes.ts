@@ -9,7 +9,7 @@ import {
 import type { Shop } from '../../models/shops';
 import { planReminders } from '../notices/reminders';
 import { announceChange } from '../notices/visit-notices';
-import { settleWaitingList } from '../waiting-list/openings';
+import { updateWaitingList } from '../waiting-list/openings';
 import { loadVisitRow, type VisitRow } from './queries';
 
 export interface VisitChange {
@@ -43,7 +43,7 @@ export async function visitChanged(
   });
   await announceChange(ctx, row, change);
   await planReminders(ctx, row.visit, change.before);
-  await settleWaitingList(ctx, row.visit, change.before);
+  await updateWaitingList(ctx, row.visit, change.before);
   return row;
 }
 

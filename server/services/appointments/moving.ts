@@ -3,14 +3,13 @@ import type { Availability } from '@aprumo/domain/api/slots';
 import type { Read } from '@aprumo/domain/api/types';
 import { dayAt } from '@aprumo/domain/zone';
 import type { UserContext } from '../../context';
-import { lockUser } from '../auth/users';
 import { loadSchedule } from '../schedule/load';
 import { place } from '../schedule/placing';
 import { moveAvailability } from '../schedule/slots';
 import { moveWish } from '../schedule/wishes';
 import { changeVisit } from './changes';
 import { checkCustomerCanHold } from './customer-rules';
-import { actAs, openVisit, openVisitToChange } from './opening';
+import { actAs, lockVisit, openVisit } from './opening';
 import { visitWithShopView } from './views';
 
 /** Gives a visit another time, barber or both. It keeps its id and its prices. */
@@ -19,8 +18,7 @@ export async function moveVisit(
   id: string,
   move: Read<'POST /appointments/:appointmentId/reschedule', 'body'>,
 ): Promise<AppointmentWithShop> {
-  await lockUser(ctx);
-  const open = await openVisitToChange(ctx, id);
+  const open = await lockVisit(ctx, id);
   const { visit, shop } = open;
   const role = actAs(open, 'move');
   const { barberId = visit.barberId } = move;

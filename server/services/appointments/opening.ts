@@ -4,6 +4,7 @@ import { permit, type VisitAction } from '@aprumo/domain/visit-actions';
 import type { UserContext } from '../../context';
 import type { Shop } from '../../models/shops';
 import { Refusal } from '../../refusal';
+import { lockCustomer } from '../auth/users';
 import { loadShop, lockShop, staffOf } from '../shops/access';
 import { loadVisitRow, type VisitRow } from './queries';
 import { rolesOn, visitWithShopView, type Viewer } from './views';
@@ -35,12 +36,13 @@ export async function openVisit(
   return admit(ctx, row, await loadShop(ctx, row.visit.shopId));
 }
 
-/** Locks the visit's shop, then reads the visit again as it is under the lock. */
-export async function openVisitToChange(
+/** Locks the visit's customer and shop, then reloads the visit under those locks. */
+export async function lockVisit(
   ctx: UserContext,
   id: string,
 ): Promise<OpenVisit> {
   const { visit } = await loadVisitRow(ctx, id);
+  if (visit.customerId) await lockCustomer(ctx, visit.customerId);
   const shop = await lockShop(ctx, visit.shopId);
   return admit(ctx, await loadVisitRow(ctx, id), shop);
 }

@@ -10,12 +10,14 @@ import {
 import type { UserContext } from '../../context';
 import { Refusal } from '../../refusal';
 import { deductIfPaid } from '../commissions/reverts';
+import { computeFlag } from '../schedule/changes';
 import { loadSchedule } from '../schedule/load';
 import { wallSpan } from '../schedule/placing';
 import { chooseServices } from '../schedule/wishes';
 import { loadBarber } from '../team/barbers';
 import { cancelVisit, changeVisit } from './changes';
-import { actAs, openVisitToChange, type OpenVisit } from './opening';
+import { checkCustomerCanHold } from './customer-rules';
+import { actAs, lockVisit, type OpenVisit } from './opening';
 import type { VisitRow } from './queries';
 import { visitWithShopView } from './views';
 
@@ -79,7 +81,7 @@ const complete: StatusMove = async (ctx, open, request) => {
   );
 };
 
-const revert: StatusMove = async (ctx, open) => {
+const revertCompletion: StatusMove = async (ctx, open) => {
   const { visit, shop } = open;
   const role = actAs(open, 'revert');
   const schedule = await loadSchedule(ctx, {
@@ -87,11 +89,12 @@ const revert: StatusMove = async (ctx, open) => {
     from: visit.day,
     to: visit.day,
   });
-  const clash = workdays(schedule, visit.day).some(
+  const hasOverlap = workdays(schedule, visit.day).some(
     (workday) =>
       workday.barber.id === visit.barberId && isTaken(workday, wallSpan(visit)),
   );
-  if (clash) throw new Refusal('revert_overlaps');
+  if (hasOverlap) throw new Refusal('revert_overlaps');
+  await checkCustomerCanHold(ctx, visit);
 
   await deductIfPaid(ctx, shop, visit);
   const services = visit.bookedServices ?? visit.services;
@@ -100,6 +103,7 @@ const revert: StatusMove = async (ctx, open) => {
     { kind: 'reverted', shop, role, before: visit },
     {
       status: 'booked',
+      flag: visit.end > ctx.now ? computeFlag(schedule, visit) : null,
       completedAt: null,
       commissionBp: null,
       payoutId: null,
@@ -113,7 +117,7 @@ const revert: StatusMove = async (ctx, open) => {
 
 const moves: Record<VisitStatus, StatusMove> = {
   completed: complete,
-  booked: revert,
+  booked: revertCompletion,
   cancelled: (ctx, open) =>
     cancelVisit(ctx, open.shop, open.visit, actAs(open, 'cancel')),
   no_show: (ctx, open) =>
@@ -134,7 +138,7 @@ export async function changeStatus(
   id: string,
   request: StatusRequest,
 ): Promise<AppointmentWithShop> {
-  const open = await openVisitToChange(ctx, id);
+  const open = await lockVisit(ctx, id);
   const row = await moves[request.status](ctx, open, request);
   return visitWithShopView(row, open.shop, open.viewer);
 }

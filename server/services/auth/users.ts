@@ -28,3 +28,11 @@ export async function lockUser(ctx: UserContext): Promise<User> {
   if (!user) throw new Refusal('signed_out');
   return user;
 }
+
+/** Serialises writes to one customer's visits across shops. Call it before `lockShop`. */
+export async function lockCustomer(
+  ctx: Context,
+  customerId: string,
+): Promise<void> {
+  await lockedUser(ctx.db).execute({ id: customerId });
+}

@@ -1,5 +1,5 @@
+import { findUnwaivedAbsence } from '@aprumo/domain/schedule/waiver';
 import {
-  absence,
   workdays,
   type Absence,
   type Schedule,
@@ -14,11 +14,11 @@ import { loadSchedule } from './load';
 import { wallSpan } from './placing';
 import { bookableRange } from './slots';
 
-function flagFor(schedule: Schedule, visit: Visit): Absence | null {
+export function computeFlag(schedule: Schedule, visit: Visit): Absence | null {
   const barbers = schedule.barbers.filter(({ id }) => id === visit.barberId);
   const [workday] = workdays({ ...schedule, barbers }, visit.day);
-  const reason = workday ? absence(workday, wallSpan(visit)) : null;
-  return reason === visit.waivedAbsence ? null : reason;
+  if (!workday) return null;
+  return findUnwaivedAbsence(workday, wallSpan(visit), visit.waiver);
 }
 
 /**
@@ -39,7 +39,7 @@ export async function scheduleChanged(
 
   let flagged = 0;
   for (const visit of upcoming) {
-    const flag = flagFor(schedule, visit);
+    const flag = computeFlag(schedule, visit);
     if (flag === visit.flag) continue;
     if (!visit.flag) flagged++;
     await ctx.db

@@ -10,7 +10,7 @@ import {
   placeForCustomer,
   placeForStaff,
   type Placement,
-  type Seat,
+  type Assignment,
 } from '@aprumo/domain/schedule/placement';
 import type { Wish } from '@aprumo/domain/schedule/slots';
 import type { Role } from '@aprumo/domain/visit';
@@ -62,7 +62,7 @@ export function place(
     start,
     outsideHours,
   }: { role: Role; start: Date; outsideHours?: boolean },
-): Seat & VisitTime {
+): Assignment & VisitTime {
   const window = bookingWindow(ctx, schedule.timezone, role);
   const request = {
     ...wish,

@@ -72,6 +72,8 @@ export async function updateShop(
       .returning(),
   );
   await keepWallHours(ctx, shop.timezone);
-  const affectedVisits = changes.hours ? await scheduleChanged(ctx, shop) : 0;
+  // A new time zone can move a past visit into the future, where it may need a flag.
+  const affectsSchedule = changes.hours || shop.timezone !== ctx.shop.timezone;
+  const affectedVisits = affectsSchedule ? await scheduleChanged(ctx, shop) : 0;
   return { ...(await profileOf(ctx, shop)), affectedVisits };
 }

@@ -7,6 +7,8 @@ import { found } from '../../database/rows';
 import { services, type ServiceRow } from '../../models/services';
 import { Refusal } from '../../refusal';
 import { photoOf } from '../photos/urls';
+import { bookableRange } from '../schedule/slots';
+import { offerOpenings } from '../waiting-list/openings';
 
 export function serviceView({
   id,
@@ -71,5 +73,7 @@ export async function updateService(
     .set({ archived, ...changes })
     .where(own)
     .returning();
+  // A shortened or restored service may now fit on a day that was full.
+  await offerOpenings(ctx, { shopId: ctx.shop.id, ...bookableRange(ctx) });
   return serviceView(found(updated));
 }

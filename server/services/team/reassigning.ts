@@ -75,7 +75,7 @@ export async function reassignAll(
     await changeVisit(
       ctx,
       { kind: 'reassigned', shop: ctx.shop, role: 'owner', before: visit },
-      { barberId, waivedAbsence: null },
+      { barberId, waiver: null },
     );
   }
   const placed = new Set(plan.map(({ visit }) => visit.id));

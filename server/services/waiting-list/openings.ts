@@ -1,4 +1,4 @@
-import { timeOf, type Day } from '@aprumo/domain/days';
+import { addDays, timeOf, type Day } from '@aprumo/domain/days';
 import { freeSlots } from '@aprumo/domain/schedule/slots';
 import { totals } from '@aprumo/domain/visit';
 import { and, between, eq, sql } from 'drizzle-orm';
@@ -88,14 +88,17 @@ export async function offerOpenings(
   }
 }
 
-/** Getting a visit on a day ends the wait for it; leaving a time may end someone else's. */
-export async function settleWaitingList(
+/** Removes the customer's entry for the visit's day, and offers the time that `before` occupied. */
+export async function updateWaitingList(
   ctx: Context,
   { shopId, day, customerId }: Visit,
   before: Visit | null,
 ): Promise<void> {
   if (customerId && day !== before?.day)
     await endEntry(ctx.db).execute({ shopId, day, userId: customerId });
-  if (before?.status === 'booked' && before.end > ctx.now)
-    await offerOpenings(ctx, { shopId, from: before.day, to: before.day });
+  if (before?.status === 'booked' && before.end > ctx.now) {
+    // A visit booked by staff can run past midnight.
+    const to = addDays(before.day, 1);
+    await offerOpenings(ctx, { shopId, from: before.day, to });
+  }
 }
