@@ -17,6 +17,8 @@ export const commission = z.object({
   visits: z.int(),
   /** Completed before any rate was set, so they earn nothing. */
   unratedVisits: z.int(),
+  /** The total price of those visits. */
+  unratedCents: z.int(),
   revenueCents: z.int(),
   earnedCents: z.int(),
   /** The commission that payouts have settled, in money or against deductions. */
@@ -67,7 +69,7 @@ const pixKey = z.object({
 export type PixKey = z.infer<typeof pixKey>;
 
 /** The first day with unpaid commission, when it lies before the period. */
-const unpaidSince = z.string().nullable();
+export const unpaidSince = z.string().nullable();
 
 const statement = commission.extend({
   unpaidSince,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { paymentMethods } from '../visit';
 import { appointment } from './appointments';
 import type { Calls } from './call';
+import { unpaidSince } from './commissions';
 import { expense } from './expenses';
 import * as f from './fields';
 
@@ -25,6 +26,9 @@ export const finance = cashFlow.extend({
   /** Earned in the period, paid or not. */
   commissionCents: z.int(),
   owedCents: z.int(),
+  unpaidSince,
+  /** Hired barbers' visits with no rate, whose commission the result omits. */
+  unratedVisits: z.int(),
   /** The expenses that are not payouts or advances. */
   costsCents: z.int(),
   /** Revenue − commission − costs. */

@@ -66,16 +66,20 @@ export interface Batch {
   visits: number;
   ratedVisits: number;
   revenueCents: number;
+  unratedCents: number;
   share: Share;
 }
 
-type Account = Pick<
+type CommissionTotals = Pick<
   Commission,
   Extract<keyof Commission, 'visits' | `${string}${'Cents' | 'Visits'}`>
 >;
 
-/** Where a barber stands in a period, given all their open deductions. */
-export function accountOf(batches: Batch[], openCents: number): Account {
+/** A barber's totals for a period. `openCents` is the sum of their open deductions. */
+export function computeCommissionTotals(
+  batches: Batch[],
+  openCents: number,
+): CommissionTotals {
   const unpaid = batches.filter(({ payoutId }) => !payoutId);
   const earnedCents = roundShare(sumOf(batches, 'share'));
   const unpaidCents = roundShare(sumOf(unpaid, 'share'));
@@ -87,6 +91,7 @@ export function accountOf(batches: Batch[], openCents: number): Account {
   return {
     visits: sumOf(batches, 'visits'),
     unratedVisits: sumOf(batches, 'visits') - sumOf(batches, 'ratedVisits'),
+    unratedCents: sumOf(batches, 'unratedCents'),
     unpaidVisits: sumOf(unpaid, 'ratedVisits'),
     revenueCents: sumOf(batches, 'revenueCents'),
     earnedCents,

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { parsePixKey } from '../typed/pix-key';
 import { roundShare, toBp } from './commission';
 import { dueDates, monthlyAfter } from './expenses';
-import { pixCodeFor } from './pix';
+import { buildPixCode } from './pix';
 
 test('half a cent rounds up, and anything less down', () => {
   expect([4999, 5000, 14_999, 15_000].map(roundShare)).toEqual([0, 1, 1, 2]);
@@ -51,18 +51,28 @@ const payee = {
 };
 
 test('a Pix code follows the BR Code layout', () => {
-  expect(pixCodeFor(payee, 4500)).toBe(
+  expect(buildPixCode(payee, 4500)).toBe(
     '00020126360014br.gov.bcb.pix0114+5511987654321520400005303986540545.005802BR5917Barbearia do Joao6009Sao Paulo62070503***63045A4E',
   );
-  expect(pixCodeFor(payee, 0)).toBeNull();
-  expect(pixCodeFor({ ...payee, name: '💈' }, 4500)).toContain('Barbeiro');
+});
+
+test('an amount of zero has no Pix code', () => {
+  expect(buildPixCode(payee, 0)).toBeNull();
+});
+
+test.each([
+  ['💈', '5908Barbeiro60'],
+  ['Zé "Navalha" & Cia 💈', '5914Ze Navalha Cia60'],
+  ['Maximiliano Albuquerque Figueiredo', '5925Maximiliano Albuquerque F60'],
+])('the payee name %j is encoded as %s', (name, expectedField) => {
+  expect(buildPixCode({ ...payee, name }, 4500)).toContain(expectedField);
 });
 
 test('a Pix code holds any amount exactly', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 100_000_000 }), (cents) => {
       const amount = String(cents).padStart(3, '0').replace(/..$/, '.$&');
-      expect(pixCodeFor(payee, cents)).toContain(`${amount}5802BR`);
+      expect(buildPixCode(payee, cents)).toContain(`${amount}5802BR`);
     }),
     { seed: 5, numRuns: 2000 },
   );

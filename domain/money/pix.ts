@@ -9,15 +9,18 @@ interface Payee {
   city?: string;
 }
 
-/** A "Pix copia e cola" code for an exact amount. Zero has none. */
-export function pixCodeFor(
+const removeSymbols = (name: string): string =>
+  name.replace(/[^\p{L}\d]+/gu, ' ').trim();
+
+/** A static BR Code ("Pix copia e cola") for `cents`, or null when `cents` is 0. */
+export function buildPixCode(
   { key, name, city = 'Brasil' }: Payee,
   cents: number,
 ): string | null {
   return generatePixPayload({
     key,
-    // The code must hold a name in ASCII, though banks show the key's holder.
-    merchantName: fold(name) ? name : 'Barbeiro',
+    // The field is required, though banks display the key's holder instead.
+    merchantName: fold(name) ? removeSymbols(name) : 'Barbeiro',
     merchantCity: city,
     amount: cents / 100,
   });

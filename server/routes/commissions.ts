@@ -5,11 +5,11 @@ import { statementLines } from '../services/commissions/lines';
 import { saveOwnPixKey } from '../services/commissions/pix-key';
 import { rateUnratedVisits } from '../services/commissions/rating';
 import { statementOf } from '../services/commissions/statement';
-import { commissionsOf, unpaidSince } from '../services/commissions/totals';
+import { listCommissions, unpaidSince } from '../services/commissions/totals';
 
 export const commissionRoutes: Routes<typeof commissionCalls> = {
   'GET /shops/:shopId/commissions': async (ctx, { query }) => ({
-    items: await commissionsOf(ctx, query),
+    items: await listCommissions(ctx, query),
     unpaidSince: await unpaidSince(ctx, query),
   }),
   'GET /shops/:shopId/commissions/:barberId': (ctx, { params, query }) =>

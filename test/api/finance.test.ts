@@ -2,7 +2,13 @@ import { describe, expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import { everyDay, setPlan, walkIn } from '../support/builders';
 import { outcome } from '../support/client';
-import { MARCH, cellCents, march, openBooks } from '../support/money';
+import {
+  MARCH,
+  cellCents,
+  getMarchPeriod,
+  march,
+  openBooks,
+} from '../support/money';
 import { at } from '../support/time';
 
 const server = await serverForFile();
@@ -112,6 +118,22 @@ describe('finance', () => {
         balanceCents: 5000,
       },
     });
+  });
+
+  test('reports unpaid commission from before the period', async () => {
+    const books = await openBooks(server);
+    await books.serve();
+    expect(await books.finance(getMarchPeriod(8, 14))).toMatchObject({
+      owedCents: 0,
+      unpaidSince: march(1),
+    });
+  });
+
+  test("counts hired barbers' unrated visits, but not the owner's", async () => {
+    const books = await openBooks(server, { rate: null });
+    await books.serve();
+    await books.serve(5000, { barberId: books.shop.barberId });
+    expect((await books.finance()).unratedVisits).toBe(1);
   });
 
   test("a late visit and its payout belong to the shop's day, not to UTC's", async () => {

@@ -5,6 +5,10 @@ import { TODAY, at } from './time';
 
 export const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 export const march = (dayOfMonth) => addDays(TODAY, dayOfMonth - 1);
+export const getMarchPeriod = (firstDay, lastDay) => ({
+  from: march(firstDay),
+  to: march(lastDay),
+});
 
 /** `-1234,56` as a spreadsheet holds it, in cents. */
 export const cellCents = (cell) => Number(cell.replace(',', ''));

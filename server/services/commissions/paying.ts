@@ -17,7 +17,7 @@ import { reachBarber } from '../team/barbers';
 import { openDeductions } from './deductions';
 import { workColumns } from './lines';
 import { isLatest, reachPayout } from './payouts';
-import { commissionsOf } from './totals';
+import { listCommissions } from './totals';
 
 /** The barber's completed visits in the payout's period. */
 function inPeriodOf(ctx: StaffContext, payout: Payout): SQL | undefined {
@@ -108,7 +108,7 @@ export async function payBarber(
 ): Promise<Payout> {
   const { barberId } = request;
   const { owedCents: amountCents, unpaidCents } = found(
-    await commissionsOf(ctx, request, barberId),
+    await listCommissions(ctx, request, barberId),
   );
   if (amountCents !== request.expectedCents) {
     throw new Refusal('amount_changed', { amountCents });

@@ -1,12 +1,12 @@
 import type { Statement } from '@aprumo/domain/api/commissions';
-import { describePixKey, pixCodeFor } from '@aprumo/domain/money/pix';
+import { describePixKey, buildPixCode } from '@aprumo/domain/money/pix';
 import type { DayRange } from '@aprumo/domain/periods';
 import type { StaffContext } from '../../context';
 import { found } from '../../database/rows';
 import { findCity } from '../cities/cities';
 import { reachBarber } from '../team/barbers';
 import { openDeductions } from './deductions';
-import { commissionsOf, unpaidSince } from './totals';
+import { listCommissions, unpaidSince } from './totals';
 
 /** The owner and the barber read this same answer. */
 export async function statementOf(
@@ -16,7 +16,7 @@ export async function statementOf(
 ): Promise<Statement> {
   const { pixKey, displayName } = await reachBarber(ctx, barberId);
   const [rows, deductions, since] = await Promise.all([
-    commissionsOf(ctx, period, barberId),
+    listCommissions(ctx, period, barberId),
     openDeductions(ctx, barberId),
     unpaidSince(ctx, period, barberId),
   ]);
@@ -29,7 +29,7 @@ export async function statementOf(
     pixKey: pixKey ? describePixKey(pixKey) : null,
     pixCode:
       pixKey &&
-      pixCodeFor(
+      buildPixCode(
         { key: pixKey, name: displayName, city },
         commission.owedCents,
       ),

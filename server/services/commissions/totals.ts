@@ -1,7 +1,7 @@
 import type { Commission } from '@aprumo/domain/api/commissions';
 import type { Day } from '@aprumo/domain/days';
 import {
-  accountOf,
+  computeCommissionTotals,
   toPercent,
   type Share,
 } from '@aprumo/domain/money/commission';
@@ -21,8 +21,8 @@ export const totalShare = (
 ): SQL<Share> =>
   total(sql`${visits.priceCents}::bigint * ${visits.commissionBp}`);
 
-/** The active team, and whoever has left with visits in the period or deductions open. */
-export async function commissionsOf(
+/** Active barbers, and inactive ones with visits in `period` or open deductions. */
+export async function listCommissions(
   ctx: StaffContext,
   period: DayRange,
   barberId?: string,
@@ -35,6 +35,9 @@ export async function commissionsOf(
       visits: count(),
       ratedVisits: count(appointments.commissionBp),
       revenueCents: total(appointments.priceCents),
+      unratedCents: total(
+        sql`case when ${appointments.commissionBp} is null then ${appointments.priceCents} end`,
+      ),
       share: totalShare(appointments),
     })
     .from(appointments)
@@ -66,7 +69,7 @@ export async function commissionsOf(
       active: barber.active,
       isOwner: barber.userId !== null && barber.userId === shop.ownerId,
       commissionPct: toPercent(barber.commissionBp),
-      ...accountOf(
+      ...computeCommissionTotals(
         batches.filter((batch) => batch.barberId === barber.id),
         openCents,
       ),

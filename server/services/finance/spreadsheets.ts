@@ -10,7 +10,7 @@ import { sql } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { transact } from '../../database/transaction';
 import { completedLines } from '../commissions/lines';
-import { commissionsOf } from '../commissions/totals';
+import { listCommissions } from '../commissions/totals';
 import { selectExpenses } from '../expenses/queries';
 import { spentIn } from './conditions';
 
@@ -78,7 +78,7 @@ const commissions: Table = async function* (ctx, period) {
     ['A descontar depois (R$)', 'carriedCents'],
   ] as const;
   yield [['Barbeiro', 'Atendimentos', ...amounts.map(([title]) => title)]];
-  yield (await commissionsOf(ctx, period)).map((barber) => [
+  yield (await listCommissions(ctx, period)).map((barber) => [
     barber.barberName,
     String(barber.visits),
     ...amounts.map(([, field]) => reais(barber[field])),
@@ -119,7 +119,7 @@ const commissionVisits: Table = async function* (ctx, period) {
     ]);
   }
   const blanks = [null, null, null];
-  for (const { barberId, barberName, earnedCents } of await commissionsOf(
+  for (const { barberId, barberName, earnedCents } of await listCommissions(
     ctx,
     period,
   )) {

@@ -6,7 +6,7 @@ import { count } from 'drizzle-orm';
 import { shopToday, type StaffContext } from '../../context';
 import { appointments } from '../../models/appointments';
 import { expenses } from '../../models/expenses';
-import { commissionsOf } from '../commissions/totals';
+import { listCommissions, unpaidSince } from '../commissions/totals';
 import { completedIn, spentIn, total } from './conditions';
 import { ledgerTotals } from './ledger';
 
@@ -29,13 +29,20 @@ function paidBy(
   );
 }
 
-export async function financeOf(
+export async function getFinanceSummary(
   ctx: StaffContext,
   period: DayRange,
 ): Promise<Finance> {
-  const before = comparisonPeriod(period, shopToday(ctx));
-  const [commissions, taken, spent, previous, open] = await Promise.all([
-    commissionsOf(ctx, period),
+  const previousPeriod = comparisonPeriod(period, shopToday(ctx));
+  const [
+    commissions,
+    revenueRows,
+    expenseRows,
+    previous,
+    open,
+    earliestUnpaidDay,
+  ] = await Promise.all([
+    listCommissions(ctx, period),
     ctx.db
       .select({
         method: appointments.paymentMethod,
@@ -54,28 +61,39 @@ export async function financeOf(
       .from(expenses)
       .where(spentIn(ctx, period))
       .groupBy(expenses.paymentMethod, expenses.kind),
-    ledgerTotals(ctx, { ...before, show: 'all' }),
+    ledgerTotals(ctx, { ...previousPeriod, show: 'all' }),
     ledgerTotals(ctx, { ...period, show: 'open' }),
+    unpaidSince(ctx, period),
   ]);
 
-  const flow = cashFlow(period, sumOf(taken, 'cents'), sumOf(spent, 'cents'));
+  const flow = cashFlow(
+    period,
+    sumOf(revenueRows, 'cents'),
+    sumOf(expenseRows, 'cents'),
+  );
   const commissionCents = sumOf(commissions, 'earnedCents');
   const costsCents = sumOf(
-    spent.filter(({ kind }) => kind === 'manual'),
+    expenseRows.filter(({ kind }) => kind === 'manual'),
     'cents',
   );
   return {
     ...flow,
-    previous: cashFlow(before, previous.inCents, previous.outCents),
-    visits: sumOf(taken, 'visits'),
+    previous: cashFlow(previousPeriod, previous.inCents, previous.outCents),
+    visits: sumOf(revenueRows, 'visits'),
     commissionCents,
     owedCents: sumOf(commissions, 'owedCents'),
+    unpaidSince: earliestUnpaidDay,
+    // An owner who is also a barber usually takes no commission.
+    unratedVisits: sumOf(
+      commissions.filter(({ isOwner }) => !isOwner),
+      'unratedVisits',
+    ),
     costsCents,
     resultCents: flow.revenueCents - commissionCents - costsCents,
     byMethod: [...paymentMethods, null].map((method) => ({
       method: method ?? 'none',
-      inCents: paidBy(method, taken),
-      outCents: paidBy(method, spent),
+      inCents: paidBy(method, revenueRows),
+      outCents: paidBy(method, expenseRows),
     })),
     open: { visits: open.entries, priceCents: open.inCents },
   };
