@@ -1,10 +1,10 @@
 import * as Location from 'expo-location';
 import type { Located, LocationService } from '../services/location';
 
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
 const RECENT_FIX = { maxAge: 60_000, requiredAccuracy: 100 };
 
-async function position(): Promise<Located> {
+async function getPosition(): Promise<Located> {
   try {
     const { coords } =
       (await Location.getLastKnownPositionAsync(RECENT_FIX)) ??
@@ -25,18 +25,18 @@ export const location: LocationService = {
   },
 
   async locate() {
-    // Android leaves the app for an instant even to grant what is granted
-    // already, and Discover locates again on each return.
-    const known = await Location.getForegroundPermissionsAsync();
-    const { granted, canAskAgain } = known.granted
-      ? known
+    // On Android every permission request backgrounds the app, even when already
+    // granted, and Discover calls `locate` on each return to the foreground.
+    const permission = await Location.getForegroundPermissionsAsync();
+    const { granted, canAskAgain } = permission.granted
+      ? permission
       : await Location.requestForegroundPermissionsAsync();
     if (!granted) return { failure: canAskAgain ? 'denied' : 'blocked' };
 
     // The library has no timeout, and indoors a fix may never come.
     return new Promise((resolve) => {
-      const timer = setTimeout(() => resolve({ failure: 'slow' }), PATIENCE_MS);
-      void position().then((located) => {
+      const timer = setTimeout(() => resolve({ failure: 'slow' }), TIMEOUT_MS);
+      void getPosition().then((located) => {
         clearTimeout(timer);
         resolve(located);
       });

@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { CrashBoundary } from '../components/crash-boundary';
 import { OverlayHost } from '../components/layer';
-import { RaisedWindowContext } from '../components/overlays/window';
+import { StackedContainerContext } from '../components/overlays/overlay-container';
 import { PhotoOriginContext } from '../components/photo';
 import { startI18n } from '../locales/i18n';
 import * as areas from '../locales/pt-br';
@@ -21,7 +21,7 @@ import { Navigator } from './navigation/navigator';
 
 startI18n(areas);
 
-const raisedWindow = Platform.OS === 'ios' ? FullWindowOverlay : null;
+const stackedContainer = Platform.OS === 'ios' ? FullWindowOverlay : null;
 
 export interface AppProps {
   /** The server's origin. */
@@ -49,7 +49,7 @@ export function App({
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="dark" />
-        <RaisedWindowContext value={raisedWindow}>
+        <StackedContainerContext value={stackedContainer}>
           <ServicesContext value={services}>
             <CrashBoundary onCrash={hideSplash}>
               <BackendProvider
@@ -65,7 +65,7 @@ export function App({
             </CrashBoundary>
           </ServicesContext>
           <OverlayHost />
-        </RaisedWindowContext>
+        </StackedContainerContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

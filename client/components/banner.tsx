@@ -4,8 +4,8 @@ import { usePalette, type Tone } from '../theme/accent';
 import { radii, space } from '../theme/tokens';
 import { Button, type Action } from './button';
 import { Icon, type IconName } from './icon';
-import { useKeptInSight } from './keep-in-sight';
 import { Row, Stack } from './layout';
+import { useScrollIntoView } from './scroll-into-view';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
@@ -17,7 +17,7 @@ interface BannerProps {
   action?: Action;
 }
 
-const usualIcon: Partial<Record<Tone, IconName>> = {
+const defaultIcons: Partial<Record<Tone, IconName>> = {
   success: 'check-circle',
   warning: 'alert-triangle',
   danger: 'alert-circle',
@@ -31,19 +31,19 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { tint, border } = usePalette(tone);
-  const wrong = tone === 'danger';
-  const view = useKeptInSight({ wrong });
-  useAnnouncement(wrong ? message : null);
+  const isError = tone === 'danger';
+  const viewRef = useScrollIntoView({ hasError: isError });
+  useAnnouncement(isError ? message : null);
   return (
     <Row
-      ref={view}
-      role={wrong ? 'alert' : undefined}
-      aria-live={wrong ? undefined : 'polite'}
+      ref={viewRef}
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
       align="flex-start"
       padding="md"
       style={[styles.banner, { backgroundColor: tint, borderColor: border }]}
     >
-      <Icon name={icon ?? usualIcon[tone] ?? 'info'} color={tone} />
+      <Icon name={icon ?? defaultIcons[tone] ?? 'info'} color={tone} />
       <Stack gap="xxs" grow>
         {title ? (
           <Text variant="label" color={tone}>

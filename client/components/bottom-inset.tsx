@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCovered } from './overlays/store';
+import { useHasOpenLayer } from './overlays/store';
 import { useBottomInset } from './use-keyboard';
 
-/** The foot of a screen: room for the home bar, or for the screen's own keyboard. */
+/** A screen's bottom spacer. It ignores a keyboard that belongs to an open layer. */
 export function BottomInset(): ReactElement {
-  const height = useBottomInset(!useCovered());
+  const height = useBottomInset({ avoidKeyboard: !useHasOpenLayer() });
   return <View testID="bottom-inset" style={{ height }} />;
 }

@@ -2,10 +2,11 @@ import type { FieldProblem } from '@aprumo/domain/typed/parsed';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { wordProblem } from '../locales/wording';
-import { useKeptInSight } from './keep-in-sight';
 import { Stack } from './layout';
+import { useScrollIntoView } from './scroll-into-view';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+import { useKeyboardOpen } from './use-keyboard';
 
 export interface FieldProps {
   label: string;
@@ -38,10 +39,13 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
-  const view = useKeptInSight({ focused, wrong: Boolean(error) });
+  const viewRef = useScrollIntoView({
+    hasKeyboard: useKeyboardOpen() && focused,
+    hasError: Boolean(error),
+  });
   return (
     <Stack
-      ref={view}
+      ref={viewRef}
       gap="sm"
       grow={grow}
       onFocus={() => setFocused(true)}
@@ -69,7 +73,7 @@ export function FieldError({
   useAnnouncement(text);
   if (!text) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+    <Text role="alert" variant="caption" color="danger">
       {text}
     </Text>
   );

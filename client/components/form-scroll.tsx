@@ -1,6 +1,9 @@
 import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { Keyboard, ScrollView, type ScrollViewProps } from 'react-native';
-import { createKeeper, KeepInSightContext } from './keep-in-sight';
+import {
+  createScrollController,
+  ScrollControllerContext,
+} from './scroll-into-view';
 
 function setRef<Value>(ref: Ref<Value> | undefined, value: Value | null): void {
   if (typeof ref === 'function') ref(value);
@@ -8,47 +11,48 @@ function setRef<Value>(ref: Ref<Value> | undefined, value: Value | null): void {
 }
 
 /**
- * A scroller for whatever may hold fields. The one being typed in stays in
- * sight, a first tap reaches its button, and dragging puts the keyboard away.
+ * A ScrollView for content with fields. It scrolls to the focused field and to
+ * new errors, passes the first tap to its button, and dismisses the keyboard on drag.
  */
 export function FormScroll({
   ref,
   ...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
-  const [keeper] = useState(createKeeper);
-  const attach = useCallback(
-    (scroller: ScrollView | null) => {
-      keeper.attach(scroller);
-      setRef(ref, scroller);
+  const [controller] = useState(createScrollController);
+  const attachScrollView = useCallback(
+    (scrollView: ScrollView | null) => {
+      controller.setScrollView(scrollView);
+      setRef(ref, scrollView);
     },
-    [keeper, ref],
+    [controller, ref],
   );
   return (
-    <KeepInSightContext value={keeper.keep}>
+    <ScrollControllerContext value={controller}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={50}
         {...props}
-        ref={attach}
+        ref={attachScrollView}
         onLayout={(event) => {
-          keeper.resized(event.nativeEvent.layout.height);
+          controller.setViewportHeight(event.nativeEvent.layout.height);
+          controller.handleResize();
           props.onLayout?.(event);
         }}
         onContentSizeChange={(width, height) => {
-          keeper.resized();
+          controller.handleResize();
           props.onContentSizeChange?.(width, height);
         }}
         onScroll={(event) => {
-          keeper.scrolled(event.nativeEvent.contentOffset.y);
+          controller.setScrollOffset(event.nativeEvent.contentOffset.y);
           props.onScroll?.(event);
         }}
-        // In a browser `keyboardDismissMode` would act on any scrolling at all.
+        // In a browser, `keyboardDismissMode` also fires on programmatic scrolling.
         onScrollBeginDrag={(event) => {
           Keyboard.dismiss();
           props.onScrollBeginDrag?.(event);
         }}
       />
-    </KeepInSightContext>
+    </ScrollControllerContext>
   );
 }

@@ -24,7 +24,7 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-/** False while a field's window is too new for the keyboard to come to it. */
+/** False defers `autoFocus`, until the enclosing modal can open the keyboard. */
 export const CanFocusContext = createContext(true);
 
 /** The box of a field, without its label. */
@@ -41,7 +41,7 @@ export function Input({
   ...rest
 }: InputProps): ReactElement {
   const { t } = useTranslation();
-  const takesFocus = use(CanFocusContext) && Boolean(autoFocus);
+  const shouldAutoFocus = use(CanFocusContext) && Boolean(autoFocus);
   const [focused, setFocused] = useState(false);
   const { main, border } = usePalette(invalid ? 'danger' : 'accent');
   return (
@@ -60,9 +60,9 @@ export function Input({
         </Text>
       ) : null}
       <TextInput
-        // A field takes the focus only as it is mounted.
-        key={String(takesFocus)}
-        autoFocus={takesFocus}
+        // `autoFocus` applies only at mount.
+        key={String(shouldAutoFocus)}
+        autoFocus={shouldAutoFocus}
         // Gives iOS's number pads the return key that they lack.
         inputAccessoryViewButtonLabel={t('common.done')}
         aria-invalid={invalid}

@@ -1,54 +1,68 @@
 import { use, useEffect, useId, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
-import { useCovered, useOverlays } from './overlays/store';
+import {
+  OverlayContainer,
+  type OverlayProps,
+} from './overlays/overlay-container';
+import { useHasOpenLayer, useOverlays } from './overlays/store';
 import { ToastView } from './overlays/toast-view';
-import { Window, type WindowProps } from './overlays/window';
-import { InViewContext } from './screen-context';
+import { ScreenFocusContext } from './screen-context';
 
-/** iOS drops a modal that comes while the one that it replaces is still going. */
-const IOS_PAUSE_MS = 50;
+/** iOS ignores a modal that is presented while the previous one is being dismissed. */
+const IOS_PRESENT_DELAY_MS = 50;
 
-function open(id: string): () => void {
-  const list = (): void =>
-    useOverlays.setState(({ layers }) => ({ layers: [...layers, id] }));
+function addLayer(id: string): void {
+  useOverlays.setState(({ layers }) => ({ layers: [...layers, id] }));
+}
+
+function removeLayer(id: string): void {
+  useOverlays.setState(({ layers }) => ({
+    layers: layers.filter((otherId) => otherId !== id),
+  }));
+}
+
+/** Returns a function that closes the layer. */
+function openLayer(id: string): () => void {
   Keyboard.dismiss();
-  const pause =
-    Platform.OS === 'ios' ? setTimeout(list, IOS_PAUSE_MS) : undefined;
-  if (!pause) list();
+  if (Platform.OS !== 'ios') {
+    addLayer(id);
+    return () => removeLayer(id);
+  }
+  const timer = setTimeout(() => addLayer(id), IOS_PRESENT_DELAY_MS);
   return () => {
-    clearTimeout(pause);
-    useOverlays.setState(({ layers }) => ({
-      layers: layers.filter((other) => other !== id),
-    }));
+    clearTimeout(timer);
+    removeLayer(id);
   };
 }
 
 /**
- * Covers the app while it is mounted: the base of sheets and viewers. It steps
- * aside while another screen is in front, as after a tapped notification.
+ * Covers the app while it is mounted: the base of sheets and viewers. It is
+ * hidden while its screen is not focused, as after a tapped notification.
  */
-export function Layer(props: WindowProps): ReactElement | null {
+export function Layer(props: OverlayProps): ReactElement | null {
   const id = useId();
-  const inView = use(InViewContext);
+  const isScreenFocused = use(ScreenFocusContext);
   const layers = useOverlays((state) => state.layers);
-  useEffect(() => (inView ? open(id) : undefined), [id, inView]);
+  useEffect(() => {
+    if (isScreenFocused) return openLayer(id);
+  }, [id, isScreenFocused]);
   if (!layers.includes(id)) return null;
   return (
-    <Window
-      raised={layers[0] !== id}
-      topmost={layers.at(-1) === id}
+    <OverlayContainer
+      isStacked={layers[0] !== id}
+      isTopmost={layers.at(-1) === id}
       {...props}
     />
   );
 }
 
-/** Draws the dialog and the toast while no layer is open. It goes last in the root. */
+/** Renders the dialog and the toast while no layer is open. It goes last in the root. */
 export function OverlayHost(): ReactElement | null {
-  const covered = useCovered();
+  const hasOpenLayer = useHasOpenLayer();
   const question = useOverlays((state) => state.question);
-  if (covered) return null;
+  if (hasOpenLayer) return null;
   return question ? (
-    <Window label={question.title} raised topmost />
+    <OverlayContainer label={question.title} isStacked isTopmost />
   ) : (
     <ToastView />
   );

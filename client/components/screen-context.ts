@@ -10,4 +10,4 @@ export const BannerContext = createContext<ReactNode>(null);
 export const BarActionContext = createContext<ReactNode>(null);
 
 /** False while another screen is in front of this one. */
-export const InViewContext = createContext(true);
+export const ScreenFocusContext = createContext(true);

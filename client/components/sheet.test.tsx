@@ -11,44 +11,64 @@ import { startI18n } from '../locales/i18n';
 import { common } from '../locales/pt-br/common';
 import { Button } from './button';
 import { OverlayHost } from './layer';
+import { StackedContainerContext } from './overlays/overlay-container';
+import { useOverlays } from './overlays/store';
+import { ScreenFocusContext } from './screen-context';
 import { Sheet } from './sheet';
 import { toast } from './toast';
 
 startI18n({ common });
 
-function Form() {
-  const [open, setOpen] = useState(true);
+const StackedContainer = ({ children }) => children;
+
+function DirtySheet({ isScreenFocused = true, children }) {
+  const [isOpen, setOpen] = useState(true);
   return (
-    <>
-      {open && (
-        <Sheet title="Serviço" dirty onClose={() => setOpen(false)}>
-          <Button label="Copiar" onPress={() => toast.success('Copiado')} />
-          <Button label="Salvar" onPress={() => setOpen(false)} />
-        </Sheet>
-      )}
+    <StackedContainerContext value={StackedContainer}>
+      <ScreenFocusContext value={isScreenFocused}>
+        {isOpen && (
+          <Sheet title="Serviço" dirty onClose={() => setOpen(false)}>
+            <Button label="Copiar" onPress={() => toast.success('Copiado')} />
+            <Button label="Salvar" onPress={() => setOpen(false)} />
+            {children}
+          </Sheet>
+        )}
+      </ScreenFocusContext>
       <OverlayHost />
-    </>
+    </StackedContainerContext>
   );
 }
 
-// This throws if there are two, which iOS would not show.
-const theModal = () => screen.UNSAFE_getByType(Modal);
-const pressBack = () => fireEvent(theModal(), 'requestClose');
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  await renderAsync(<Form />);
+async function renderSheet(children) {
+  await renderAsync(<DirtySheet>{children}</DirtySheet>);
   await screen.findByText('Serviço');
+}
+
+/** Throws if there are two modals, which iOS cannot present. */
+const getModal = () => screen.UNSAFE_getByType(Modal);
+const pressBack = () => fireEvent(getModal(), 'requestClose');
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useOverlays.setState(useOverlays.getInitialState());
 });
 
-test('back asks before dropping typed text, and closes the question before the sheet', async () => {
+test('back on a dirty sheet opens the discard dialog in the same modal', async () => {
+  await renderSheet();
   pressBack();
-  expect(within(theModal()).getByText('Descartar alterações?')).toBeTruthy();
+  expect(within(getModal()).getByText('Descartar alterações?')).toBeTruthy();
+});
 
+test('back closes the dialog and leaves the sheet open', async () => {
+  await renderSheet();
+  pressBack();
   pressBack();
   expect(screen.queryByText('Descartar alterações?')).toBeNull();
-  expect(screen.getByText('Serviço')).toBeTruthy();
+  expect(screen.getByText('Serviço')).toBeOnTheScreen();
+});
 
+test('confirming the discard dialog closes the sheet', async () => {
+  await renderSheet();
   pressBack();
   fireEvent.press(screen.getByRole('button', { name: 'Descartar' }));
   await waitFor(() =>
@@ -56,10 +76,27 @@ test('back asks before dropping typed text, and closes the question before the s
   );
 });
 
-test('a toast shows above an open sheet, and outlives it', async () => {
+test('a toast renders above an open sheet, and outlives it', async () => {
+  await renderSheet();
   fireEvent.press(screen.getByText('Copiar'));
-  expect(await within(theModal()).findByText('Copiado')).toBeTruthy();
+  expect(within(getModal()).getByText('Copiado')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Salvar'));
-  expect(screen.getByText('Copiado')).toBeTruthy();
+  expect(screen.getByText('Copiado')).toBeOnTheScreen();
+});
+
+test('a second sheet uses the stacked container instead of a second modal', async () => {
+  await renderSheet(<Sheet title="Horário" onClose={jest.fn()} />);
+  await screen.findByText('Horário');
+  const container = within(getModal()).UNSAFE_getByType(StackedContainer);
+  expect(within(container).getByText('Horário')).toBeOnTheScreen();
+});
+
+test('a sheet is hidden while its screen is not focused', async () => {
+  await renderSheet();
+  await screen.rerenderAsync(<DirtySheet isScreenFocused={false} />);
+  expect(screen.queryByText('Serviço')).toBeNull();
+
+  await screen.rerenderAsync(<DirtySheet />);
+  expect(await screen.findByText('Serviço')).toBeOnTheScreen();
 });

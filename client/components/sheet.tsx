@@ -36,11 +36,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function slide(
-  shown: Animated.Value,
+function createSlide(
+  progress: Animated.Value,
   toValue: 0 | 1,
 ): Animated.CompositeAnimation {
-  return Animated.timing(shown, {
+  return Animated.timing(progress, {
     toValue,
     duration: toValue ? 240 : 160,
     easing: Easing.bezier(0.2, 0, 0, 1),
@@ -55,9 +55,12 @@ function Panel({
   scroll = true,
   tall = !scroll,
   children,
-  shown,
-  close,
-}: SheetProps & { shown: Animated.Value; close: () => void }): ReactElement {
+  progress,
+  onRequestClose,
+}: SheetProps & {
+  progress: Animated.Value;
+  onRequestClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
@@ -65,23 +68,25 @@ function Panel({
   // Android opens no keyboard for a field that is focused as its modal appears.
   const [canFocus, setCanFocus] = useState(Platform.OS !== 'android');
   useEffect(() => {
-    slide(shown, 1).start(() => setCanFocus(true));
-    return () => shown.stopAnimation();
-  }, [shown]);
-  const translateY = shown.interpolate({
+    createSlide(progress, 1).start(() => setCanFocus(true));
+    return () => progress.stopAnimation();
+  }, [progress]);
+  const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [height, 0],
   });
 
   return (
-    <View style={[styles.place, { paddingTop: top + space.xl }]}>
-      <Animated.View style={[styles.scrim, { opacity: shown }]} />
+    <View style={[styles.container, { paddingTop: top + space.xl }]}>
+      <Animated.View style={[styles.scrim, { opacity: progress }]} />
       <Pressable
-        testID="outside-sheet"
+        testID="sheet-backdrop"
         accessible={false}
         tabIndex={-1}
-        onPress={() => (isKeyboardOpen() ? Keyboard.dismiss() : close())}
-        style={styles.outside}
+        onPress={() =>
+          isKeyboardOpen() ? Keyboard.dismiss() : onRequestClose()
+        }
+        style={styles.backdrop}
       />
       <Animated.View
         testID="sheet"
@@ -112,13 +117,13 @@ function Panel({
             icon="x"
             variant="plain"
             label={t('common.close')}
-            onPress={close}
+            onPress={onRequestClose}
           />
         </Row>
         <CanFocusContext value={canFocus}>
           {scroll ? (
             <FormScroll
-              style={!tall && styles.snug}
+              style={!tall && styles.fitContent}
               contentContainerStyle={styles.content}
             >
               {children}
@@ -139,30 +144,30 @@ function Panel({
 export function Sheet(props: SheetProps): ReactElement {
   const { title, dirty, onClose } = props;
   const confirmDiscard = useConfirmDiscard();
-  const [shown] = useState(() => new Animated.Value(0));
+  const [progress] = useState(() => new Animated.Value(0));
 
-  async function close(): Promise<void> {
+  async function requestClose(): Promise<void> {
     if (dirty && !(await confirmDiscard())) return;
     Keyboard.dismiss();
-    slide(shown, 0).start(({ finished }) => {
+    createSlide(progress, 0).start(({ finished }) => {
       if (!finished) return;
       onClose();
-      // Comes back if its owner keeps it, to show an earlier step.
-      slide(shown, 1).start();
+      // Slides back in if `onClose` keeps it mounted to show an earlier step.
+      createSlide(progress, 1).start();
     });
   }
 
   return (
-    <Layer label={title} onRequestClose={close}>
-      <Panel {...props} shown={shown} close={close} />
+    <Layer label={title} onRequestClose={requestClose}>
+      <Panel {...props} progress={progress} onRequestClose={requestClose} />
     </Layer>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  place: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  outside: {
+  container: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  backdrop: {
     position: 'absolute',
     inset: 0,
     outlineStyle: 'solid',
@@ -175,8 +180,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tall: { flexGrow: 1 },
-  // On a phone, a child that may grow stretches its parent as far as there is room.
-  snug: { flexGrow: 0 },
+  // Under Yoga, a ScrollView's default `flexGrow: 1` stretches the sheet to full height.
+  fitContent: { flexGrow: 0 },
   header: {
     paddingLeft: space.gutter,
     paddingRight: space.sm,

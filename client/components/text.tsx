@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'], flexShrink: 0 },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  // With a line height, iOS may shrink text that fits until it cannot be read.
+  // With `lineHeight` set, iOS may shrink text to the minimum size although it fits.
   fitted: { lineHeight: undefined },
   struck: { textDecorationLine: 'line-through' },
 });

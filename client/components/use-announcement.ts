@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has a screen reader say `text` as it appears. Only browsers do so for a role. */
+/** Announces `text` to screen readers. Only browsers do so for `role="alert"`. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);

@@ -2,20 +2,20 @@ import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
-// KeyboardAvoidingView misses a keyboard that opened before it mounted, and
-// takes its parent for the whole screen. So the height is followed from the start.
+// KeyboardAvoidingView ignores a keyboard that opened before it mounted, and
+// assumes that its parent fills the screen, so the height is tracked globally.
 const useKeyboard = create(() => ({ height: 0 }));
 
-// Only iOS tells beforehand.
-const when = Platform.OS === 'ios' ? 'Will' : 'Did';
+// Android emits only the `Did` events.
+const eventPhase = Platform.OS === 'ios' ? 'Will' : 'Did';
 
-Keyboard.addListener(`keyboard${when}Show`, (event) => {
+Keyboard.addListener(`keyboard${eventPhase}Show`, (event) => {
   const { height } = event.endCoordinates;
   if (height === useKeyboard.getState().height) return;
   Keyboard.scheduleLayoutAnimation(event);
   useKeyboard.setState({ height });
 });
-Keyboard.addListener(`keyboard${when}Hide`, () =>
+Keyboard.addListener(`keyboard${eventPhase}Hide`, () =>
   useKeyboard.setState({ height: 0 }),
 );
 
@@ -24,14 +24,16 @@ export const isKeyboardOpen = (): boolean => useKeyboard.getState().height > 0;
 export const useKeyboardOpen = (): boolean => useKeyboard(isKeyboardOpen);
 
 /**
- * How much of the window's foot is covered: by the home bar, or by the keyboard
- * while `typing`. Neither system resizes a window that is drawn edge to edge.
+ * The height that the system bar covers at the bottom of the window or, with
+ * `avoidKeyboard`, that the keyboard does. An edge-to-edge window is never resized.
  */
-export function useBottomInset(typing = true): number {
+export function useBottomInset({ avoidKeyboard = true } = {}): number {
   const { bottom } = useSafeAreaInsets();
-  const keyboard = useKeyboard(({ height }) => (typing ? height : 0));
-  // Android measures its keyboard from the top of the navigation bar.
+  const keyboardHeight = useKeyboard(({ height }) =>
+    avoidKeyboard ? height : 0,
+  );
+  // Android's keyboard height excludes the navigation bar.
   return Platform.OS === 'android'
-    ? bottom + keyboard
-    : Math.max(bottom, keyboard);
+    ? bottom + keyboardHeight
+    : Math.max(bottom, keyboardHeight);
 }

@@ -4,12 +4,12 @@ import { Platform } from 'react-native';
 import { fixedBilling } from '../../dev/app/stand-ins/billing';
 import { mountApp } from './mount-app';
 
-const [thisStore, otherStore] =
+const [platformStore, otherStore] =
   Platform.OS === 'ios' ? ['apple', 'google'] : ['google', 'apple'];
 const FREE = {
   tier: 'free',
   state: 'free',
-  soldIn: [thisStore],
+  soldIn: [platformStore],
   accountToken: 'shop-token',
 };
 const PREMIUM = {
@@ -18,17 +18,17 @@ const PREMIUM = {
   state: 'renewing',
   until: '2099-03-31',
   period: 'year',
-  store: thisStore,
+  store: platformStore,
 };
 
 beforeEach(() => jest.useFakeTimers());
 
-const tap = async (name) =>
+const pressButton = async (name) =>
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
-async function openPlan(plan, store = {}) {
-  const server = { plan, receipts: [], storeDown: false };
-  function answer({ url, body }) {
+async function openPlan(plan, billingOverrides = {}) {
+  const server = { plan, receipts: [], isStoreUnreachable: false };
+  function handleRequest({ url, body }) {
     const shop = {
       id: 'shop',
       name: 'Navalha',
@@ -44,7 +44,7 @@ async function openPlan(plan, store = {}) {
     if (url.endsWith('/plan')) return [200, server.plan];
     if (!url.endsWith('/receipts'))
       return [404, { error: { code: 'not_found' } }];
-    if (server.storeDown)
+    if (server.isStoreUnreachable)
       return [503, { error: { code: 'store_unreachable' } }];
     server.receipts.push(JSON.parse(body).token);
     return [200, (server.plan = PREMIUM)];
@@ -52,13 +52,13 @@ async function openPlan(plan, store = {}) {
   const billing = {
     ...fixedBilling('active'),
     manage: jest.fn(async () => {}),
-    ...store,
+    ...billingOverrides,
   };
   jest.spyOn(billing, 'purchase');
   jest.spyOn(billing, 'finish');
   await mountApp(
     async (request) => {
-      const [status, reply] = answer(request);
+      const [status, reply] = handleRequest(request);
       return { status, text: JSON.stringify(reply), header: () => null };
     },
     { path: '/loja/plano', token: 'token', services: { billing } },
@@ -66,11 +66,11 @@ async function openPlan(plan, store = {}) {
   return { server, billing };
 }
 
-test('a paid purchase that the server could not take is kept, and sent again on return', async () => {
+test('an unverified purchase stays unfinished, and is resent when the app regains focus', async () => {
   const { server, billing } = await openPlan(FREE);
-  server.storeDown = true;
+  server.isStoreUnreachable = true;
   fireEvent.press(await screen.findByRole('radio', { name: /por ano/ }));
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText(/A loja de aplicativos não respondeu/);
   expect(billing.purchase).toHaveBeenCalledWith(
     expect.objectContaining({ id: 'premium_yearly' }),
@@ -78,7 +78,7 @@ test('a paid purchase that the server could not take is kept, and sent again on 
   );
   expect(billing.finish).not.toHaveBeenCalled();
 
-  server.storeDown = false;
+  server.isStoreUnreachable = false;
   await act(async () => focusManager.onFocus());
   await screen.findByText('Renova em 31/03/2099');
   expect(server.receipts).toEqual(['dev:active:shop-token']);
@@ -89,7 +89,7 @@ test('a shop that got Premium on another phone is not charged again', async () =
   const { server, billing } = await openPlan(FREE);
   await screen.findByText('Plano Grátis');
   server.plan = PREMIUM;
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText('Plano Premium');
   expect(billing.purchase).not.toHaveBeenCalled();
 });
@@ -98,7 +98,7 @@ test('a pending payment is explained, and cannot be made twice', async () => {
   const { server } = await openPlan(FREE, {
     purchase: async () => ({ state: 'pending' }),
   });
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText('Pagamento pendente');
   expect(
     screen.getByRole('button', { name: 'Assinar Premium' }),
@@ -109,9 +109,9 @@ test('a pending payment is explained, and cannot be made twice', async () => {
 test('what the store account already owns is restored', async () => {
   const { server } = await openPlan(FREE, {
     purchase: async () => ({ state: 'already_owned' }),
-    restore: async () => [{ store: thisStore, token: 'earlier' }],
+    restore: async () => [{ store: platformStore, token: 'earlier' }],
   });
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText('Plano Premium');
   expect(server.receipts).toEqual(['earlier']);
 });
@@ -129,17 +129,20 @@ test.each([
     { getPlans: () => Promise.reject(new Error()) },
     /buscar os preços/,
   ],
-])('nothing is sold when %s', async (_, plan, store, words) => {
-  await openPlan({ ...FREE, ...plan }, store);
-  await screen.findByText(words);
-  expect(
-    screen.getByRole('button', { name: 'Assinar Premium' }),
-  ).toBeDisabled();
-});
+])(
+  'nothing is sold when %s',
+  async (_, plan, billingOverrides, expectedText) => {
+    await openPlan({ ...FREE, ...plan }, billingOverrides);
+    await screen.findByText(expectedText);
+    expect(
+      screen.getByRole('button', { name: 'Assinar Premium' }),
+    ).toBeDisabled();
+  },
+);
 
 test("cancelling opens the store's own page", async () => {
   const { billing } = await openPlan(PREMIUM);
-  await tap('Cancelar assinatura');
+  await pressButton('Cancelar assinatura');
   await waitFor(() => expect(billing.manage).toHaveBeenCalled());
 });
 

@@ -14,50 +14,51 @@ beforeEach(() => {
   server = new MemoryServer();
 });
 
-const tap = async (text) => fireEvent.press(await screen.findByText(text));
-const type = async (label, text) =>
+const pressText = async (text) =>
+  fireEvent.press(await screen.findByText(text));
+const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
-const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const advanceTimers = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-const openAs = (user, path) =>
+const mountAppAs = (user, path) =>
   mountApp(server.transport, { path, token: user && server.signIn(user) });
 
-async function confirmTen(user) {
+async function confirmTenOClockSlot(user) {
   const { id, services } = server.shop;
-  await openAs(user, `/agendar/${id}?serviceIds=${services[0].id}`);
-  await tap('10:00');
-  await tap('Confirmar');
+  await mountAppAs(user, `/agendar/${id}?serviceIds=${services[0].id}`);
+  await pressText('10:00');
+  await pressText('Confirmar');
 }
 
 async function signIn() {
-  await type('Celular ou e-mail', '(92) 99100-2030');
-  await tap('Enviar código');
+  await typeText('Celular ou e-mail', '(92) 99100-2030');
+  await pressText('Enviar código');
   await screen.findByLabelText('Código');
-  await type('Código', server.codes.get(PHONE));
+  await typeText('Código', server.codes.get(PHONE));
 }
 
 test('a guest finds a shop, signs in at Confirm, cancels and leaves', async () => {
-  await openAs(null, '/descobrir');
+  await mountAppAs(null, '/descobrir');
   fireEvent.changeText(await screen.findByLabelText(/Buscar/), 'sao jorge');
-  await tap('Navalha São Jorge');
-  await tap('Corte');
-  await tap('10:00');
-  await tap('Confirmar');
+  await pressText('Navalha São Jorge');
+  await pressText('Corte');
+  await pressText('10:00');
+  await pressText('Confirmar');
   await signIn();
-  await type('Seu nome', 'Ana Lima');
-  await tap('Continuar');
-  await tap('Adicionar às minhas visitas');
+  await typeText('Seu nome', 'Ana Lima');
+  await pressText('Continuar');
+  await pressText('Adicionar às minhas visitas');
   expect(server.visits).toMatchObject([
     { customerName: 'Ana Lima', time: '10:00' },
   ]);
 
-  await tap('Cancelar');
-  await tap('Cancelar agendamento');
+  await pressText('Cancelar');
+  await pressText('Cancelar agendamento');
   await screen.findByText('Nenhum agendamento ainda');
 
-  await tap('Conta');
-  await tap('Excluir meus dados');
-  await type('Digite EXCLUIR para confirmar', 'EXCLUIR');
+  await pressText('Conta');
+  await pressText('Excluir meus dados');
+  await typeText('Digite EXCLUIR para confirmar', 'EXCLUIR');
   fireEvent.press(screen.getByRole('button', { name: 'Excluir meus dados' }));
   await screen.findByText('Sou cliente');
   expect(server.visits).toMatchObject([
@@ -67,27 +68,30 @@ test('a guest finds a shop, signs in at Confirm, cancels and leaves', async () =
 
 test('409: the time was just taken, and the times shown are fresh', async () => {
   server.failNext('POST /appointments', 409);
-  await confirmTen(newUser(PHONE, 'Ana Lima'));
+  await confirmTenOClockSlot(newUser(PHONE, 'Ana Lima'));
   await screen.findByText(/Este horário acabou de ser reservado/);
   await waitFor(() => expect(screen.queryByText('10:15')).toBeNull());
 
-  await tap('10:30');
-  await tap('Confirmar');
+  await pressText('10:30');
+  await pressText('Confirmar');
   await screen.findByText('Adicionar às minhas visitas');
   expect(server.visits.map(({ time }) => time)).toEqual(['10:00', '10:30']);
 });
 
-test('401: signed out with nothing left on the phone, yet the choice is kept', async () => {
+test('401: the token, the cached data and the reminders are cleared', async () => {
   server.failNext('POST /appointments', 401);
   recordings.pushCalls.length = 0;
-  await confirmTen(newUser(PHONE, 'Ana Lima'));
+  await confirmTenOClockSlot(newUser(PHONE, 'Ana Lima'));
   await screen.findByText(/Sua sessão terminou/);
-  await pass(0);
+  await advanceTimers(0);
   expect(useSession.getState().token).toBeNull();
   expect((await AsyncStorage.getAllKeys()).join()).not.toMatch(/saved|inbox/);
   expect(recordings.pushCalls).toContainEqual({ call: 'clear' });
+});
 
-  await tap('Confirmar');
+test('401: signing in again completes the booking', async () => {
+  server.failNext('POST /appointments', 401);
+  await confirmTenOClockSlot(newUser(PHONE, 'Ana Lima'));
   await signIn();
   await screen.findByText('Adicionar às minhas visitas');
   expect(server.visits).toMatchObject([{ time: '10:00' }]);
@@ -95,9 +99,9 @@ test('401: signed out with nothing left on the phone, yet the choice is kept', a
 
 test('403: the lock shows, and the other screens learn of the plan', async () => {
   server.failNext('GET /shops/:shopId/link', 403);
-  await openAs(newUser(PHONE, 'Otávio', server.shop), '/loja/mais');
+  await mountAppAs(newUser(PHONE, 'Otávio', server.shop), '/loja/mais');
   await screen.findByText('Premium');
-  await tap('Link de agendamento');
+  await pressText('Link de agendamento');
   await screen.findByText('Recurso Premium');
   expect(screen.getByText('Assinar Premium')).toBeOnTheScreen();
 
@@ -106,24 +110,24 @@ test('403: the lock shows, and the other screens learn of the plan', async () =>
 });
 
 test('timeout: what was read before stays, under a banner with its age', async () => {
-  await openAs(newUser(PHONE, 'Ana Lima'), '/conta');
+  await mountAppAs(newUser(PHONE, 'Ana Lima'), '/conta');
   await screen.findByText('Ana Lima');
   server.failNext('GET /me', 'timeout');
-  await pass(76_000);
+  await advanceTimers(76_000);
   expect(screen.getByText(/Sem resposta. Dados salvos/)).toBeOnTheScreen();
   expect(screen.getByText('Ana Lima')).toBeOnTheScreen();
-  await pass(61_000);
+  await advanceTimers(61_000);
   expect(screen.queryByText(/Dados salvos/)).toBeNull();
 });
 
 test('timeout: a spinner for 15 seconds, and then a retry', async () => {
   server.failNext('GET /shops/:shopId', 'timeout');
-  await openAs(null, `/barbearias/${server.shop.id}`);
-  await pass(14_900);
+  await mountAppAs(null, `/barbearias/${server.shop.id}`);
+  await advanceTimers(14_900);
   expect(screen.getByLabelText('Carregando')).toBeOnTheScreen();
-  await pass(200);
+  await advanceTimers(200);
   expect(screen.getByText(/O servidor demorou/)).toBeOnTheScreen();
 
-  await tap('Tentar novamente');
+  await pressText('Tentar novamente');
   await screen.findByText('Corte');
 });

@@ -6,7 +6,10 @@ import { WithOfflineBanner } from '../../components/offline-banner';
 import { PremiumLock } from '../../components/premium-lock';
 import { LockContext, QueryView } from '../../components/query-view';
 import { TabScreen } from '../../components/screen';
-import { BackContext, InViewContext } from '../../components/screen-context';
+import {
+  BackContext,
+  ScreenFocusContext,
+} from '../../components/screen-context';
 import { SaveAgendaAhead } from '../../hooks/use-agenda';
 import { useMe } from '../../hooks/use-me';
 import { PostContext, postOf } from '../../hooks/use-workplace';
@@ -78,9 +81,9 @@ export function Gate({ children, ...route }: GateProps): ReactElement {
   return (
     <AccentContext value={route.accent ?? (atWork ? 'shop' : 'customer')}>
       <BackContext value={route.tab ? undefined : nav.back}>
-        <InViewContext value={focused}>
+        <ScreenFocusContext value={focused}>
           {route.open ? screen : <Admitted {...route}>{screen}</Admitted>}
-        </InViewContext>
+        </ScreenFocusContext>
       </BackContext>
     </AccentContext>
   );

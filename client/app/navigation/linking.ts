@@ -42,7 +42,7 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParams> {
   return {
     prefixes: [createURL('/'), serverUrl],
     config: { screens },
-    // By default a link is dropped if a busy phone takes 150 ms to tell of it.
+    // The default implementation drops the URL after a 150 ms timeout.
     getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath(path, config) {
       const state = getStateFromPath(path, config);

@@ -28,7 +28,7 @@ const theme: Theme = {
 
 interface NavigatorProps {
   serverUrl: string;
-  /** The first screen is drawn. */
+  /** Called once the first screen has rendered. */
   onReady: () => void;
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomInset } from '../../components/bottom-inset';
 import { Icon, type IconName } from '../../components/icon';
 import { CountBubble } from '../../components/icon-button';
-import { useCovered } from '../../components/overlays/store';
+import { useHasOpenLayer } from '../../components/overlays/store';
 import { frame } from '../../components/screen-styles';
 import { Tap } from '../../components/tap';
 import { Text } from '../../components/text';
@@ -38,14 +38,14 @@ export function TabBar({
   counts,
 }: TabBarProps): ReactElement {
   const { t } = useTranslation();
-  const covered = useCovered();
-  // The tabs give their room to the list that is being searched.
-  const typing = useKeyboardOpen() && !covered;
+  const hasOpenLayer = useHasOpenLayer();
+  // Hiding the tabs leaves more height for search results above the keyboard.
+  const isHidden = useKeyboardOpen() && !hasOpenLayer;
   return (
     <View style={frame.footer}>
       <View
         role="tablist"
-        style={[frame.column, styles.tabs, typing && styles.away]}
+        style={[frame.column, styles.tabs, isHidden && styles.hidden]}
       >
         {state.routes.map(({ key, name, params }, index) => {
           const { tab = 'more' } = routes[name as RouteName];
@@ -85,7 +85,7 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', paddingHorizontal: space.xs },
-  away: { display: 'none' },
+  hidden: { display: 'none' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -34,6 +34,5 @@ export const useOverlays = create<Overlays>(() => ({
   toast: null,
 }));
 
-/** A layer lies over the screens. */
-export const useCovered = (): boolean =>
+export const useHasOpenLayer = (): boolean =>
   useOverlays(({ layers }) => layers.length > 0);

@@ -15,11 +15,11 @@ import { useBottomInset } from '../use-keyboard';
 import { useOverlays } from './store';
 
 /** Clears a pinned button or the tab bar. */
-const LIFT = 88;
+const BOTTOM_OFFSET = 88;
 
 export function ToastView(): ReactElement | null {
   const toast = useOverlays((state) => state.toast);
-  const bottom = useBottomInset() + LIFT;
+  const bottom = useBottomInset() + BOTTOM_OFFSET;
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(
@@ -32,7 +32,7 @@ export function ToastView(): ReactElement | null {
   if (!toast) return null;
   const failed = toast.kind === 'error';
   return (
-    <View style={[styles.place, { bottom }]}>
+    <View style={[styles.container, { bottom }]}>
       <Row
         role={failed ? 'alert' : 'status'}
         style={[styles.toast, failed && styles.failed]}
@@ -47,7 +47,7 @@ export function ToastView(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: 'absolute',
     left: space.gutter,
     right: space.gutter,

@@ -27,6 +27,8 @@ export function ConfirmProblem<Result, Input>({
   onRetry,
 }: ConfirmProblemProps<Result, Input>): ReactElement | null {
   const { t } = useTranslation();
+  // The sign-in sheet that opens after a 401 already shows the message.
+  if (write.error?.status === 401) return null;
   if (write.error?.code === 'timeout') {
     const errorText = `${write.errorText} ${t('booking.confirm.mayBeSaved')}`;
     return <WriteError write={{ ...write, errorText }} onRetry={onRetry} />;
