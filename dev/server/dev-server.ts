@@ -9,7 +9,7 @@ import { closeRuntime, openRuntime } from '@aprumo/server/runtime';
 import cors from 'cors';
 import type { Logger } from 'pino';
 import { ensureDatabase } from './databases';
-import { devRoutes } from './routes';
+import { createDevRouter } from './routes';
 import { HeldClock, Outbox } from './stand-ins';
 import { devStore } from './store';
 
@@ -71,7 +71,7 @@ export async function startDevServer(
     before: (early) =>
       early
         .use(cors({ exposedHeaders: ['Date'], maxAge: 600 }))
-        .use('/dev', devRoutes(runtime, outbox, clock)),
+        .use('/dev', createDevRouter(runtime, outbox, clock)),
     after: options.pages,
   });
   const http = createServer(app).listen(

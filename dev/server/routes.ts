@@ -1,6 +1,8 @@
 import * as f from '@aprumo/domain/api/fields';
 import type { Runtime } from '@aprumo/server/context';
 import { parseInput } from '@aprumo/server/http/input';
+import { rateLimits } from '@aprumo/server/models/requests';
+import { sql } from 'drizzle-orm';
 import express, { type Router } from 'express';
 import { z } from 'zod';
 import { testLogins } from '../sample/logins';
@@ -14,15 +16,27 @@ const outboxQuery = z.object({
     .overwrite((to) => to.replace(/^ /, '+'))
     .optional(),
 });
-const clockBody = z.object({ now: f.instant.nullable() });
+// Both `null` and `{now: null}` release the clock.
+const clockBody = z.object({ now: f.instant.nullish() }).nullish();
 const planBody = z.object({ state: z.enum(devPlanStates) });
 
-export function devRoutes(
+/** The rate limiter reads the system clock, so its expiry times are shifted instead. */
+async function advanceRateLimits(
+  { db }: Runtime,
+  advanceMs: number,
+): Promise<void> {
+  await db
+    .update(rateLimits)
+    .set({ expire: sql`${rateLimits.expire} - ${advanceMs}` });
+}
+
+export function createDevRouter(
   runtime: Runtime,
   outbox: Outbox,
   clock: HeldClock,
 ): Router {
-  const router = express.Router().use(express.json());
+  const router = express.Router();
+  router.use(express.json({ strict: false, type: () => true }));
 
   router.get('/outbox', (request, response) => {
     response.json({
@@ -34,8 +48,11 @@ export function devRoutes(
     response.json({ items: Object.values(testLogins) });
   });
 
-  router.post('/clock', (request, response) => {
-    clock.hold(parseInput(clockBody, request.body).now);
+  router.post('/clock', async (request, response) => {
+    const previousTime = clock.now().getTime();
+    clock.hold(parseInput(clockBody, request.body)?.now ?? null);
+    const advanceMs = clock.now().getTime() - previousTime;
+    if (advanceMs > 0) await advanceRateLimits(runtime, advanceMs);
     response.json({ now: clock.now() });
   });
 

@@ -138,7 +138,8 @@ export const appointmentCalls = {
     access: 'staff',
     body: z.object({
       serviceIds,
-      start,
+      /** Seconds are dropped, so the current instant is valid. */
+      start: f.instant,
       barberId: f.id,
       walkInName: f.name,
       walkInPhone: f.clearable(f.phone),

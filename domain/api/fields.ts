@@ -55,8 +55,16 @@ export const search = z.string().overwrite(cleanLine).max(limits.nameLength);
 
 const inThisCentury = (iso: string): boolean => iso.startsWith('20');
 export const day = z.iso.date({ abort: true }).refine(inThisCentury);
-export const instant = z.iso
-  .datetime({ offset: true })
+/** ISO 8601 with `Z` or an offset. Seconds are optional. */
+export const instant = z
+  .string()
+  .meta({ format: 'date-time' })
+  .pipe(
+    z.union([
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ]),
+  )
   .refine(inThisCentury)
   .transform((iso) => new Date(iso));
 /** `HH:mm` on the shop's wall; `24:00` is the day's end. */

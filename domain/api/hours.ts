@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { breakFits, closesAfterOpening } from '../schedule/week';
+import { DEFAULT_TIMES, breakFits, closesAfterOpening } from '../schedule/week';
 import * as f from './fields';
 
 export const dayHours = z.object({
@@ -11,12 +11,29 @@ export const dayHours = z.object({
   breakEnds: f.time.nullish(),
 });
 
-const checkedDay = dayHours
+const dayHoursInput = dayHours
   .extend({
+    opens: f.clearable(f.time),
     // People write a midnight closing as 00:00.
-    closes: f.time.overwrite((time) => (time === '00:00' ? '24:00' : time)),
+    closes: f.clearable(
+      f.time.overwrite((time) => (time === '00:00' ? '24:00' : time)),
+    ),
     closed: z.boolean().default(false),
   })
+  .refine(
+    ({ closed, opens }) => closed || opens,
+    f.problem('required', { path: 'opens' }),
+  )
+  .refine(
+    ({ closed, closes }) => closed || closes,
+    f.problem('required', { path: 'closes' }),
+  )
+  // A closed day may omit its times. The editor shows the defaults on reopening it.
+  .transform((day) => ({
+    ...day,
+    opens: day.opens ?? DEFAULT_TIMES.opens,
+    closes: day.closes ?? DEFAULT_TIMES.closes,
+  }))
   .refine(
     closesAfterOpening,
     f.problem('closes_before_opening', { path: 'closes' }),
@@ -25,7 +42,7 @@ const checkedDay = dayHours
 
 /** A weekday left out is closed. */
 export const weekHours = z
-  .array(checkedDay)
+  .array(dayHoursInput)
   .max(7)
   .refine(
     (week) => new Set(week.map(({ weekday }) => weekday)).size === week.length,

@@ -10,12 +10,13 @@ export const serviceIds = z
   .max(limits.servicesPerVisit)
   .refine((ids) => new Set(ids).size === ids.length, f.problem('repeated'));
 
-const wish = z.object({
+const slotQuery = z.object({
   serviceIds: z
     .string()
     .transform((ids) => ids.split(','))
     .pipe(serviceIds),
-  barberId: f.id.optional(),
+  /** Omitted or blank: any barber. */
+  barberId: f.clearable(f.id),
 });
 
 const slot = z.object({ start: z.string(), time: z.string() });
@@ -38,19 +39,19 @@ export const slotCalls = {
   'GET /shops/:shopId/slots': {
     summary: "One day's free times, for one barber or any",
     access: 'public',
-    query: wish.extend({ date: f.day }),
+    query: slotQuery.extend({ date: f.day }),
     reply: f.list(slot),
   },
   'GET /shops/:shopId/availability': {
     summary: 'The free times of every bookable day, for one barber or any',
     access: 'public',
-    query: wish,
+    query: slotQuery,
     reply: availability,
   },
   'GET /appointments/:appointmentId/availability': {
     summary: 'The times that a visit can move to, for one barber or any',
     access: 'user',
-    query: wish.pick({ barberId: true }),
+    query: slotQuery.pick({ barberId: true }),
     reply: availability,
   },
 } as const satisfies Calls;

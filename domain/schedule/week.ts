@@ -3,11 +3,13 @@ import type { DayHours } from './hours';
 /** Weekdays as a shop lists them. */
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
+export const DEFAULT_TIMES = { opens: '09:00', closes: '19:00' };
+
 /** What most shops keep, offered to a new one. */
 export const usualWeek: DayHours[] = MONDAY_FIRST.map((weekday) => ({
   weekday,
-  opens: '09:00',
-  closes: weekday === 6 ? '17:00' : '19:00',
+  opens: DEFAULT_TIMES.opens,
+  closes: weekday === 6 ? '17:00' : DEFAULT_TIMES.closes,
   closed: weekday === 0,
 }));
 

@@ -4,6 +4,7 @@ import { postMonthlyExpenses } from './post-monthly-expenses';
 import { purgeAccounts } from './purge-accounts';
 import { sweepExpired } from './sweep-expired';
 import { sweepPhotos } from './sweep-photos';
+import { unlockAbandonedJobs } from './unlock-abandoned-jobs';
 
 export const jobs = {
   purgeAccounts,
@@ -14,4 +15,5 @@ export const jobs = {
   sweepExpired,
   sweepPhotos,
   sweepNotices,
+  unlockAbandonedJobs,
 };

@@ -375,6 +375,7 @@ CREATE INDEX "expense_repeats_shop" ON "expense_repeats" USING btree ("shop_id")
 CREATE INDEX "expense_repeats_due" ON "expense_repeats" USING btree ("next_date");--> statement-breakpoint
 CREATE INDEX "expenses_shop_date" ON "expenses" USING btree ("shop_id","date");--> statement-breakpoint
 CREATE INDEX "expenses_repeat" ON "expenses" USING btree ("repeat_id");--> statement-breakpoint
+CREATE INDEX "invites_barber" ON "invites" USING btree ("barber_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_open_per_barber" ON "invites" USING btree ("barber_id") WHERE ended_as is null;--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","sort");--> statement-breakpoint
 CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id","sort") WHERE not read;--> statement-breakpoint

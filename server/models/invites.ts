@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { barberId } from './barbers';
 import { instant } from './columns';
 
@@ -14,6 +14,7 @@ export const invites = pgTable(
     endedAs: text({ enum: ['used', 'revoked'] }),
   },
   (table) => [
+    index('invites_barber').on(table.barberId),
     uniqueIndex('invites_one_open_per_barber')
       .on(table.barberId)
       .where(sql`ended_as is null`),

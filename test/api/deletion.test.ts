@@ -276,7 +276,7 @@ test('the confirmation must be typed, in any letter case', async () => {
   ).toBe('204');
 });
 
-test('the owner is told when an active barber deletes their account', async () => {
+test('the owner is notified when an active barber deletes their account', async () => {
   const shop = await openShop(server);
   const barber = await hireBarber(server, shop);
   await barber.must.post('/me/deletion', { confirmation: 'EXCLUIR' });
@@ -285,7 +285,7 @@ test('the owner is told when an active barber deletes their account', async () =
   );
 });
 
-test("a deleted owner's closed shop shows its customers no part of its address", async () => {
+test("a deleted owner's closed shop keeps its name but no address or phone", async () => {
   const shop = await openShop(server);
   const customer = await signUp(server);
   const visit = await book(customer.must, shop, '10:00');
@@ -296,8 +296,8 @@ test("a deleted owner's closed shop shows its customers no part of its address",
   ).toMatchObject({ name: shop.name, address: '', phone: null });
 });
 
-test('a sign-in that races a deletion never opens the deleted account', async () => {
-  for (let round = 0; round < 5; round++) {
+test('a sign-in concurrent with a deletion leaves no session on the deleted account', async () => {
+  for (let attempt = 0; attempt < 5; attempt++) {
     const { identifier, post } = await signUp(server);
     await server.guest.must.post('/auth/codes', { identifier });
     await Promise.all([

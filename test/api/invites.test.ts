@@ -226,7 +226,7 @@ describe('unknown codes', () => {
   });
 });
 
-test('the place that a returning barber left unused cannot be invited to again', async () => {
+test('an invite used by a returning barber cannot be renewed', async () => {
   const shop = await openShop(server);
   const barber = await hireBarber(server, shop);
   await barber.must.post(`${shop.path}/leave`);

@@ -127,25 +127,34 @@ describe('transferring a shop', () => {
   });
 });
 
-test.each(['closing', 'transferring'])(
-  'after %s, the former owner has no notices left that name its customers',
-  async (how) => {
-    const shop = await openShop(server, { ownerIsBarber: false });
-    const { owner, path } = shop;
-    const heir = await hireBarber(server, shop);
-    await book((await signUp(server, 'Zuleica Cliente')).must, shop, '15:00');
-    const inbox = async () => JSON.stringify(await owner.must.get('/notices'));
-    expect(await inbox()).toContain('Zuleica');
-    if (how === 'closing') await owner.must.post(`${path}/close`);
-    else {
-      await owner.must.put(`${path}/transfer`, { barberId: heir.barberId });
-      await heir.must.post(`${path}/transfer/accept`);
-    }
-    expect(await inbox()).not.toContain('Zuleica');
-  },
-);
+describe("a former owner's inbox no longer names the shop's customers", () => {
+  const getInboxText = async (user) =>
+    JSON.stringify(await user.must.get('/notices'));
 
-test('closing tells the team', async () => {
+  async function openBookedShop() {
+    const shop = await openShop(server);
+    const customer = await signUp(server, 'Zuleica Cliente');
+    await book(customer.must, shop, '15:00');
+    expect(await getInboxText(shop.owner)).toContain('Zuleica');
+    return shop;
+  }
+
+  test('after closing the shop', async () => {
+    const { owner, path } = await openBookedShop();
+    await owner.must.post(`${path}/close`);
+    expect(await getInboxText(owner)).not.toContain('Zuleica');
+  });
+
+  test('after transferring the shop', async () => {
+    const shop = await openBookedShop();
+    const { barberId, must: barber } = await hireBarber(server, shop);
+    await shop.owner.must.put(`${shop.path}/transfer`, { barberId });
+    await barber.post(`${shop.path}/transfer/accept`);
+    expect(await getInboxText(shop.owner)).not.toContain('Zuleica');
+  });
+});
+
+test('closing a shop notifies its active barbers', async () => {
   const shop = await openShop(server);
   const barber = await hireBarber(server, shop);
   await shop.owner.must.post(`${shop.path}/close`);
@@ -154,7 +163,7 @@ test('closing tells the team', async () => {
   ]);
 });
 
-test('a draft that goes with its owner frees the barbers who had joined it', async () => {
+test("a draft's barber can join another shop after its owner's account is deleted", async () => {
   const owner = await signUp(server);
   const { id } = await owner.must.post('/shops', { name: 'Rascunho' });
   const barber = await hireBarber(server, { owner, path: `/shops/${id}` });

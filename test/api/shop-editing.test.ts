@@ -309,3 +309,22 @@ describe('services', () => {
     );
   });
 });
+
+test("publishing with `services` archives the draft's services", async () => {
+  const { must: owner, phone } = await signUp(server);
+  const { id } = await owner.post('/shops', {
+    name: 'Rascunho',
+    address: 'Rua A, 1',
+    cityId: MANAUS,
+    phone,
+    hours: everyDay('09:00', '18:00'),
+  });
+  await owner.post(`/shops/${id}/services`, cut);
+  await owner.post(`/shops/${id}/publish`, {
+    services: [{ ...cut, name: 'Barba' }],
+  });
+  expect((await owner.get(`/shops/${id}/services`)).items).toMatchObject([
+    { name: 'Corte', archived: true },
+    { name: 'Barba', archived: false },
+  ]);
+});

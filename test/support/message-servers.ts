@@ -5,12 +5,13 @@ import { loopbackCertificate } from './certificates';
 import { listen } from './listen';
 
 /** A real SMTP server on loopback. `received` holds `{user, to, raw}`, oldest first. */
-export async function startSmtp(options = {}) {
+export async function startSmtp({ port = 0, ...options } = {}) {
   const received = [];
   const smtp = new SMTPServer({
     ...loopbackCertificate(),
     allowInsecureAuth: true,
     disableReverseLookup: true,
+    closeTimeout: 1,
     onAuth: ({ username, password }, _, done) =>
       done(null, { user: `${username}:${password}` }),
     onData(stream, { envelope, user }, done) {
@@ -23,8 +24,9 @@ export async function startSmtp(options = {}) {
     ...options,
   });
   smtp.on('error', () => {});
-  const url = `smtp://aprumo:p%40ss@${await listen(smtp.server)}`;
-  return { url, received, stop: () => smtp.close() };
+  const url = `smtp://aprumo:p%40ss@${await listen(smtp.server, port)}`;
+  const stop = () => new Promise((resolve) => smtp.close(resolve));
+  return { url, received, stop };
 }
 
 /** A real SMPP server on loopback. `received` holds its PDUs, oldest first. */

@@ -16,10 +16,12 @@ import { users, type User } from '../../models/users';
 import { waitingEntries } from '../../models/waiting-list';
 import { Refusal } from '../../refusal';
 import { changeVisit } from '../appointments/changes';
+import { readMe } from '../auth/me';
 import { lockUser } from '../auth/users';
-import { dropDraft } from '../ownership/closing';
+import { discardDraftShop } from '../ownership/closing';
 import { scheduleChanged } from '../schedule/changes';
 import { lockShop } from '../shops/access';
+import { tellOwner } from '../team/notices';
 import { eraseRepliesHolding, eraseRepliesOf } from './stored-replies';
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
@@ -31,10 +33,10 @@ const visitsOf = ({ id, provedPhone }: User): SQL | undefined =>
     provedPhone ? eq(appointments.walkInPhone, provedPhone) : undefined,
   );
 
-/** Locks every shop that knows the person, always in the same order. */
-async function lockTheirShops(ctx: UserContext, user: User): Promise<Shop[]> {
+/** Locks every shop that references `user`, in id order to avoid deadlocks. */
+async function lockRelatedShops(ctx: UserContext, user: User): Promise<Shop[]> {
   const { db } = ctx;
-  const known = await union(
+  const relatedShops = await union(
     db
       .select({ id: appointments.shopId })
       .from(appointments)
@@ -45,16 +47,17 @@ async function lockTheirShops(ctx: UserContext, user: User): Promise<Shop[]> {
       .where(eq(barbers.userId, user.id)),
     db.select({ id: shops.id }).from(shops).where(eq(shops.ownerId, user.id)),
   );
-  const locked: Shop[] = [];
-  for (const id of idsOf(known).sort()) locked.push(await lockShop(ctx, id));
-  return locked;
+  const lockedShops: Shop[] = [];
+  for (const id of idsOf(relatedShops).sort())
+    lockedShops.push(await lockShop(ctx, id));
+  return lockedShops;
 }
 
 /** Returns the ids of the visits. Their amounts stay. */
-async function forgetCustomer(
+async function anonymiseCustomer(
   ctx: UserContext,
   user: User,
-  locked: Shop[],
+  lockedShops: Shop[],
 ): Promise<string[]> {
   const visits = await ctx.db
     .update(appointments)
@@ -69,7 +72,7 @@ async function forgetCustomer(
     .returning();
   for (const before of visits) {
     if (before.status !== 'booked' || before.start <= ctx.now) continue;
-    const shop = found(locked.filter(({ id }) => id === before.shopId));
+    const shop = found(lockedShops.filter(({ id }) => id === before.shopId));
     await changeVisit(
       ctx,
       { kind: 'cancelled', shop, role: 'customer', before },
@@ -80,11 +83,12 @@ async function forgetCustomer(
 }
 
 /** Returns the memberships. Their totals and payouts stay. */
-async function forgetBarber(
+async function anonymiseBarber(
   ctx: UserContext,
-  locked: Shop[],
+  lockedShops: Shop[],
 ): Promise<Barber[]> {
   const { db, user, now } = ctx;
+  const { membership } = await readMe(ctx, user.id);
   const memberships = await db
     .update(barbers)
     .set({
@@ -103,10 +107,17 @@ async function forgetBarber(
       .update(table)
       .set({ note: null })
       .where(
-        and(inArray(table.shopId, idsOf(locked)), inArray(table.barberId, ids)),
+        and(
+          inArray(table.shopId, idsOf(lockedShops)),
+          inArray(table.barberId, ids),
+        ),
       );
   }
-  for (const shop of locked) {
+  for (const shop of lockedShops) {
+    if (membership?.active && membership.shop.id === shop.id) {
+      const { barberId } = membership;
+      await tellOwner(ctx, shop, { kind: 'barber_left', barberId });
+    }
     if (memberships.some(({ shopId }) => shopId === shop.id)) {
       await scheduleChanged(ctx, shop);
       await enqueue(ctx, 'sweepPhotos', { shopId: shop.id });
@@ -115,15 +126,16 @@ async function forgetBarber(
   return memberships;
 }
 
-/** A closed shop keeps only its name, for its customers' history: it may have been a home. */
-async function forgetOwner(ctx: UserContext): Promise<void> {
-  await dropDraft(ctx);
+/** A closed shop keeps only its name, for its customers' history. Its address may be the owner's home. */
+async function anonymiseClosedShops(ctx: UserContext): Promise<void> {
+  await discardDraftShop(ctx);
   const closed = await ctx.db
     .update(shops)
     .set({
       phone: null,
       description: '',
       address: '',
+      district: '',
       lat: null,
       lng: null,
       coverFileId: null,
@@ -136,25 +148,25 @@ async function forgetOwner(ctx: UserContext): Promise<void> {
   }
 }
 
-/** Leaves nothing that names the person. A job then removes their empty row. */
+/** Erases all personal data of the caller. The `purgeAccounts` job deletes the row later. */
 export async function deleteAccount(ctx: UserContext): Promise<void> {
   const { db, now } = ctx;
   const user = await lockUser(ctx);
-  const locked = await lockTheirShops(ctx, user);
-  const owned = locked.filter(({ ownerId }) => ownerId === user.id);
+  const lockedShops = await lockRelatedShops(ctx, user);
+  const owned = lockedShops.filter(({ ownerId }) => ownerId === user.id);
   if (owned.some(({ published }) => published)) {
     throw new Refusal('shop_still_open');
   }
 
-  const visitIds = await forgetCustomer(ctx, user, locked);
-  const memberships = await forgetBarber(ctx, locked);
-  await forgetOwner(ctx);
+  const visitIds = await anonymiseCustomer(ctx, user, lockedShops);
+  const memberships = await anonymiseBarber(ctx, lockedShops);
+  await anonymiseClosedShops(ctx);
   await eraseRepliesOf(ctx, user.id);
   await eraseRepliesHolding(
     ctx,
     [...visitIds, ...idsOf(memberships), user.phone, user.provedPhone],
     {
-      staffOf: idsOf(locked),
+      staffOf: idsOf(lockedShops),
       customersOf: [
         ...idsOf(owned),
         ...memberships.map(({ shopId }) => shopId),

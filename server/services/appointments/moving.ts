@@ -52,7 +52,7 @@ export async function moveVisit(
 export async function timesToMoveTo(
   ctx: UserContext,
   id: string,
-  barberId?: string,
+  barberId?: string | null,
 ): Promise<Availability> {
   const open = await openVisit(ctx, id);
   return moveAvailability(ctx, open.visit, actAs(open, 'move'), barberId);

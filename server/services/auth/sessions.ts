@@ -19,21 +19,23 @@ export const provedColumns = (identifier: string): Partial<User> =>
     ? { email: identifier }
     : { provedPhone: identifier, phone: identifier };
 
-/** Signs in whoever has just proved this phone or e-mail, as a new account if need be. */
+/** Creates a session for a verified phone or e-mail, and the account if it is new. */
 export async function openSession(
   ctx: Context,
   identifier: string,
 ): Promise<Reply<'POST /auth/sessions'>> {
-  const column = isEmail(identifier) ? users.email : users.provedPhone;
-  await ctx.db
-    .insert(users)
-    .values({ ...provedColumns(identifier), createdAt: ctx.now })
-    .onConflictDoNothing();
+  const column = isEmail(identifier) ? 'email' : 'provedPhone';
+  // The no-op update locks an existing row, so a concurrent deletion either
+  // revokes this session or frees `identifier` for a new account.
   const { id } = found(
     await ctx.db
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(column, identifier)),
+      .insert(users)
+      .values({ ...provedColumns(identifier), createdAt: ctx.now })
+      .onConflictDoUpdate({
+        target: users[column],
+        set: { [column]: identifier },
+      })
+      .returning({ id: users.id }),
   );
 
   const token = randomBytes(32).toString('base64url');

@@ -18,15 +18,15 @@ const URGENT: NoticeKind[] = ['visit_moved', 'visit_cancelled', 'time_opened'];
 const SIGNATURE =
   'Aprumo. Para escolher o que você recebe, abra Conta > Notificações no app.';
 
-/** A reminder that waited for the mail server may no longer be true. */
+/** A delayed reminder or move notice may state a time that the visit no longer has. */
 function isOutdated({ notice, visit }: NoticeRow, now: Date): boolean {
-  if (notice.kind !== 'reminder') return false;
-  const stands =
+  if (notice.kind !== 'reminder' && notice.kind !== 'visit_moved') return false;
+  const isCurrent =
     visit?.status === 'booked' &&
     visit.start > now &&
     visit.day === notice.facts?.date &&
     timeOf(visit.startMinute) === notice.facts.time;
-  return !stands;
+  return !isCurrent;
 }
 
 /** How a customer reaches the shop, also without the app. */

@@ -15,7 +15,7 @@ import { readMe } from '../auth/me';
 import { loadUser } from '../auth/users';
 import { notify } from '../notices/notify';
 import { reachBarber } from '../team/barbers';
-import { dropDraft } from './closing';
+import { deleteOwnerNotices, discardDraftShop } from './closing';
 
 export async function readTransfer({
   db,
@@ -77,19 +77,20 @@ export async function dropTransfer(ctx: StaffContext): Promise<void> {
   await ctx.db.delete(transfers).where(eq(transfers.shopId, ctx.shop.id));
 }
 
-/** The former owner stays on the team if they cut; else they lose all access. */
+/** The former owner keeps their barber membership, if any, and loses all other access. */
 export async function acceptTransfer(ctx: StaffContext): Promise<Me> {
   const { db, shop, user } = ctx;
   if (ctx.staff.role === 'owner') throw new Refusal('not_found');
   await dropTransfer(ctx);
-  await dropDraft(ctx);
+  await discardDraftShop(ctx);
+  await deleteOwnerNotices(ctx, shop);
 
-  // Customers must not go on calling the former owner's own phone.
-  const phoneLeaves = await db.$count(
+  // A shop that lists the former owner's phone switches to the new owner's.
+  const usesOwnerPhone = await db.$count(
     users,
     sql`${users.id} = ${shop.ownerId} and ${shop.phone} in (${users.phone}, ${users.provedPhone})`,
   );
-  const { phone } = phoneLeaves ? await loadUser(ctx, user.id) : shop;
+  const { phone } = usesOwnerPhone ? await loadUser(ctx, user.id) : shop;
   await db
     .update(shops)
     .set({ ownerId: user.id, phone })
@@ -101,9 +102,9 @@ export async function acceptTransfer(ctx: StaffContext): Promise<Me> {
     shopId: shop.id,
     barberId: ctx.staff.barberId,
   });
-  // A later deletion can no longer find these by way of the shop.
+  // `deleteAccount` finds stored replies through shop ownership, which ends here.
   if (shop.ownerId) await eraseRepliesOf(ctx, shop.ownerId);
-  if (phoneLeaves) {
+  if (usesOwnerPhone) {
     await eraseRepliesHolding(ctx, [shop.phone], {
       staffOf: [shop.id],
       customersOf: [shop.id],

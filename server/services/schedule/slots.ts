@@ -120,7 +120,7 @@ export async function moveAvailability(
   ctx: Context,
   visit: Visit,
   role: Role,
-  barberId?: string,
+  barberId?: string | null,
 ): Promise<Availability> {
   const schedule = await loadSchedule(ctx, {
     shopId: visit.shopId,

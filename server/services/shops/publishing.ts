@@ -29,7 +29,11 @@ export async function publishShop(
 ): Promise<ShopProfile> {
   if (ctx.shop.published) return profileOf(ctx, ctx.shop);
   if (firstServices) {
-    await ctx.db.delete(services).where(eq(services.shopId, ctx.shop.id));
+    // Archived rather than deleted, because a draft's walk-ins may reference them.
+    await ctx.db
+      .update(services)
+      .set({ archived: true })
+      .where(eq(services.shopId, ctx.shop.id));
     for (const service of firstServices) await addService(ctx, service);
   }
 

@@ -52,7 +52,12 @@ export async function revokeInvite(
   barberId: string,
 ): Promise<void> {
   const barber = await reachBarber(ctx, barberId);
-  if (barber.joinedAt) throw new Refusal('invite_used');
+  // A returning barber resumes their old membership, so this one has no `joinedAt`.
+  const usedInviteCount = await ctx.db.$count(
+    invites,
+    and(eq(invites.barberId, barberId), eq(invites.endedAs, 'used')),
+  );
+  if (barber.joinedAt || usedInviteCount > 0) throw new Refusal('invite_used');
   await ctx.db
     .update(invites)
     .set({ endedAs: 'revoked' })
