@@ -3,11 +3,13 @@ import { recordings } from './recordings';
 
 export const recordingPush: PushService = {
   async permission() {
-    return 'granted';
+    return recordings.pushPermission;
   },
 
   async register() {
     recordings.pushCalls.push({ call: 'register' });
+    if (recordings.pushPermission === 'denied') return null;
+    recordings.pushPermission = 'granted';
     return 'dev-installation';
   },
 

@@ -1,4 +1,8 @@
-import type { PushData, PushMessage } from '@aprumo/client/services/push';
+import type {
+  PushData,
+  PushMessage,
+  PushPermission,
+} from '@aprumo/client/services/push';
 
 export interface Reminder extends PushMessage {
   appointmentId: string;
@@ -12,6 +16,8 @@ export interface Recordings {
     appointmentId?: string;
     at?: string;
   }[];
+  /** Set by a test to simulate the system's notification permission. */
+  pushPermission: PushPermission;
   reminders: Reminder[];
   shown: PushMessage[];
   crashes: { userId: string | null; message: string }[];
@@ -25,6 +31,7 @@ export interface Recordings {
 
 export const recordings: Recordings = {
   pushCalls: [],
+  pushPermission: 'granted',
   reminders: [],
   shown: [],
   crashes: [],
