@@ -1,10 +1,11 @@
 import { calls } from '@aprumo/domain/api/index';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import { setPlan, setStatus } from '../support/builders';
 import { openBusyShop } from '../support/busy-shop';
 import { outcome } from '../support/client';
 import { exampleOf, sendExample } from '../support/examples';
+import { takeSnapshot } from '../support/snapshot';
 import { at } from '../support/time';
 
 const server = await serverForFile();
@@ -12,6 +13,7 @@ const ours = await openBusyShop(server);
 const theirs = await openBusyShop(server);
 const lapsed = await openBusyShop(server);
 await setPlan(server, lapsed.shop, 'lapsed');
+const restoreSnapshot = await takeSnapshot(server);
 beforeEach(() => server.clock.hold(at('10:00')));
 
 // A call that no list names must refuse everyone but the record's own people.
@@ -75,26 +77,26 @@ describe.each(Object.keys(calls))('%s', (name) => {
     forGuests || FOR_ANY_CUSTOMER.includes(name) || idsIn(request).length === 0;
   const forAnyBarber = forAnyone || FOR_ANY_BARBER.includes(name);
 
-  test('lets the right person in, and answers as declared', async () => {
-    const scene = reads ? ours : await openBusyShop(server);
-    const { owner, waiter, barber } = scene.people;
-    const rightful = {
+  test('accepts an authorised user and returns the declared reply', async () => {
+    if (!reads) onTestFinished(restoreSnapshot);
+    const { owner, waiter, barber } = ours.people;
+    const userByCall = {
       'DELETE /waiting-list/:entryId': waiter,
       'POST /shops/:shopId/transfer/accept': barber,
     };
     if (!reads && name.includes('/transfer')) {
-      await owner.must.put(`${scene.shop.path}/transfer`, scene.ids);
+      await owner.must.put(`${ours.shop.path}/transfer`, ours.ids);
     }
-    const answer = await sendExample(
-      rightful[name] ?? owner,
+    const response = await sendExample(
+      userByCall[name] ?? owner,
       name,
-      exampleOf(name, scene),
+      request,
     );
-    expect(outcome(answer)).toMatch(
+    expect(outcome(response)).toMatch(
       reads ? /^200$/ : /^(20[04]|409|422 (?!invalid_input))/,
     );
-    if (answer.status === 200)
-      expect(calls[name].reply.parse(answer.body)).toEqual(answer.body);
+    if (response.status === 200)
+      expect(calls[name].reply.parse(response.body)).toEqual(response.body);
   });
 
   test('as a guest', async () => {

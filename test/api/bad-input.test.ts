@@ -1,17 +1,20 @@
 import { calls, errors } from '@aprumo/domain/api/index';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import { openBusyShop } from '../support/busy-shop';
 import { outcome } from '../support/client';
 import { exampleOf, sendExample } from '../support/examples';
+import { takeSnapshot } from '../support/snapshot';
 
 const server = await serverForFile();
-const shared = await openBusyShop(server);
+const busyShop = await openBusyShop(server);
+const restoreSnapshot = await takeSnapshot(server);
+beforeEach(restoreSnapshot);
 
-const NEVER_RIGHT = [{ a: { b: 1 } }, [[]], 'x'.repeat(3000) + '\u0000'];
-// Some fields take some of these, which is fine.
-const AWKWARD = [
+const INVALID_VALUES = [{ a: { b: 1 } }, [[]], 'x'.repeat(3000) + '\u0000'];
+// A field may accept some of these, but none may cause a 5xx.
+const EDGE_CASE_VALUES = [
   null,
   true,
   '',
@@ -47,60 +50,63 @@ const AWKWARD = [
   ),
 ];
 
-/** Every place in a value, going into the first item of each list. */
-function placesIn(value, path) {
+/** Lists the key path of every nested field. Only an array's first item is visited. */
+function listFieldPaths(value, parentPath) {
   if (typeof value !== 'object' || value instanceof Uint8Array) return [];
   const keys = Array.isArray(value)
     ? Object.keys(value).slice(0, 1)
     : Object.keys(value);
   return keys.flatMap((key) => [
-    [...path, key],
-    ...placesIn(value[key], [...path, key]),
+    [...parentPath, key],
+    ...listFieldPaths(value[key], [...parentPath, key]),
   ]);
 }
 
-function replaced(whole, [key, ...rest], value) {
-  const copy = Array.isArray(whole) ? [...whole] : { ...whole };
-  copy[key] = rest.length > 0 ? replaced(whole[key], rest, value) : value;
+function replaceField(parent, [key, ...childPath], value) {
+  const copy = Array.isArray(parent) ? [...parent] : { ...parent };
+  copy[key] =
+    childPath.length > 0 ? replaceField(parent[key], childPath, value) : value;
   return copy;
 }
 
-const withInput = Object.entries(calls).filter(
+const callsWithInput = Object.entries(calls).filter(
   ([name, call]) => name.includes(':') || call.query || call.body,
 );
 
-test.each(withInput)(
-  '%s answers bad input with a clear 4xx',
-  async (name, call) => {
-    const scene = name.startsWith('GET') ? shared : await openBusyShop(server);
-    const request = exampleOf(name, scene);
-    const send = (changed) => sendExample(scene.people.owner, name, changed);
+describe.each(callsWithInput)('%s', (name, call) => {
+  const validRequest = exampleOf(name, busyShop);
+  const sendRequest = (request) =>
+    sendExample(busyShop.people.owner, name, request);
 
-    if (call.body) {
-      expect(
-        outcome(await send({ ...request, body: Buffer.from('{"a":') })),
-      ).toBe('400 unreadable');
-      expect(
-        outcome(await send({ ...request, body: { a: 'x'.repeat(100_001) } })),
-      ).toBe('413 body_too_large');
-      expect(outcome(await send({ ...request, body: [] }))).toBe(
-        '422 invalid_input',
+  if (call.body) {
+    test('refuses a malformed, oversized or non-object body', async () => {
+      const sendBody = async (body) =>
+        outcome(await sendRequest({ ...validRequest, body }));
+      expect(await sendBody(Buffer.from('{"a":'))).toBe('400 unreadable');
+      expect(await sendBody({ a: 'x'.repeat(100_001) })).toBe(
+        '413 body_too_large',
       );
-    }
+      expect(await sendBody([])).toBe('422 invalid_input');
+    });
+  }
 
-    for (const place of ['params', 'query', 'body'].flatMap((part) =>
-      placesIn(request[part], [part]),
-    )) {
-      for (const value of [...NEVER_RIGHT, ...AWKWARD]) {
-        const { status, body } = await send(replaced(request, place, value));
-        const tried = `${place.join('.')} = ${JSON.stringify(value).slice(0, 40)}`;
-        expect(status, tried).toBeLessThan(500);
-        if (place[0] === 'body' && NEVER_RIGHT.includes(value))
-          expect(status, tried).toBe(422);
+  test('answers a bad value in any field with a declared 4xx, never a 5xx', async () => {
+    const fieldPaths = ['params', 'query', 'body'].flatMap((part) =>
+      listFieldPaths(validRequest[part], [part]),
+    );
+    for (const path of fieldPaths) {
+      for (const value of [...INVALID_VALUES, ...EDGE_CASE_VALUES]) {
+        const { status, body } = await sendRequest(
+          replaceField(validRequest, path, value),
+        );
+        const label = `${path.join('.')} = ${JSON.stringify(value).slice(0, 40)}`;
+        expect(status, label).toBeLessThan(500);
+        if (path[0] === 'body' && INVALID_VALUES.includes(value))
+          expect(status, label).toBe(422);
         if (status < 400) continue;
-        expect(errors[body.error.code][0], tried).toBe(status);
-        expect(body.error.message, tried).toMatch(/\w+ \w+/);
+        expect(errors[body.error.code][0], label).toBe(status);
+        expect(body.error.message, label).toMatch(/\w+ \w+/);
       }
     }
-  },
-);
+  });
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import {
   book,
@@ -14,16 +14,14 @@ import {
 import { outcome } from '../support/client';
 import { at, TODAY, TOMORROW } from '../support/time';
 
-const server = await serverForFile();
-
-// As from the app, every write carries a key, and so its reply is stored.
-const plainFetch = fetch;
-vi.stubGlobal('fetch', (url, { headers, ...request }) =>
-  plainFetch(url, {
-    ...request,
-    headers: { 'Idempotency-Key': randomUUID(), ...headers },
-  }),
-);
+const server = await serverForFile({
+  clientHeaders: {
+    // Like the app, send a new key with each request, so that replies are stored.
+    get 'Idempotency-Key'() {
+      return randomUUID();
+    },
+  },
+});
 
 const erase = (person) =>
   person.post('/me/deletion', { confirmation: 'EXCLUIR' });

@@ -4,11 +4,7 @@ import { addDays, startAt, timeOf } from '@aprumo/domain/days';
 import { dayAt } from '@aprumo/domain/zone';
 import pg from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
-import {
-  dropDatabase,
-  ensureDatabase,
-  siblingUrl,
-} from '../../dev/server/databases';
+import { dropDatabase, ensureDatabase } from '../../dev/server/databases';
 import { book, everyDay, openShop } from '../support/builders';
 import { apiClient, outcome, tally } from '../support/client';
 import { overlappingVisits } from '../support/invariants';
@@ -18,8 +14,9 @@ import {
   buildProduction,
   startProduction,
 } from '../support/production';
+import { generateDatabaseUrl } from '../support/server';
 
-const databaseUrl = siblingUrl(`aprumo_test_${randomUUID().slice(0, 8)}`);
+const databaseUrl = generateDatabaseUrl();
 await ensureDatabase(databaseUrl);
 const build = await buildProduction();
 const smtp = await startSmtp();

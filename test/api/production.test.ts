@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import http from 'node:http';
@@ -6,11 +5,7 @@ import https from 'node:https';
 import { connect } from 'node:net';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import {
-  dropDatabase,
-  ensureDatabase,
-  siblingUrl,
-} from '../../dev/server/databases';
+import { dropDatabase, ensureDatabase } from '../../dev/server/databases';
 import manifest from '../../server/package.json';
 import { loopbackCertificate } from '../support/certificates';
 import { startSmtp } from '../support/message-servers';
@@ -20,10 +15,9 @@ import {
   runProduction,
   startProduction,
 } from '../support/production';
+import { generateDatabaseUrl } from '../support/server';
 
-const DATABASE_URL = siblingUrl(
-  `aprumo_test_${randomBytes(6).toString('hex')}`,
-);
+const DATABASE_URL = generateDatabaseUrl();
 await ensureDatabase(DATABASE_URL);
 const build = await buildProduction();
 const smtp = await startSmtp();

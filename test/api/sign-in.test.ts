@@ -1,4 +1,5 @@
-import { addDays, addMinutes } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import { lastCode, newPhone, signUp } from '../support/builders';

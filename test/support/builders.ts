@@ -13,7 +13,7 @@ export function lastCode(server, identifier) {
     .text.match(/\d{6}/)[0];
 }
 
-/** Signs in through the real calls; gives an API client with the account's fields. */
+/** Signs in through the API. Returns an API client merged with the account's fields. */
 export async function signUp(
   server,
   name = 'Carlos Cliente',
@@ -24,7 +24,7 @@ export async function signUp(
     identifier,
     code: lastCode(server, identifier),
   });
-  const client = apiClient(server.url, token);
+  const client = apiClient(server.url, token, server.clientHeaders);
   const me = await client.must.patch('/me', {
     name,
     phone: identifier.includes('@') ? newPhone() : undefined,

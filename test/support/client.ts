@@ -1,45 +1,57 @@
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+// `node:http` takes a fraction of the CPU time of `fetch` per request.
+const sendHttpRequest = (url, options, payload) =>
+  new Promise((resolve, reject) => {
+    request(url, options, resolve).on('error', reject).end(payload);
+  });
+
 /**
- * Calls the API as one person. `get`, `post` and the rest give `{status, body}`;
- * the same under `must` give the body and throw unless the call succeeded.
+ * Calls the API as one user. `get`, `post` and the rest return `{status, body}`.
+ * The same methods under `must` return the body, and throw on an error status.
  */
-export function apiClient(origin, token = '', always = {}) {
+export function apiClient(origin, token = '', defaultHeaders = {}) {
   async function send(method, path, body, headers = {}) {
-    const response = await fetch(
+    const response = await sendHttpRequest(
       `${origin}${path.startsWith('/dev/') ? '' : '/api/v1'}${path}`,
       {
         method,
         headers: {
           'Content-Type': 'application/json',
           ...(token && { Authorization: `Bearer ${token}` }),
-          ...always,
+          ...defaultHeaders,
           ...headers,
         },
-        body: body instanceof Uint8Array ? body : JSON.stringify(body),
       },
+      body instanceof Uint8Array ? body : JSON.stringify(body),
     );
-    const text = await response.text();
+    const responseText = await text(response);
     return {
-      status: response.status,
-      body: text ? JSON.parse(text) : undefined,
+      status: response.statusCode,
+      body: responseText ? JSON.parse(responseText) : undefined,
     };
   }
 
-  async function succeed(method, path, ...rest) {
+  async function sendOrThrow(method, path, ...rest) {
     const { status, body } = await send(method, path, ...rest);
     if (status >= 300)
       throw new Error(`${method} ${path}: ${status} ${JSON.stringify(body)}`);
     return body;
   }
 
-  const verbs = (call) => ({
+  const bindMethods = (sendRequest) => ({
     get: (path, query) =>
-      call('GET', query ? `${path}?${new URLSearchParams(query)}` : path),
-    post: (...args) => call('POST', ...args),
-    put: (...args) => call('PUT', ...args),
-    patch: (...args) => call('PATCH', ...args),
-    delete: (...args) => call('DELETE', ...args),
+      sendRequest(
+        'GET',
+        query ? `${path}?${new URLSearchParams(query)}` : path,
+      ),
+    post: (...args) => sendRequest('POST', ...args),
+    put: (...args) => sendRequest('PUT', ...args),
+    patch: (...args) => sendRequest('PATCH', ...args),
+    delete: (...args) => sendRequest('DELETE', ...args),
   });
-  return { token, send, ...verbs(send), must: verbs(succeed) };
+  return { token, send, ...bindMethods(send), must: bindMethods(sendOrThrow) };
 }
 
 /** An answer in short: `200`, or `409 slot_taken`. */

@@ -57,7 +57,7 @@ const goodValues = ({ ids }) => ({
   preview: undefined,
 });
 
-export const fieldsOf = (schema) =>
+const fieldsOf = (schema) =>
   schema ? z.toJSONSchema(schema, { io: 'input' }).properties : {};
 
 function fill(schema, values) {

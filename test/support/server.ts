@@ -13,11 +13,18 @@ import { startDevServer } from '../../dev/server/dev-server';
 import { apiClient } from './client';
 import { NOW } from './time';
 
-/** The dev server on a database of its own, with its clock held at NOW. */
-export async function startTestServer(options = {}) {
-  const databaseUrl = siblingUrl(
-    `aprumo_test_${randomBytes(6).toString('hex')}`,
-  );
+export const generateDatabaseUrl = () =>
+  siblingUrl(`aprumo_test_${randomBytes(6).toString('hex')}`);
+
+/**
+ * Starts the dev server with its clock fixed at NOW. `stop` drops the database.
+ * Clients created by `signUp` send `clientHeaders` with every request.
+ */
+export async function startTestServer({
+  databaseUrl = generateDatabaseUrl(),
+  clientHeaders = {},
+  ...options
+} = {}) {
   const photoDirectory = await mkdtemp(join(tmpdir(), 'aprumo-photos-'));
   const server = await startDevServer({
     databaseUrl,
@@ -31,6 +38,7 @@ export async function startTestServer(options = {}) {
     ...server,
     databaseUrl,
     photoDirectory,
+    clientHeaders,
     guest: apiClient(server.url),
     sql: async (text, values = []) =>
       (await server.runtime.pool.query(text, values)).rows,
