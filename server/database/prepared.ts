@@ -1,3 +1,4 @@
+import { sql, type Placeholder } from 'drizzle-orm';
 import type { Db } from './connection';
 
 /**
@@ -17,4 +18,12 @@ export function prepared<Query>(
     }
     return query;
   };
+}
+
+/** The `values` of a prepared insert: one placeholder per column, named after it. */
+export function createPlaceholders<Column extends string>(
+  columns: Column[],
+): Record<Column, Placeholder> {
+  const entries = columns.map((column) => [column, sql.placeholder(column)]);
+  return Object.fromEntries(entries) as Record<Column, Placeholder>;
 }

@@ -245,6 +245,10 @@ CREATE TABLE "closures" (
 	"reason" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "shop_search_names" (
+	"search_name" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "shops" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid,
@@ -387,11 +391,12 @@ CREATE INDEX "shop_photos_shop" ON "shop_photos" USING btree ("shop_id");--> sta
 CREATE INDEX "services_shop" ON "services" USING btree ("shop_id","archived","price_cents");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "closures_shop_date" ON "closures" USING btree ("shop_id","date");--> statement-breakpoint
+CREATE INDEX "shop_search_names_trigrams" ON "shop_search_names" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "shops_one_open_per_owner" ON "shops" USING btree ("owner_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "shops_city" ON "shops" USING btree ("city_id") WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_point" ON "shops" USING gist ("point") WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_folded_name" ON "shops" USING gin ("folded_name" gin_trgm_ops) WHERE published;--> statement-breakpoint
-CREATE INDEX "shops_search_name" ON "shops" USING gin ("search_name" gin_trgm_ops) WHERE published;--> statement-breakpoint
+CREATE INDEX "shops_search_name" ON "shops" USING btree ("search_name","point","id") WHERE published;--> statement-breakpoint
 CREATE INDEX "subscriptions_shop" ON "subscriptions" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_next_check" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "waiting_entries_day" ON "waiting_entries" USING btree ("shop_id","day","user_id");--> statement-breakpoint

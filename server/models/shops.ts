@@ -64,13 +64,29 @@ export const shops = pgTable(
     index('shops_folded_name')
       .using('gin', table.foldedName.op('gin_trgm_ops'))
       .where(sql`published`),
+    // Covers the ranking of a name search, which then needs no heap access.
     index('shops_search_name')
-      .using('gin', table.searchName.op('gin_trgm_ops'))
+      .on(table.searchName, table.point, table.id)
       .where(sql`published`),
   ],
 );
 
 export type Shop = typeof shops.$inferSelect;
+
+/**
+ * The distinct `searchName`s that shops have been published under. Thousands of
+ * shops share a name, so trigram similarity is computed here, once per name.
+ */
+export const shopSearchNames = pgTable(
+  'shop_search_names',
+  { searchName: text().primaryKey() },
+  (table) => [
+    index('shop_search_names_trigrams').using(
+      'gin',
+      table.searchName.op('gin_trgm_ops'),
+    ),
+  ],
+);
 
 export const shopId = () =>
   uuid()

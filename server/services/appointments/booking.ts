@@ -4,7 +4,9 @@ import type { Read } from '@aprumo/domain/api/types';
 import type { Assignment } from '@aprumo/domain/schedule/placement';
 import { totals, type Role } from '@aprumo/domain/visit';
 import { dayAt } from '@aprumo/domain/zone';
+import { sql } from 'drizzle-orm';
 import type { StaffContext, UserContext } from '../../context';
+import { createPlaceholders, prepared } from '../../database/prepared';
 import { appointments, type Visit } from '../../models/appointments';
 import type { Shop } from '../../models/shops';
 import { Refusal } from '../../refusal';
@@ -14,7 +16,7 @@ import { place, type VisitTime } from '../schedule/placing';
 import { chooseServices, newVisitWish } from '../schedule/wishes';
 import { lockShop, requirePremium } from '../shops/access';
 import { reachBarber } from '../team/barbers';
-import { visitChanged } from './changes';
+import { recordVisitChange } from './changes';
 import { checkCustomerCanHold } from './customer-rules';
 import type { VisitRow } from './queries';
 import { visitWithShopView } from './views';
@@ -56,6 +58,32 @@ async function planVisit(
   };
 }
 
+const insertVisit = prepared('insert_visit', (db) =>
+  db.insert(appointments).values({
+    ...createPlaceholders([
+      'id',
+      'shopId',
+      'barberId',
+      'customerId',
+      'start',
+      'end',
+      'day',
+      'startMinute',
+      'durationMin',
+      'services',
+      'priceCents',
+      'source',
+      'walkInName',
+      'walkInPhone',
+      'guestName',
+      'note',
+      'createdAt',
+    ]),
+    // Drizzle would encode a null placeholder as JSON null instead of SQL NULL.
+    waiver: sql`${sql.placeholder('waiver')}`,
+  }),
+);
+
 async function saveVisit(
   ctx: UserContext,
   shop: Shop,
@@ -63,10 +91,18 @@ async function saveVisit(
   visit: Plan & Person,
 ): Promise<VisitRow> {
   const id = randomUUID();
-  await ctx.db
-    .insert(appointments)
-    .values({ ...visit, id, createdAt: ctx.now });
-  return visitChanged(ctx, id, { kind: 'booked', shop, role, before: null });
+  await insertVisit(ctx.db).execute({
+    ...visit,
+    id,
+    waiver: visit.waiver && JSON.stringify(visit.waiver),
+    createdAt: ctx.now,
+  });
+  return recordVisitChange(ctx, id, {
+    kind: 'booked',
+    shop,
+    role,
+    before: null,
+  });
 }
 
 export async function bookAsCustomer(

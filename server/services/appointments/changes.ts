@@ -1,6 +1,7 @@
 import type { Role, eventKinds } from '@aprumo/domain/visit';
 import { eq } from 'drizzle-orm';
 import type { UserContext } from '../../context';
+import { createPlaceholders, prepared } from '../../database/prepared';
 import {
   appointmentEvents,
   appointments,
@@ -22,15 +23,36 @@ export interface VisitChange {
   before: Visit | null;
 }
 
-/** Every change to a visit ends here, in its transaction, for all that follows from it. */
-export async function visitChanged(
+const insertEvent = prepared('insert_visit_event', (db) =>
+  db
+    .insert(appointmentEvents)
+    .values(
+      createPlaceholders([
+        'appointmentId',
+        'kind',
+        'at',
+        'actorId',
+        'actorRole',
+        'barberId',
+        'day',
+        'startMinute',
+        'priceCents',
+      ]),
+    ),
+);
+
+/**
+ * Applies the side effects of a write to the visit `id`, in the same transaction:
+ * its audit event, notices, reminders and the waiting list.
+ */
+export async function recordVisitChange(
   ctx: UserContext,
   id: string,
   change: VisitChange,
 ): Promise<VisitRow> {
   const row = await loadVisitRow(ctx, id);
   const { barberId, day, startMinute, priceCents } = row.visit;
-  await ctx.db.insert(appointmentEvents).values({
+  await insertEvent(ctx.db).execute({
     appointmentId: id,
     kind: change.kind,
     at: ctx.now,
@@ -58,7 +80,7 @@ export async function changeVisit(
     .update(appointments)
     .set({ flag: null, ...columns })
     .where(eq(appointments.id, id));
-  return visitChanged(ctx, id, change);
+  return recordVisitChange(ctx, id, change);
 }
 
 export function cancelVisit(

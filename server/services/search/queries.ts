@@ -86,7 +86,7 @@ const withinRadius = sql`(
 const nearestFirst = (candidates: SQL): SQL =>
   sql`select id from ${candidates} candidate order by km, id`;
 
-export const byPosition = search(
+export const searchByPosition = search(
   'shops_by_position',
   nearestFirst(withinRadius),
 );
@@ -95,14 +95,14 @@ export const byPosition = search(
 // statement with no name is planned afresh for each.
 const UNNAMED = '';
 
-export const byCity = search(
+export const searchByCity = search(
   UNNAMED,
   nearestFirst(
     sql`(${withinRadius} union ${nearest(sql`city_id = ${sql.placeholder('cityId')}`)})`,
   ),
 );
 
-export const byWordStart = search(
+export const searchByWordPrefix = search(
   UNNAMED,
   nearestFirst(
     nearest(
@@ -111,8 +111,12 @@ export const byWordStart = search(
   ),
 );
 
-export const bySimilarName = search(
+// `materialized` keeps the planner from computing the similarity once per shop.
+export const searchBySimilarName = search(
   UNNAMED,
-  sql`select id from shops where published and ${text} <% search_name
-    order by ${text} <<-> search_name, search_name <> ${text}, ${distance}, id`,
+  sql`with similar_names as materialized (
+      select search_name, ${text} <<-> search_name as name_distance
+      from shop_search_names where ${text} <% search_name)
+    select id from similar_names join shops using (search_name) where published
+    order by name_distance, search_name <> ${text}, ${distance}, id`,
 );

@@ -12,10 +12,10 @@ import { invalidFields } from '../../refusal';
 import { findCity } from '../cities/cities';
 import { photoOf } from '../photos/urls';
 import {
-  byCity,
-  byPosition,
-  bySimilarName,
-  byWordStart,
+  searchByCity,
+  searchByPosition,
+  searchBySimilarName,
+  searchByWordPrefix,
   type Hit,
   type Search,
 } from './queries';
@@ -31,10 +31,16 @@ function searchFor({ q, lat, cityId }: Query): {
 } {
   if (q) {
     const { text, distinctive } = readNameQuery(q);
-    return { search: distinctive ? bySimilarName : byWordStart, text };
+    return {
+      search: distinctive ? searchBySimilarName : searchByWordPrefix,
+      text,
+    };
   }
-  if (lat !== undefined) return { search: byPosition, text: '' };
-  return { search: cityId === undefined ? byWordStart : byCity, text: '' };
+  if (lat !== undefined) return { search: searchByPosition, text: '' };
+  return {
+    search: cityId === undefined ? searchByWordPrefix : searchByCity,
+    text: '',
+  };
 }
 
 function listed(hit: Hit, now: Date, callerPlaced: boolean): ListedShop {

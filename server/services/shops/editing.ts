@@ -9,6 +9,7 @@ import { invalidFields } from '../../refusal';
 import { lockUser } from '../auth/users';
 import { findCity } from '../cities/cities';
 import { scheduleChanged } from '../schedule/changes';
+import { indexShopName } from '../search/indexing';
 import { profileOf } from './profile';
 import { keepWallHours } from './zone-change';
 
@@ -71,6 +72,7 @@ export async function updateShop(
       .where(eq(shops.id, ctx.shop.id))
       .returning(),
   );
+  await indexShopName(ctx, shop);
   await keepWallHours(ctx, shop.timezone);
   // A new time zone can move a past visit into the future, where it may need a flag.
   const affectsSchedule = changes.hours || shop.timezone !== ctx.shop.timezone;

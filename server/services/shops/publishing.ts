@@ -8,6 +8,7 @@ import { found } from '../../database/rows';
 import { services } from '../../models/services';
 import { shops } from '../../models/shops';
 import { Refusal } from '../../refusal';
+import { indexShopName } from '../search/indexing';
 import { seatOwner } from '../team/owner-chair';
 import { profileOf } from './profile';
 import { addService } from './services';
@@ -47,10 +48,13 @@ export async function publishShop(
   }
 
   if (ownerIsBarber) await seatOwner(ctx);
-  const published = await ctx.db
-    .update(shops)
-    .set({ published: true, slug: await freeSlug(ctx) })
-    .where(eq(shops.id, ctx.shop.id))
-    .returning();
-  return profileOf(ctx, found(published));
+  const shop = found(
+    await ctx.db
+      .update(shops)
+      .set({ published: true, slug: await freeSlug(ctx) })
+      .where(eq(shops.id, ctx.shop.id))
+      .returning(),
+  );
+  await indexShopName(ctx, shop);
+  return profileOf(ctx, shop);
 }
