@@ -1,4 +1,5 @@
 import { newPhone, signUp } from '../support/builders';
+import { expectSheetClosed } from './support/agenda';
 import { expect, press, signIn, test } from './support/fixtures';
 
 test('acceptance 1: a new owner completes the wizard, and a customer finds the shop by name', async ({
@@ -15,7 +16,7 @@ test('acceptance 1: a new owner completes the wizard, and a customer finds the s
 
   await page.getByLabel('Nome da barbearia').fill('Navalha São Jorge');
   await inspect(page, 'wizard-name');
-  await press(page, 'Próximo');
+  await page.keyboard.press('Enter');
 
   await page.getByLabel('Cidade').fill('manaus');
   await press(page, 'Manaus – AM');
@@ -26,7 +27,9 @@ test('acceptance 1: a new owner completes the wizard, and a customer finds the s
   await inspect(page, 'wizard-address');
   await press(page, 'Próximo');
 
-  await page.getByLabel('Telefone ou WhatsApp').fill('92 99123 4567');
+  await expect(page.getByLabel('Telefone ou WhatsApp')).toBeFocused();
+  await inspect(page, 'wizard-phone');
+  await press(page, 'Usar o meu');
   await press(page, 'Próximo');
 
   await expect(
@@ -61,34 +64,36 @@ test('acceptance 1: a new owner completes the wizard, and a customer finds the s
   ).toContainText('R$ 30,00');
 });
 
-test('the wizard names what is wrong, and resumes on another phone where it stopped', async ({
+test('the wizard validates each step, and resumes from its draft on another phone or after a reload', async ({
   server,
   open,
   inspect,
 }) => {
   const owner = await signUp(server, 'Rui Alves');
-  const first = await open('/nova-barbearia', { as: owner });
-  await press(first, 'Próximo');
-  await expect(first.getByText('Preencha este campo.')).toBeVisible();
-  await first.getByLabel('Nome da barbearia').fill('Toca do Leão');
-  await press(first, 'Próximo');
+  const firstPage = await open('/nova-barbearia', { as: owner });
+  await press(firstPage, 'Próximo');
+  await expect(firstPage.getByText('Preencha este campo.')).toBeVisible();
+  await firstPage.getByLabel('Nome da barbearia').fill('Toca do Leão');
+  await press(firstPage, 'Próximo');
 
-  await first.getByLabel('Rua e número').fill('Rua Augusta, 100');
-  await first.getByLabel('Cidade').fill('sao pau');
-  await press(first, 'Próximo');
-  await expect(first.getByText('escolha a cidade na lista')).toBeVisible();
-  await expect(first.getByText('São Paulo – SP')).toBeVisible();
-  await inspect(first, 'wizard-city');
-  await press(first, 'São Paulo – SP');
-  await press(first, 'Usar minha localização');
-  await expect(first.getByText(/Sem a sua permissão|bloqueada/)).toBeVisible();
-  await inspect(first, 'wizard-no-location');
-  await press(first, 'Marcar no mapa');
-  await first.getByRole('group', { name: 'Mapa da barbearia' }).click();
-  await inspect(first, 'wizard-map');
-  await press(first, 'Usar este ponto');
-  await press(first, 'Próximo');
-  await expect(first.getByText('Etapa 3 de 5')).toBeVisible();
+  await firstPage.getByLabel('Rua e número').fill('Rua Augusta, 100');
+  await firstPage.getByLabel('Cidade').fill('sao pau');
+  await press(firstPage, 'Próximo');
+  await expect(firstPage.getByText('escolha a cidade na lista')).toBeVisible();
+  await expect(firstPage.getByText('São Paulo – SP')).toBeVisible();
+  await inspect(firstPage, 'wizard-city');
+  await press(firstPage, 'São Paulo – SP');
+  await press(firstPage, 'Usar minha localização');
+  await expect(
+    firstPage.getByText(/Sem a sua permissão|bloqueada/),
+  ).toBeVisible();
+  await inspect(firstPage, 'wizard-no-location');
+  await press(firstPage, 'Marcar no mapa');
+  await firstPage.getByRole('group', { name: 'Mapa da barbearia' }).click();
+  await inspect(firstPage, 'wizard-map');
+  await press(firstPage, 'Usar este ponto');
+  await press(firstPage, 'Próximo');
+  await expect(firstPage.getByText('Etapa 3 de 5')).toBeVisible();
 
   const page = await open('/', { as: owner });
   const phone = page.getByLabel('Telefone ou WhatsApp');
@@ -118,16 +123,19 @@ test('the wizard names what is wrong, and resumes on another phone where it stop
 
   await press(page, 'Corte e barba');
   await press(page, 'Remover serviço');
+  await expectSheetClosed(page);
   await press(page, 'Corte');
   await page.getByLabel('Preço').fill('45,5');
   await press(page, 'Salvar');
+  await expectSheetClosed(page);
+  await page.reload();
   await page.getByRole('switch', { name: 'Eu também atendo' }).click();
   await press(page, 'Publicar barbearia');
   await expect(page.getByRole('tab', { name: 'Equipe' })).toBeVisible();
 
   const { ownedShop } = await owner.must.get('/me');
   const shop = await server.guest.must.get(`/shops/${ownedShop.id}`);
-  const changed = {
+  const expectedHours = {
     opens: '08:30',
     closes: '18:00',
     breakStarts: '12:00',
@@ -140,8 +148,8 @@ test('the wizard names what is wrong, and resumes on another phone where it stop
     services: [{ name: 'Corte', priceCents: 4550 }, { name: 'Barba' }],
   });
   expect(shop.hours.slice(0, 3)).toMatchObject([
-    changed,
-    changed,
+    expectedHours,
+    expectedHours,
     { opens: '09:00' },
   ]);
 });

@@ -4,6 +4,7 @@ export const shop = {
   description: 'Descrição',
   descriptionHint: 'Conte o que a sua barbearia tem de especial.',
   phone: 'Telefone ou WhatsApp',
+  useOwnPhone: 'Usar o meu: {{phone}}',
   address: 'Rua e número',
   addressExample: 'Ex.: Rua Augusta, 100',
   district: 'Bairro',

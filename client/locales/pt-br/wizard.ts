@@ -26,7 +26,6 @@ export const wizard = {
   usual: { cut: 'Corte', beard: 'Barba', both: 'Corte e barba' },
   addService: 'Adicionar serviço',
   removeService: 'Remover serviço',
-  noService: 'Adicione pelo menos um serviço.',
   ownerIsBarber: 'Eu também atendo',
   ownerIsBarberOn: 'Os clientes já podem agendar com você.',
   ownerIsBarberOff: 'A agenda abre quando um barbeiro aceitar o seu convite.',

@@ -56,19 +56,26 @@ export function FormStep<Values extends object>({
   );
   const { errorOf, submit } = useProblems(save.fieldError);
 
+  const submitStep = (): void => submit(form.read(draft), save.mutate);
+
   const footer = (
     <>
       <WriteError write={save} fields={form.paths} />
       <Button
         label={t('wizard.next')}
         busy={save.isPending}
-        onPress={() => submit(form.read(draft), save.mutate)}
+        onPress={submitStep}
       />
     </>
   );
   return (
     <StepFrame part={part} dirty={dirty} onBack={onBack} footer={footer}>
-      <form.Fields draft={draft} change={change} errorOf={errorOf} />
+      <form.Fields
+        draft={draft}
+        change={change}
+        errorOf={errorOf}
+        onSubmit={submitStep}
+      />
     </StepFrame>
   );
 }

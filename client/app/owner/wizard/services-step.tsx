@@ -3,7 +3,6 @@ import { formatDuration, formatMoney } from '@aprumo/domain/format/numbers';
 import type { ServiceTerms } from '@aprumo/domain/typed/service';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { SwitchRow } from '../../../components/choice-rows';
 import { ListRow, RowGroup } from '../../../components/list-row';
@@ -11,8 +10,8 @@ import { Text } from '../../../components/text';
 import { toast } from '../../../components/toast';
 import { WriteError } from '../../../components/write-error';
 import { useApiMutation } from '../../../hooks/use-api-mutation';
-import { useDraft } from '../../../hooks/use-draft';
 import { useMe } from '../../../hooks/use-me';
+import { useSaveDraftServices } from '../../../hooks/use-save-draft-services';
 import { ServiceFormSheet } from '../services/service-form-sheet';
 import { StepFrame } from './step-frame';
 
@@ -21,28 +20,40 @@ interface ServicesStepProps {
   onBack?: () => void;
 }
 
-/** The last step, which publishes the shop together with its first services. */
+interface ServiceEdit {
+  /** The list when the sheet opened, which a partially failed save does not change. */
+  services: ServiceTerms[];
+  /** Undefined when adding a service. */
+  service?: ServiceTerms;
+}
+
+function applyEdit(edit: ServiceEdit, terms: ServiceTerms): ServiceTerms[] {
+  if (!edit.service) return [...edit.services, terms];
+  return edit.services.map((service) =>
+    service === edit.service ? terms : service,
+  );
+}
+
+/** The last step. It saves each change of a service to the draft, and publishes the shop. */
 export function ServicesStep({
   shop,
   onBack,
 }: ServicesStepProps): ReactElement {
   const { t } = useTranslation();
   const me = useMe();
-  const usual: ServiceTerms[] = [
+  const defaultServices: ServiceTerms[] = [
     { name: t('wizard.usual.cut'), priceCents: 4000, durationMin: 30 },
     { name: t('wizard.usual.beard'), priceCents: 3000, durationMin: 30 },
     { name: t('wizard.usual.both'), priceCents: 6500, durationMin: 60 },
   ];
   const membership = me.data?.membership;
-  const cutsElsewhere = membership?.active && membership.shop.id !== shop.id;
-  const { draft, change, dirty } = useDraft({
-    services: shop.services.length > 0 ? shop.services : usual,
-    ownerIsBarber: !cutsElsewhere,
-  });
-  const { services, ownerIsBarber } = draft;
-  const [editing, setEditing] = useState<{ service?: ServiceTerms } | null>(
-    null,
-  );
+  const isBarberElsewhere =
+    membership?.active && membership.shop.id !== shop.id;
+  const [ownerIsBarber, setOwnerIsBarber] = useState(!isBarberElsewhere);
+  const [editing, setEditing] = useState<ServiceEdit | null>(null);
+  const save = useSaveDraftServices(shop.id, () => setEditing(null));
+  const services: ServiceTerms[] =
+    shop.services.length > 0 ? shop.services : defaultServices;
   const publish = useApiMutation('POST /shops/:shopId/publish', {
     onSuccess() {
       toast.success(t('wizard.published'));
@@ -51,15 +62,9 @@ export function ServicesStep({
     },
   });
 
-  /** With no terms, the service that is being edited is removed. */
-  function replaceEdited(...terms: ServiceTerms[]): void {
-    const edited = editing?.service;
-    change({
-      services: edited
-        ? services.flatMap((service) => (service === edited ? terms : service))
-        : [...services, ...terms],
-    });
+  function closeSheet(): void {
     setEditing(null);
+    save.reset();
   }
 
   const footer = (
@@ -67,19 +72,18 @@ export function ServicesStep({
       <WriteError write={publish} />
       <Button
         label={t('wizard.publish')}
-        disabled={services.length === 0}
         busy={publish.isPending}
         onPress={() =>
-          publish.mutate({ params: { shopId: shop.id }, body: draft })
+          publish.mutate({
+            params: { shopId: shop.id },
+            body: { services, ownerIsBarber },
+          })
         }
       />
     </>
   );
   return (
-    <StepFrame part="services" dirty={dirty} onBack={onBack} footer={footer}>
-      {services.length === 0 && (
-        <Banner tone="warning" message={t('wizard.noService')} />
-      )}
+    <StepFrame part="services" onBack={onBack} footer={footer}>
       <RowGroup>
         {services.map((service, index) => (
           <ListRow
@@ -91,7 +95,7 @@ export function ServicesStep({
                 {formatMoney(service.priceCents)}
               </Text>
             }
-            onPress={() => setEditing({ service })}
+            onPress={() => setEditing({ services, service })}
           />
         ))}
         <Button
@@ -99,7 +103,7 @@ export function ServicesStep({
           icon="plus"
           variant="plain"
           small
-          onPress={() => setEditing({})}
+          onPress={() => setEditing({ services })}
         />
       </RowGroup>
       <RowGroup>
@@ -111,23 +115,32 @@ export function ServicesStep({
               : 'wizard.ownerIsBarberOff',
           )}
           value={ownerIsBarber}
-          onChange={(cuts) => change({ ownerIsBarber: cuts })}
+          onChange={setOwnerIsBarber}
         />
       </RowGroup>
       {editing && (
         <ServiceFormSheet
           service={editing.service}
-          onSave={(terms) => replaceEdited(terms)}
-          onClose={() => setEditing(null)}
+          busy={save.isPending}
+          failure={<WriteError write={save} />}
+          onSave={(terms) => save.mutate(applyEdit(editing, terms))}
+          onClose={closeSheet}
         >
-          {editing.service && (
+          {editing.service && services.length > 1 && (
             <Button
               label={t('wizard.removeService')}
               icon="trash-2"
               variant="plain"
               tone="danger"
               small
-              onPress={() => replaceEdited()}
+              disabled={save.isPending}
+              onPress={() =>
+                save.mutate(
+                  editing.services.filter(
+                    (service) => service !== editing.service,
+                  ),
+                )
+              }
             />
           )}
         </ServiceFormSheet>

@@ -13,7 +13,7 @@ import { useLeaveGuard } from '../../navigation/use-leave-guard';
 
 interface StepFrameProps {
   part: SetupPart;
-  dirty: boolean;
+  dirty?: boolean;
   /** Left out on the first step, where back leaves the wizard. */
   onBack?: () => void;
   footer: ReactNode;
@@ -22,7 +22,7 @@ interface StepFrameProps {
 
 export function StepFrame({
   part,
-  dirty,
+  dirty = false,
   onBack,
   footer,
   children,
@@ -32,7 +32,7 @@ export function StepFrame({
   const index = setupParts.indexOf(part);
   useLeaveGuard(dirty, onBack);
 
-  async function back(): Promise<void> {
+  async function goBack(): Promise<void> {
     if (!dirty || (await confirmDiscard())) onBack?.();
   }
 
@@ -43,7 +43,7 @@ export function StepFrame({
         number: index + 1,
         total: setupParts.length,
       })}
-      onBack={onBack && back}
+      onBack={onBack && goBack}
       action={
         onBack && (
           <IconButton
@@ -58,13 +58,13 @@ export function StepFrame({
       gap="gutter"
     >
       <Row gap="sm">
-        {setupParts.map((each, at) => (
+        {setupParts.map((stepPart, stepIndex) => (
           <View
-            key={each}
+            key={stepPart}
             style={[
               styles.dot,
-              at <= index && styles.reached,
-              at === index && styles.current,
+              stepIndex <= index && styles.reached,
+              stepIndex === index && styles.current,
             ]}
           />
         ))}

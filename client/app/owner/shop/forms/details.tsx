@@ -2,9 +2,11 @@ import { formatPhone } from '@aprumo/domain/format/phone';
 import { limits } from '@aprumo/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/button';
 import { Stack } from '../../../../components/layout';
 import { TextField } from '../../../../components/text-field';
 import { PhoneField } from '../../../../components/typed-fields';
+import { useMe } from '../../../../hooks/use-me';
 import type { FieldsProps, ShopForm } from './shop-form';
 
 type Name = { name: string };
@@ -15,6 +17,7 @@ function NameFields({
   draft,
   change,
   errorOf,
+  onSubmit,
 }: FieldsProps<Name>): ReactElement {
   const { t } = useTranslation();
   return (
@@ -27,6 +30,8 @@ function NameFields({
       error={errorOf('name')}
       maxLength={limits.nameLength}
       autoCapitalize="words"
+      autoFocus={Boolean(onSubmit)}
+      onSubmitEditing={onSubmit}
     />
   );
 }
@@ -35,6 +40,7 @@ function PhoneFields({
   draft,
   change,
   errorOf,
+  onSubmit,
 }: FieldsProps<Phone>): ReactElement {
   const { t } = useTranslation();
   return (
@@ -43,7 +49,28 @@ function PhoneFields({
       value={draft.phone}
       onChangeText={(phone) => change({ phone })}
       error={errorOf('phone')}
+      autoFocus={Boolean(onSubmit)}
+      onSubmitEditing={onSubmit}
     />
+  );
+}
+
+/** The shop's phone is public, so the account's phone is suggested and never prefilled. */
+function PhoneFieldsWithSuggestion(props: FieldsProps<Phone>): ReactElement {
+  const { t } = useTranslation();
+  const phone = formatPhone(useMe().data?.phone ?? '');
+  return (
+    <Stack>
+      <PhoneFields {...props} />
+      {phone !== '' && props.draft.phone === '' && (
+        <Button
+          label={t('shop.useOwnPhone', { phone })}
+          variant="soft"
+          small
+          onPress={() => props.change({ phone })}
+        />
+      )}
+    </Stack>
   );
 }
 
@@ -77,7 +104,7 @@ export const nameForm: ShopForm<Name> = {
 export const phoneForm: ShopForm<Phone> = {
   valuesOf: (shop) => ({ phone: formatPhone(shop?.phone ?? '') }),
   read: (value) => ({ ok: true, value }),
-  Fields: PhoneFields,
+  Fields: PhoneFieldsWithSuggestion,
   paths: ['phone'],
 };
 

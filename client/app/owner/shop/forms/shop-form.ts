@@ -10,6 +10,8 @@ export interface FieldsProps<Values> {
   draft: Values;
   change: (some: Partial<Values>) => void;
   errorOf: ErrorOf;
+  /** Set by the wizard, where a step's only field takes the focus and submits on the return key. */
+  onSubmit?: () => void;
 }
 
 /** A part of the shop's profile, which the wizard and the editor each frame and save. */
