@@ -28,6 +28,7 @@ test('acceptance 7: an invited barber opens the link, signs in and sees only the
   await inspect(owner, 'team-alone');
   await button(owner, 'Convidar barbeiro').click();
   await owner.getByLabel('Nome do barbeiro').fill('Bruno');
+  await inspect(owner, 'invite-form');
   await button(owner, 'Criar convite').click();
   await button(owner, 'Enviar convite').click();
   await inspect(owner, 'invite-ready');

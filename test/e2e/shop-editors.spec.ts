@@ -3,6 +3,7 @@ import { openShop, walkIn } from '../support/builders';
 import { jpeg, picture, served } from '../support/pictures';
 import { TOMORROW } from '../support/time';
 import { expect, press, test } from './support/fixtures';
+import { shown } from './support/locators';
 
 const LONG_NAME =
   'Barbearia Navalha de Ouro do Seu Joaquim e Filhos, Tradição Desde Mil Novecentos';
@@ -48,27 +49,26 @@ test('the owner edits the profile, and is told of the visits that hours and clos
   await walkIn(shop.owner.must, shop, '10:00', { day: TOMORROW });
   await walkIn(shop.owner.must, shop, '11:00', { day: TOMORROW });
   const page = await open('/loja/perfil', { as: shop.owner });
-  const question = page.getByRole('alertdialog');
+  const dialog = page.getByRole('alertdialog');
 
   await press(page, 'Nome e contato');
   await page.getByLabel('Nome da barbearia').fill(LONG_NAME);
   await page.getByLabel('Descrição').fill('Toalha quente e café.');
   await press(page, 'Voltar');
-  await press(question, 'Continuar editando');
+  await press(dialog, 'Continuar editando');
   await inspect(page, 'shop-details');
   await press(page, 'Salvar');
   await expect(
     page.getByRole('button', { name: 'Falta marcar o ponto' }),
   ).toBeVisible();
-  await expect(
-    page.getByText(LONG_NAME).filter({ visible: true }),
-  ).toBeVisible();
+  await expect(shown(page, LONG_NAME)).toBeVisible();
   await inspect(page, 'shop-editor');
 
   await press(page, 'Endereço');
   await press(page, 'Marcar no mapa');
   await page.getByRole('group', { name: 'Mapa da barbearia' }).click();
   await press(page, 'Usar este ponto');
+  await inspect(page, 'shop-address');
   await press(page, 'Salvar');
 
   await press(page, 'Horários');
@@ -78,8 +78,8 @@ test('the owner edits the profile, and is told of the visits that hours and clos
   await inspect(page, 'shop-hours');
   await page.getByRole('radio', { name: 'Horário de Brasília' }).click();
   await press(page, 'Salvar');
-  await expect(question).toContainText('1 agendamento será afetado');
-  await press(question, 'Salvar mesmo assim');
+  await expect(dialog).toContainText('1 agendamento será afetado');
+  await press(dialog, 'Salvar mesmo assim');
 
   await press(page, 'Feriados e fechamentos');
   await press(page, 'Fechar: Sexta-feira Santa');
@@ -88,9 +88,10 @@ test('the owner edits the profile, and is told of the visits that hours and clos
   await page.getByLabel('Motivo').fill('Reforma');
   await inspect(page, 'closure-form');
   await press(page, 'Salvar fechamento');
-  await expect(question).toContainText('2 agendamentos serão afetados');
-  await press(question, 'Salvar mesmo assim');
+  await expect(dialog).toContainText('2 agendamentos serão afetados');
+  await press(dialog, 'Salvar mesmo assim');
   await expect(page.getByText('2 a 4 de março de 2027')).toBeVisible();
+  await expect(shown(page, '3 agendamentos para remanejar')).toBeVisible();
   await inspect(page, 'shop-closures');
   await press(page, 'Reabrir: 2 a 4 de março');
   await expect(page.getByText('Reforma')).toBeHidden();

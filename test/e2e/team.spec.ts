@@ -10,11 +10,10 @@ import {
   walkIn,
 } from '../support/builders';
 import { TODAY, TOMORROW } from '../support/time';
+import { expectSheetClosed } from './support/agenda';
 import { expect, test } from './support/fixtures';
 import { agree, button, option, shown } from './support/locators';
-
-const LONG_NAME =
-  'Maximiliano Bartolomeu de Albuquerque Cavalcanti Nascimento Vasconcelos Sobrinho';
+import { LONG_NAME } from './support/saturday';
 
 test("the owner sets a barber's name, photo, services, hours and rate", async ({
   server,
@@ -28,9 +27,9 @@ test("the owner sets a barber's name, photo, services, hours and rate", async ({
   for (const time of ['09:00', '10:00', '11:00'])
     await walkIn(shop.owner.must, shop, time, { barberId });
   const page = await open('/loja/equipe', { as: shop.owner });
-  const save = async () => {
+  const saveSheet = async () => {
     await button(page, 'Salvar').click();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expectSheetClosed(page);
   };
 
   const card = button(page, /Bruno Barbeiro.*3 atendimentos hoje.*17% ocupado/);
@@ -46,12 +45,12 @@ test("the owner sets a barber's name, photo, services, hours and rate", async ({
   await expect(button(page, 'Remover foto')).toBeEnabled();
   await page.getByLabel('Nome na agenda').fill('Bruninho');
   await inspect(page, 'barber-profile');
-  await save();
+  await saveSheet();
 
   await button(page, /Serviços que faz/).click();
   await page.getByRole('checkbox', { name: 'Barba' }).click();
   await inspect(page, 'barber-services');
-  await save();
+  await saveSheet();
 
   await button(page, /Horário de trabalho/).click();
   await page.getByRole('switch', { name: 'O mesmo da barbearia' }).click();
@@ -59,7 +58,7 @@ test("the owner sets a barber's name, photo, services, hours and rate", async ({
   await page.getByLabel('Entra às').fill('14h');
   await button(page, 'Aplicar').click();
   await inspect(page, 'barber-hours');
-  await save();
+  await saveSheet();
 
   await button(page, /Comissão/).click();
   await page.getByLabel('Comissão por atendimento').fill('140');
@@ -67,7 +66,7 @@ test("the owner sets a barber's name, photo, services, hours and rate", async ({
   await expect(shown(page, /0 a 100/)).toBeVisible();
   await inspect(page, 'barber-commission');
   await page.getByLabel('Comissão por atendimento').fill('37,5%');
-  await save();
+  await saveSheet();
 
   await expect(button(page, /37,5% de cada atendimento/)).toBeVisible();
   await inspect(page, 'barber');

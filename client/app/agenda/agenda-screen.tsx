@@ -1,7 +1,4 @@
-import { startOfDay, timeOf } from '@aprumo/domain/days';
 import { isDay } from '@aprumo/domain/periods';
-import { soonestSeat } from '@aprumo/domain/schedule/day-grid';
-import { staffWindow } from '@aprumo/domain/schedule/slots';
 import {
   useIsFocused,
   useNavigation,
@@ -16,14 +13,15 @@ import { QueryView } from '../../components/query-view';
 import { TabScreen } from '../../components/screen';
 import { Loading } from '../../components/states';
 import { LIVE_MS, useAgenda } from '../../hooks/use-agenda';
-import { useNow } from '../../hooks/use-now';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { shadows, space } from '../../theme/tokens';
+import { otherZoneName } from '../customer/appointments/visit-words';
 import type { RouteParams, ScreenProps } from '../navigation/routes';
 import { NoticeBell } from '../notices/notice-bell';
-import type { Seat } from '../visit/use-seat';
+import type { Slot } from '../visit/use-slot-draft';
 import { VisitSheet } from '../visit/visit-sheet';
 import { DayView } from './day-view';
+import { useDefaultSlot } from './use-default-slot';
 import { WalkInSheet } from './walk-in-sheet';
 import { WeekStrip } from './week-strip';
 
@@ -34,10 +32,9 @@ export function AgendaScreen({
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<RouteParams, 'Agenda'>>();
   const focused = useIsFocused();
-  const { shop, role, active, today, now } = useWorkplace();
-  const horizon = staffWindow(useNow(), shop.utcOffsetMin);
+  const { shop, role, active, today } = useWorkplace();
   const [asList, setAsList] = useState(false);
-  const [tapped, setTapped] = useState<Seat | null>(null);
+  const [selectedSlot, setSelectedSlot] = useState<Slot | null>(null);
 
   const date = isDay(params?.date) ? params.date : today;
   const agenda = useAgenda(date, {
@@ -47,32 +44,28 @@ export function AgendaScreen({
   });
   const day = agenda.isPlaceholderData ? undefined : agenda.data;
 
-  const midnight = startOfDay(date);
-  const bookable = horizon.start <= midnight && midnight < horizon.end;
-  const soonest =
-    day && bookable && soonestSeat(day.columns, day.items, now - midnight);
-  const offered = soonest
-    ? { barberId: soonest.barberId, date, time: timeOf(soonest.start) }
-    : null;
-  const seat = tapped ?? (params?.walkIn ? offered : null);
+  const zoneName = otherZoneName(shop.utcOffsetMin);
+  const shopName = role === 'barber' ? shop.name : undefined;
+  const defaultSlot = useDefaultSlot(day);
+  const slot = selectedSlot ?? (params?.walkIn ? defaultSlot : null);
   const visitId = params?.appointmentId;
 
   const openVisit = useCallback(
     (appointmentId: string) => navigation.setParams({ appointmentId }),
     [navigation],
   );
-  // Today is no date at all, so that the agenda turns over at midnight.
+  // Today is stored as `date: undefined`, so that the agenda advances at midnight.
   const openDay = (next: string): void =>
     navigation.setParams({ date: next === today ? undefined : next });
   function closeSheet(): void {
-    setTapped(null);
+    setSelectedSlot(null);
     navigation.setParams({ appointmentId: undefined, walkIn: undefined });
   }
 
   return (
     <TabScreen
       title={t('agenda.title')}
-      subtitle={role === 'barber' ? shop.name : undefined}
+      subtitle={zoneName ? t('shop.zone.clock', { name: zoneName }) : shopName}
       scroll={false}
       wide
       toolbar={
@@ -106,7 +99,7 @@ export function AgendaScreen({
               agenda={day}
               asList={asList || !active}
               onVisit={openVisit}
-              onSlot={offered ? setTapped : undefined}
+              onSlot={defaultSlot ? setSelectedSlot : undefined}
               onRefresh={agenda.refetch}
             />
           ) : (
@@ -114,17 +107,19 @@ export function AgendaScreen({
           )
         }
       </QueryView>
-      {offered && (
+      {defaultSlot && (
         <IconButton
           icon="plus"
           variant="solid"
           label={t('agenda.walkIn.title')}
-          onPress={() => setTapped(offered)}
+          onPress={() => setSelectedSlot(defaultSlot)}
           style={styles.add}
         />
       )}
-      {focused && seat && <WalkInSheet seat={seat} onClose={closeSheet} />}
-      {focused && visitId && !seat ? (
+      {focused && slot && (
+        <WalkInSheet initialSlot={slot} onClose={closeSheet} />
+      )}
+      {focused && visitId && !slot ? (
         <VisitSheet
           key={visitId}
           visitId={visitId}

@@ -10,9 +10,9 @@ import { memo, useRef, useState, type ReactElement } from 'react';
 import {
   Animated,
   Platform,
-  ScrollView,
   useWindowDimensions,
   View,
+  type ScrollView,
 } from 'react-native';
 import { useRefreshControl } from '../../components/use-refresh-control';
 import { useWidth } from '../../components/use-width';
@@ -20,44 +20,47 @@ import { useWorkplace } from '../../hooks/use-workplace';
 import { BarberColumn, type GridTaps } from './barber-column';
 import { styles } from './day-grid-styles';
 import { BarberNames, HourLabels } from './grid-edges';
-import { gridScale } from './grid-scale';
+import { createGridScale } from './grid-scale';
 
 interface DayGridProps extends GridTaps {
   agenda: Agenda;
   onRefresh: () => unknown;
 }
 
+const SCROLL_EVENT_CONFIG = { useNativeDriver: Platform.OS !== 'web' };
+
 function MeasuredGrid({
   agenda: { date, columns, items },
   width,
   onRefresh,
-  ...taps
+  ...handlers
 }: DayGridProps & { width: number }): ReactElement {
   const { now, today, role } = useWorkplace();
   const { fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
-  const [sideways] = useState(() => new Animated.Value(0));
-  const scroller = useRef<ScrollView>(null);
-  const opened = useRef(false);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [scrollY] = useState(() => new Animated.Value(0));
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
 
   const visits = items.filter(({ status }) => status !== 'cancelled');
   const hours = gridHours(columns, visits);
-  const scale = gridScale(hours, columns.length, width, fontScale);
+  const scale = createGridScale(hours, columns.length, width, fontScale);
   const minute = now - startOfDay(date);
   const nowShown = hours.start <= minute && minute < hours.end;
 
-  function openAtNow(): void {
-    if (opened.current || date !== today) return;
-    opened.current = true;
+  function scrollToNow(): void {
+    if (hasScrolled.current || date !== today) return;
+    hasScrolled.current = true;
     const rowBefore = minute - (minute % ROW_MIN) - ROW_MIN;
-    const { top } = scale.place({ start: rowBefore, end: minute });
-    scroller.current?.scrollTo({ y: top, animated: false });
+    const { top } = scale.getBounds({ start: rowBefore, end: minute });
+    scrollRef.current?.scrollTo({ y: top, animated: false });
   }
 
-  // The names sit above the vertical scroller, and the hours undo the sideways one.
+  // The names are outside the vertical scroll view; the hours offset the horizontal one.
   const pinned = [
     styles.pinned,
-    { width: scale.hoursWidth, transform: [{ translateX: sideways }] },
+    { width: scale.hoursWidth, transform: [{ translateX: scrollX }] },
   ];
   return (
     <Animated.ScrollView
@@ -66,8 +69,8 @@ function MeasuredGrid({
       overScrollMode="never"
       scrollEventThrottle={1}
       onScroll={Animated.event(
-        [{ nativeEvent: { contentOffset: { x: sideways } } }],
-        { useNativeDriver: Platform.OS !== 'web' },
+        [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+        SCROLL_EVENT_CONFIG,
       )}
     >
       <View>
@@ -77,22 +80,27 @@ function MeasuredGrid({
             <BarberNames columns={columns} scale={scale} />
           </View>
         )}
-        <ScrollView
-          ref={scroller}
+        <Animated.ScrollView
+          scrollEventThrottle={1}
+          onScroll={Animated.event(
+            [{ nativeEvent: { contentOffset: { y: scrollY } } }],
+            SCROLL_EVENT_CONFIG,
+          )}
+          ref={scrollRef}
           tabIndex={0}
           nestedScrollEnabled
           refreshControl={refreshControl}
-          onContentSizeChange={openAtNow}
+          onContentSizeChange={scrollToNow}
           style={styles.grid}
         >
-          <View style={[styles.day, { height: scale.place(hours).height }]}>
+          <View style={[styles.day, { height: scale.getBounds(hours).height }]}>
             {gridRows(hours).map((row) => (
               <View
                 key={row.start}
                 style={[
                   styles.rule,
                   row.end % HOUR_MIN > 0 && styles.halfHourRule,
-                  scale.place(row),
+                  scale.getBounds(row),
                 ]}
               />
             ))}
@@ -100,7 +108,7 @@ function MeasuredGrid({
               <View
                 style={[
                   styles.now,
-                  { top: scale.place({ start: minute, end: minute }).top },
+                  { top: scale.getBounds({ start: minute, end: minute }).top },
                 ]}
               />
             )}
@@ -117,11 +125,12 @@ function MeasuredGrid({
                 date={date}
                 now={now}
                 scale={scale}
-                {...taps}
+                scrollY={scrollY}
+                {...handlers}
               />
             ))}
           </View>
-        </ScrollView>
+        </Animated.ScrollView>
       </View>
     </Animated.ScrollView>
   );

@@ -1,4 +1,6 @@
 import type { Agenda } from '@aprumo/domain/api/agenda';
+import { daysBetween } from '@aprumo/domain/days';
+import { limits } from '@aprumo/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +16,7 @@ import { DayGrid } from './day-grid';
 import { ROOM_BELOW } from './day-grid-styles';
 import { FormerBarberBanner } from './former-barber-banner';
 
-const someoneWorks = ({ columns }: Agenda): boolean =>
+const hasWorkingHours = ({ columns }: Agenda): boolean =>
   columns.some(({ open }) => open.length > 0);
 
 function EmptyDay({
@@ -54,9 +56,29 @@ function EmptyDay({
   return (
     <Empty
       icon="calendar"
-      title={t(someoneWorks(agenda) ? 'agenda.nothingBooked' : 'agenda.dayOff')}
+      title={t(
+        hasWorkingHours(agenda) ? 'agenda.nothingBooked' : 'agenda.dayOff',
+      )}
       message={bookable ? t('agenda.bookHint') : undefined}
     />
+  );
+}
+
+/** The banner that explains why the day of `agenda` is not bookable, if any. */
+function useDayBanner({ date, closure }: Agenda): ReactElement | null {
+  const { t } = useTranslation();
+  const { active, today } = useWorkplace();
+  if (!active) return <FormerBarberBanner />;
+  if (closure !== null) {
+    const message = closure
+      ? t('agenda.closedFor', { reason: closure })
+      : t('agenda.closed');
+    return <Banner tone="warning" message={message} />;
+  }
+  const days = limits.bookingHorizonDays;
+  if (daysBetween(today, date) <= days) return null;
+  return (
+    <Banner tone="neutral" message={t('agenda.beyondHorizon', { days })} />
   );
 }
 
@@ -69,50 +91,36 @@ interface DayViewProps extends GridTaps {
 
 export function DayView({ asList, ...grid }: DayViewProps): ReactElement {
   const { agenda, onVisit, onSlot, onRefresh } = grid;
-  const { items, closure } = agenda;
-  const { t } = useTranslation();
-  const { active, role } = useWorkplace();
-  const worthAGrid =
-    someoneWorks(agenda) || items.some(({ status }) => status !== 'cancelled');
-  return (
-    <>
-      {(!active || closure !== null) && (
-        <Stack padding="md">
-          {active ? (
-            <Banner
-              tone="warning"
-              message={
-                closure
-                  ? t('agenda.closedFor', { reason: closure })
-                  : t('agenda.closed')
-              }
-            />
-          ) : (
-            <FormerBarberBanner />
-          )}
-        </Stack>
-      )}
-      {worthAGrid && !asList ? (
+  const { items } = agenda;
+  const { role } = useWorkplace();
+  const banner = useDayBanner(agenda);
+  const hasGridContent =
+    hasWorkingHours(agenda) ||
+    items.some(({ status }) => status !== 'cancelled');
+  if (hasGridContent && !asList) {
+    return (
+      <>
+        {banner && <Stack padding="md">{banner}</Stack>}
         <DayGrid {...grid} />
-      ) : (
-        <PagedList
-          items={items}
-          gap="sm"
-          empty={<EmptyDay agenda={agenda} bookable={onSlot !== undefined} />}
-          onRefresh={onRefresh}
-          renderItem={(visit) => (
-            <View
-              style={visit === items.at(-1) && { marginBottom: ROOM_BELOW }}
-            >
-              <VisitRow
-                visit={visit}
-                showBarber={role === 'owner'}
-                onPress={() => onVisit(visit.id)}
-              />
-            </View>
-          )}
-        />
+      </>
+    );
+  }
+  return (
+    <PagedList
+      header={banner}
+      items={items}
+      gap="sm"
+      empty={<EmptyDay agenda={agenda} bookable={onSlot !== undefined} />}
+      onRefresh={onRefresh}
+      renderItem={(visit) => (
+        <View style={visit === items.at(-1) && { marginBottom: ROOM_BELOW }}>
+          <VisitRow
+            visit={visit}
+            showBarber={role === 'owner'}
+            onPress={() => onVisit(visit.id)}
+          />
+        </View>
       )}
-    </>
+    />
   );
 }

@@ -66,7 +66,7 @@ export function HourLabels({
       {gridRows(scale.hours)
         .filter(clearOfNow)
         .map((row) => (
-          <View key={row.start} style={[styles.hour, scale.place(row)]}>
+          <View key={row.start} style={[styles.hour, scale.getBounds(row)]}>
             <GridText
               tabular
               {...(row.start % HOUR_MIN === 0
@@ -81,7 +81,7 @@ export function HourLabels({
         <View
           style={[
             styles.nowLabel,
-            { top: scale.place({ start: now, end: now }).top },
+            { top: scale.getBounds({ start: now, end: now }).top },
           ]}
         >
           <GridText weight="semibold" color="inverse" tabular>

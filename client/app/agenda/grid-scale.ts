@@ -14,20 +14,20 @@ export interface GridScale {
   hours: Span;
   hoursWidth: number;
   columnWidth: number;
-  /** Where a span lies in a column, cut to the grid's hours. */
-  place: (span: Span) => { top: number; height: number };
+  /** The position of `span` in a column, clamped to `hours`. */
+  getBounds: (span: Span) => { top: number; height: number };
 }
 
-export function gridScale(
+export function createGridScale(
   hours: Span,
-  columns: number,
+  columnCount: number,
   width: number,
   fontScale: number,
 ): GridScale {
   const zoom = Math.min(Math.max(fontScale, 1), TEXT_GROWTH);
   const hoursWidth = HOURS_WIDTH * zoom;
-  const share = (width - hoursWidth) / columns;
-  const topOf = (minute: number): number =>
+  const equalWidth = (width - hoursWidth) / columnCount;
+  const getTop = (minute: number): number =>
     (Math.min(Math.max(minute, hours.start), hours.end) - hours.start) *
     MINUTE_HEIGHT *
     zoom;
@@ -35,10 +35,12 @@ export function gridScale(
     hours,
     hoursWidth,
     columnWidth:
-      share >= NARROWEST_COLUMN * zoom ? share : SCROLLING_COLUMN * zoom,
-    place: ({ start, end }) => ({
-      top: topOf(start),
-      height: topOf(end) - topOf(start),
+      equalWidth >= NARROWEST_COLUMN * zoom
+        ? equalWidth
+        : SCROLLING_COLUMN * zoom,
+    getBounds: ({ start, end }) => ({
+      top: getTop(start),
+      height: getTop(end) - getTop(start),
     }),
   };
 }

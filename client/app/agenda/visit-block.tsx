@@ -1,46 +1,101 @@
 import type { Appointment } from '@aprumo/domain/api/appointments';
-import { startOfDay, type WallMinute } from '@aprumo/domain/days';
+import type { WallMinute } from '@aprumo/domain/days';
 import { firstName } from '@aprumo/domain/format/text';
-import { ROW_MIN, type Block } from '@aprumo/domain/schedule/day-grid';
+import { ROW_MIN } from '@aprumo/domain/schedule/day-grid';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type Animated } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Row } from '../../components/layout';
 import { Tap } from '../../components/tap';
 import { usePalette } from '../../theme/accent';
 import { radii, space } from '../../theme/tokens';
-import { personOf, serviceNames, visitLook } from '../visit/visit-look';
+import {
+  personOf,
+  serviceNames,
+  visitLook,
+  type VisitLook,
+} from '../visit/visit-look';
+import type { BlockLayout } from './block-layout';
 import type { GridScale } from './grid-scale';
 import { GridText } from './grid-text';
+import { StickyLabel } from './sticky-label';
+
+/** The minimum block width for the full name and the status text. */
+const WIDE_BLOCK_WIDTH = 140;
+/** Below this block width, the start time and the note icon are omitted. */
+const NARROW_BLOCK_WIDTH = 70;
+const TWO_LINES_MIN = 20;
+
+interface BlockLabelProps {
+  visit: Appointment;
+  look: VisitLook;
+  width: number;
+}
+
+function BlockLabel({
+  visit,
+  look: { label, icon, tone },
+  width,
+}: BlockLabelProps): ReactElement {
+  const isWide = width >= WIDE_BLOCK_WIDTH;
+  const isNarrow = width < NARROW_BLOCK_WIDTH;
+  return (
+    <>
+      <Row gap="xxs">
+        <GridText
+          weight="semibold"
+          color="heading"
+          struck={visit.status === 'no_show'}
+          grow
+        >
+          {isWide ? personOf(visit) : firstName(personOf(visit))}
+        </GridText>
+        {visit.note && !isNarrow ? (
+          <Icon name="message-square" size={12} color="warning" />
+        ) : null}
+        {visit.durationMin < TWO_LINES_MIN && (
+          <Icon name={icon} size={12} color={tone} />
+        )}
+      </Row>
+      {visit.durationMin >= ROW_MIN && (
+        <GridText weight="regular" color="body">
+          {serviceNames(visit)}
+        </GridText>
+      )}
+      {visit.durationMin >= TWO_LINES_MIN && (
+        <Row gap="xs">
+          <Icon name={icon} size={12} color={tone} />
+          {!isNarrow && (
+            <GridText color={tone}>
+              {isWide ? `${visit.time} · ${label}` : visit.time}
+            </GridText>
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
 
 interface VisitBlockProps {
-  block: Block<Appointment>;
+  block: BlockLayout;
   scale: GridScale;
+  scrollY: Animated.Value;
   now: WallMinute;
   onPress: () => void;
 }
 
-/** From this width on, the whole name and the status are written out. */
-const ROOMY_WIDTH = 140;
-const TWO_LINES_MIN = 20;
-
 export function VisitBlock({
   block,
   scale,
+  scrollY,
   now,
   onPress,
 }: VisitBlockProps): ReactElement {
   const { t } = useTranslation();
-  const { visit, lane } = block;
-  // A no-show steps aside while its time can still be given to someone else.
-  const vacated =
-    visit.status === 'no_show' && startOfDay(visit.date) + block.end > now;
-  const lanes = Math.max(block.lanes, vacated ? 2 : 1);
-  const { label, icon, tone } = visitLook(visit, now);
-  const { main, tint, border } = usePalette(tone);
-  const width = (scale.columnWidth - 1) / lanes;
-  const roomy = width >= ROOMY_WIDTH;
+  const { visit, left, width, collapsed } = block;
+  const look = visitLook(visit, now);
+  const { main, tint, border } = usePalette(look.tone);
   return (
     <Tap
       aria-label={t('agenda.block', {
@@ -48,47 +103,26 @@ export function VisitBlock({
         person: personOf(visit),
         services: serviceNames(visit),
         barber: visit.barberName,
-        status: label,
+        status: look.label,
       })}
       onPress={onPress}
-      style={[styles.place, scale.place(block), { left: lane * width, width }]}
+      style={[styles.container, scale.getBounds(block), { left, width }]}
     >
       <View
         style={[
           styles.block,
-          { backgroundColor: tint, borderColor: border, borderLeftColor: main },
+          { backgroundColor: tint, borderColor: border },
+          collapsed
+            ? styles.collapsed
+            : [styles.expanded, { borderLeftColor: main }],
         ]}
       >
-        <Row gap="xxs">
-          <GridText
-            weight="semibold"
-            color="heading"
-            struck={visit.status === 'no_show'}
-            grow
-          >
-            {roomy ? personOf(visit) : firstName(personOf(visit))}
-          </GridText>
-          {visit.note && lanes === 1 ? (
-            <Icon name="message-square" size={12} color="warning" />
-          ) : null}
-          {visit.durationMin < TWO_LINES_MIN && (
-            <Icon name={icon} size={12} color={tone} />
-          )}
-        </Row>
-        {visit.durationMin >= ROW_MIN && (
-          <GridText weight="regular" color="body">
-            {serviceNames(visit)}
-          </GridText>
-        )}
-        {visit.durationMin >= TWO_LINES_MIN && (
-          <Row gap="xs">
-            <Icon name={icon} size={12} color={tone} />
-            {(roomy || lanes === 1) && (
-              <GridText color={tone}>
-                {roomy ? `${visit.time} · ${label}` : visit.time}
-              </GridText>
-            )}
-          </Row>
+        {collapsed ? (
+          <Icon name={look.icon} size={12} color={look.tone} />
+        ) : (
+          <StickyLabel span={block} scale={scale} scrollY={scrollY}>
+            <BlockLabel visit={visit} look={look} width={width} />
+          </StickyLabel>
         )}
       </View>
     </Tap>
@@ -96,7 +130,7 @@ export function VisitBlock({
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: 'absolute',
     minHeight: space.xl,
     paddingHorizontal: space.xxs,
@@ -106,11 +140,14 @@ const styles = StyleSheet.create({
   block: {
     flex: 1,
     overflow: 'hidden',
+    borderRadius: radii.sm,
+    borderWidth: 1,
+  },
+  expanded: {
     paddingLeft: space.xs,
     paddingRight: space.xxs,
     paddingTop: space.xxs,
-    borderRadius: radii.sm,
-    borderWidth: 1,
     borderLeftWidth: 3,
   },
+  collapsed: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
+import type { PastWalkIn } from '@aprumo/domain/api/agenda';
 import { minutesOf, timeOf } from '@aprumo/domain/days';
-import { formatShortDay } from '@aprumo/domain/format/days';
+import { formatNearDay } from '@aprumo/domain/format/days';
 import { formatDuration, formatMoney } from '@aprumo/domain/format/numbers';
 import { formatPhone } from '@aprumo/domain/format/phone';
 import { capitalize, firstName } from '@aprumo/domain/format/text';
@@ -8,7 +9,7 @@ import { doesAll } from '@aprumo/domain/schedule/workday';
 import { totals } from '@aprumo/domain/visit';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { Button } from '../../components/button';
 import { ValueRow } from '../../components/detail-rows';
 import { Field } from '../../components/field';
@@ -19,79 +20,106 @@ import { TextField } from '../../components/text-field';
 import { toast } from '../../components/toast';
 import { PhoneField } from '../../components/typed-fields';
 import { useAgenda, useSavedShop } from '../../hooks/use-agenda';
-import { useApiMutation } from '../../hooks/use-api-mutation';
+import { useCreate } from '../../hooks/use-create';
+import { useDraft } from '../../hooks/use-draft';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { TimeOffSheet } from '../time-off/time-off-sheet';
-import { BarberChoice, SeatError, WhenFields } from '../visit/seat-fields';
-import { useBookAnyway, useSeat, type Seat } from '../visit/use-seat';
+import { BarberChoice, SlotError, WhenFields } from '../visit/slot-fields';
+import {
+  useConfirmOutsideHours,
+  useSlotDraft,
+  type Slot,
+} from '../visit/use-slot-draft';
+import { FreeTimeChoice } from './free-time-choice';
 import { ServiceChoice } from './service-choice';
 import { WalkInSuggestions } from './walk-in-suggestions';
 
-const BLANK = { walkInName: '', walkInPhone: '', note: '' };
+type Contact = Pick<PastWalkIn, 'name' | 'phone'>;
+
+function getContactFields(contact?: Contact): {
+  walkInName: string;
+  walkInPhone: string;
+} {
+  return {
+    walkInName: contact?.name ?? '',
+    walkInPhone: formatPhone(contact?.phone ?? ''),
+  };
+}
 
 interface WalkInSheetProps {
-  seat: Seat;
+  initialSlot: Slot;
+  /** Prefills the name and the phone. */
+  client?: Contact;
   onClose: () => void;
 }
 
 /** Books someone at the counter or on the phone. A name and a service are enough. */
 export function WalkInSheet({
-  seat: tapped,
+  initialSlot,
+  client,
   onClose,
 }: WalkInSheetProps): ReactElement {
   const { t } = useTranslation();
   const { shopId, today } = useWorkplace();
   const shop = useSavedShop();
-  const bookAnyway = useBookAnyway();
+  const confirmOutsideHours = useConfirmOutsideHours();
   const phoneField = useRef<TextInput>(null);
-  const [form, setForm] = useState(BLANK);
-  const [tappedIds, setTappedIds] = useState<string[]>([]);
-  const [pickedName, setPickedName] = useState('');
-  const [tried, setTried] = useState(false);
+  const {
+    draft: form,
+    change,
+    dirty,
+  } = useDraft({ ...getContactFields(client), note: '' });
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [pickedName, setPickedName] = useState(client?.name);
+  const [submitted, setSubmitted] = useState(false);
   const [blocking, setBlocking] = useState(false);
 
-  const book = useApiMutation('POST /shops/:shopId/appointments', {
-    onSuccess({ customerName, time }) {
+  const book = useCreate('POST /shops/:shopId/appointments', {
+    onSuccess(visit) {
       toast.success(
-        t('agenda.walkIn.booked', { name: firstName(customerName), time }),
+        t('agenda.walkIn.booked', {
+          name: firstName(visit.customerName),
+          day: formatNearDay(visit.date, today),
+          time: visit.time,
+        }),
       );
       onClose();
     },
     async onError(error, { params, body }): Promise<void> {
-      // The field can be out of view, and focusing brings it in.
+      // Focusing scrolls the field into view.
       if (error.details.fields?.walkInPhone) phoneField.current?.focus();
-      if (await bookAnyway(error))
+      if (await confirmOutsideHours(error))
         book.mutate({ params, body: { ...body, outsideHours: true } });
     },
   });
-  function clearRefusal(): void {
+  function clearError(): void {
     if (book.isError) book.reset();
   }
-  function edit(changes: Partial<typeof form>): void {
-    setForm({ ...form, ...changes });
-    clearRefusal();
+  function updateForm(changes: Partial<typeof form>): void {
+    change(changes);
+    clearError();
   }
-  const seat = useSeat(tapped, clearRefusal);
-  const { barberId, date, at } = seat;
-  const columns = useAgenda(tapped.date).data?.columns ?? [];
+  const slot = useSlotDraft(initialSlot, clearError);
+  const { barberId, date, at } = slot;
+  const columns = useAgenda(initialSlot.date).data?.columns ?? [];
   const barber = columns.find((column) => column.barberId === barberId);
 
-  const offered = (shop.data?.services ?? []).filter(
+  const availableServices = (shop.data?.services ?? []).filter(
     ({ id, archived }) => !archived && (!barber || doesAll(barber, [id])),
   );
-  const chosen =
-    offered.length === 1
-      ? offered
-      : tappedIds.flatMap((id) =>
-          offered.filter((service) => service.id === id),
+  const selectedServices =
+    availableServices.length === 1
+      ? availableServices
+      : selectedIds.flatMap((id) =>
+          availableServices.filter((service) => service.id === id),
         );
-  const serviceIds = chosen.map(({ id }) => id);
-  const { durationMin, priceCents } = totals(chosen);
-  const typed = Object.values(form).some(Boolean);
+  const serviceIds = selectedServices.map(({ id }) => id);
+  const { durationMin, priceCents } = totals(selectedServices);
+  const requiredMin = durationMin || limits.slotStepMin;
 
-  function submit(): void {
-    setTried(true);
-    if (!at || chosen.length === 0) return;
+  function submitForm(): void {
+    setSubmitted(true);
+    if (!at || selectedServices.length === 0) return;
     book.mutate({
       params: { shopId },
       body: { ...form, barberId, serviceIds, start: at.start },
@@ -112,8 +140,8 @@ export function WalkInSheet({
 
   const footer = (
     <>
-      <SeatError write={book} fields={['walkInName', 'walkInPhone']} />
-      {at && chosen.length > 0 && (
+      <SlotError write={book} fields={['walkInName', 'walkInPhone']} />
+      {at && selectedServices.length > 0 && (
         <ValueRow
           label={t('agenda.walkIn.until', {
             duration: formatDuration(durationMin),
@@ -124,7 +152,7 @@ export function WalkInSheet({
         />
       )}
       <Row gap="sm">
-        {!typed && (
+        {!dirty && !client && (
           <Button
             label={t('agenda.walkIn.block')}
             icon="slash"
@@ -138,7 +166,7 @@ export function WalkInSheet({
           grow
           busy={book.isPending}
           disabled={!at}
-          onPress={submit}
+          onPress={submitForm}
         />
       </Row>
     </>
@@ -146,13 +174,12 @@ export function WalkInSheet({
   return (
     <Sheet
       title={t('agenda.walkIn.title')}
-      subtitle={t('agenda.walkIn.seat', {
-        day:
-          date === today ? t('common.today') : capitalize(formatShortDay(date)),
+      subtitle={t('agenda.walkIn.slot', {
+        day: capitalize(formatNearDay(date, today)),
         time: at?.time ?? '--:--',
         barber: barber?.name ?? '',
       })}
-      dirty={typed}
+      dirty={dirty}
       tall
       footer={footer}
       onClose={onClose}
@@ -162,45 +189,48 @@ export function WalkInSheet({
         value={form.walkInName}
         error={book.fieldError('walkInName')}
         maxLength={limits.nameLength}
+        autoFocus={!client}
+        enterKeyHint="done"
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        onChangeText={(walkInName) => edit({ walkInName })}
+        onChangeText={(walkInName) => updateForm({ walkInName })}
       />
       {form.walkInName !== pickedName && (
         <WalkInSuggestions
           typed={form.walkInName}
-          onPick={({ name, phone }) => {
-            edit({
-              walkInName: name,
-              walkInPhone: formatPhone(phone ?? ''),
-            });
-            setPickedName(name);
+          onPick={(contact) => {
+            updateForm(getContactFields(contact));
+            setPickedName(contact.name);
+            Keyboard.dismiss();
           }}
         />
       )}
       <Field
         label={t('agenda.walkIn.services')}
         error={
-          tried && chosen.length === 0 ? t('agenda.walkIn.chooseService') : null
+          submitted && selectedServices.length === 0
+            ? t('agenda.walkIn.chooseService')
+            : null
         }
       >
         <QueryView query={shop}>
           {() => (
             <ServiceChoice
-              services={offered}
+              services={availableServices}
               chosenIds={serviceIds}
-              onChange={setTappedIds}
+              onChange={setSelectedIds}
             />
           )}
         </QueryView>
       </Field>
-      <WhenFields seat={seat} />
+      <WhenFields slot={slot} />
+      <FreeTimeChoice slot={slot} durationMin={requiredMin} />
       {columns.length > 1 && (
         <BarberChoice
-          seat={seat}
+          slot={slot}
           serviceIds={serviceIds}
-          durationMin={durationMin || limits.slotStepMin}
+          durationMin={requiredMin}
         />
       )}
       <PhoneField
@@ -210,7 +240,7 @@ export function WalkInSheet({
         value={form.walkInPhone}
         error={book.fieldError('walkInPhone')}
         autoComplete="off"
-        onChangeText={(walkInPhone) => edit({ walkInPhone })}
+        onChangeText={(walkInPhone) => updateForm({ walkInPhone })}
       />
       <TextField
         label={t('visit.note')}
@@ -218,7 +248,7 @@ export function WalkInSheet({
         multiline
         value={form.note}
         maxLength={limits.noteLength}
-        onChangeText={(note) => edit({ note })}
+        onChangeText={(note) => updateForm({ note })}
       />
     </Sheet>
   );

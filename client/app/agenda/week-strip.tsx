@@ -18,58 +18,61 @@ import { Tap } from '../../components/tap';
 import { Text } from '../../components/text';
 import { DateTimePicker } from '../../components/date-time-picker';
 import { colors, palettes, radii, sizes, space } from '../../theme/tokens';
+import { typography } from '../../theme/typography';
 import { TEXT_GROWTH } from './grid-scale';
 
 interface DayTileProps {
   day: Day;
-  visits?: number;
-  chosen: boolean;
+  visitCount?: number;
+  selected: boolean;
   isToday: boolean;
   onPress: () => void;
 }
 
 function DayTile({
   day,
-  visits,
-  chosen,
+  visitCount,
+  selected,
   isToday,
   onPress,
 }: DayTileProps): ReactElement {
   const { t } = useTranslation();
-  const count =
-    visits === undefined ? [] : [t('agenda.visits', { count: visits })];
-  const usualInk = isToday ? 'accent' : undefined;
-  const text = {
-    color: chosen ? 'inverse' : usualInk,
+  const countLabel =
+    visitCount === undefined ? [] : [t('agenda.visits', { count: visitCount })];
+  const unselectedColor = isToday ? 'accent' : undefined;
+  const textProps = {
+    color: selected ? 'inverse' : unselectedColor,
     maxFontSizeMultiplier: TEXT_GROWTH,
   } as const;
   return (
     <Tap
       role="radio"
-      aria-checked={chosen}
-      aria-label={[formatLongDay(day), ...count].join(', ')}
+      aria-checked={selected}
+      aria-label={[formatLongDay(day), ...countLabel].join(', ')}
       onPress={onPress}
-      style={[styles.tile, isToday && styles.today, chosen && styles.chosen]}
+      style={[
+        styles.tile,
+        isToday && styles.today,
+        selected && styles.selected,
+      ]}
     >
-      <Text variant="caption" {...text}>
+      <Text variant="caption" {...textProps}>
         {isToday ? t('common.today') : capitalize(weekdayShort(weekdayOf(day)))}
       </Text>
-      <Text variant="card" weight="bold" tabular {...text}>
+      <Text variant="card" weight="bold" tabular {...textProps}>
         {dayOfMonth(day)}
       </Text>
-      {visits ? (
-        <View style={styles.count}>
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="accent"
-            tabular
-            allowFontScaling={false}
-          >
-            {visits}
-          </Text>
-        </View>
-      ) : null}
+      <View style={[styles.count, Boolean(visitCount) && styles.countFilled]}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color="accent"
+          tabular
+          allowFontScaling={false}
+        >
+          {visitCount || ''}
+        </Text>
+      </View>
     </Tap>
   );
 }
@@ -123,8 +126,8 @@ export function WeekStrip({
           <DayTile
             key={day}
             day={day}
-            visits={week?.find((counted) => counted.date === day)?.visits}
-            chosen={day === date}
+            visitCount={week?.find((counted) => counted.date === day)?.visits}
+            selected={day === date}
             isToday={day === today}
             onPress={() => onChange(day)}
           />
@@ -138,28 +141,29 @@ const { shop } = palettes;
 
 const styles = StyleSheet.create({
   // Seven thumb-wide tiles need part of the gutter, and the grid needs the height.
-  strip: { marginHorizontal: -space.sm, marginTop: -space.md },
+  strip: {
+    marginHorizontal: -space.sm,
+    marginTop: -space.md,
+    marginBottom: -space.xs,
+  },
   month: { minHeight: sizes.touch, paddingHorizontal: space.md },
   tile: {
     flex: 1,
     alignItems: 'center',
-    paddingTop: space.xs,
-    paddingBottom: space.md,
+    paddingVertical: space.xxs,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  today: { borderColor: shop.main, backgroundColor: shop.tint },
-  chosen: { borderColor: shop.main, backgroundColor: shop.main },
+  today: { borderColor: shop.main },
+  selected: { borderColor: shop.main, backgroundColor: shop.main },
   count: {
-    position: 'absolute',
-    bottom: -space.sm,
     minWidth: space.xl,
+    height: typography.caption.lineHeight,
+    marginBottom: space.xxs,
     alignItems: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: shop.border,
-    backgroundColor: shop.tint,
   },
+  countFilled: { backgroundColor: shop.tint },
 });

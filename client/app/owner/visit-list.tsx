@@ -10,10 +10,15 @@ interface VisitListProps {
   query: PagedQuery<Appointment>;
   header?: ReactNode;
   empty?: ReactElement;
+  hideCustomer?: boolean;
 }
 
 /** Visits of any day and barber, each of which opens its sheet. */
-export function VisitList({ query, ...parts }: VisitListProps): ReactElement {
+export function VisitList({
+  query,
+  hideCustomer,
+  ...listProps
+}: VisitListProps): ReactElement {
   const { openVisit, visitSheet } = useVisitSheet();
   return (
     <>
@@ -27,10 +32,11 @@ export function VisitList({ query, ...parts }: VisitListProps): ReactElement {
                 visit={visit}
                 showDate
                 showBarber
+                hideCustomer={hideCustomer}
                 onPress={() => openVisit(visit)}
               />
             )}
-            {...parts}
+            {...listProps}
             {...query.paging}
           />
         )}

@@ -14,16 +14,20 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { TimeGrid } from '../customer/booking/time-grid';
-import { BarberChoice, SeatError, WhenFields } from './seat-fields';
-import { useBookAnyway, useSeat, type SeatDraft } from './use-seat';
+import { BarberChoice, SlotError, WhenFields } from './slot-fields';
+import {
+  useConfirmOutsideHours,
+  useSlotDraft,
+  type SlotDraft,
+} from './use-slot-draft';
 import { personOf } from './visit-look';
 
 function FreeTimes({
   visit,
-  seat,
+  slot,
 }: {
   visit: Appointment;
-  seat: SeatDraft;
+  slot: SlotDraft;
 }): ReactElement {
   const { t } = useTranslation();
   const { now } = useWorkplace();
@@ -31,23 +35,21 @@ function FreeTimes({
     'GET /appointments/:appointmentId/availability',
     {
       params: { appointmentId: visit.id },
-      query: { barberId: seat.barberId },
+      query: { barberId: slot.barberId },
     },
   );
-  if (visit.flag === 'inactive' && seat.barberId === visit.barberId)
-    return <Text color="secondary">{t('visit.move.chooseBarber')}</Text>;
   return (
     <QueryView query={availability}>
       {({ days }) => {
-        const day = days.find(({ date }) => date === seat.date);
+        const day = days.find(({ date }) => date === slot.date);
         const times = day?.times.filter(
           (time) => wallMinuteAt(day.date, time) > now - limits.slotStepMin,
         );
         return day && times?.length ? (
           <TimeGrid
             day={{ ...day, times }}
-            value={seat.at?.time}
-            onChange={(time) => seat.change({ time })}
+            value={slot.at?.time}
+            onChange={(time) => slot.change({ time })}
           />
         ) : (
           <Text color="secondary">{t('visit.move.noFreeTimes')}</Text>
@@ -74,7 +76,7 @@ export function MoveSheet({
 }: MoveSheetProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkplace();
-  const bookAnyway = useBookAnyway();
+  const confirmOutsideHours = useConfirmOutsideHours();
   const move = useApiMutation('POST /appointments/:appointmentId/reschedule', {
     onSuccess({ start, barberName }) {
       toast.success(
@@ -85,21 +87,25 @@ export function MoveSheet({
       onMoved();
     },
     async onError(error, { params, body }): Promise<void> {
-      if (await bookAnyway(error))
+      if (await confirmOutsideHours(error))
         move.mutate({ params, body: { ...body, outsideHours: true } });
     },
   });
   // Nothing can be booked before today, so a visit left open there changes day too.
-  const bygone = visit.date < today;
-  const keepsTime = barberOnly && !bygone;
-  const seat = useSeat(
-    { ...visit, date: bygone ? today : visit.date },
+  const isPastDay = visit.date < today;
+  const keepsTime = barberOnly && !isPastDay;
+  const slot = useSlotDraft(
+    { ...visit, date: isPastDay ? today : visit.date },
     () => move.isError && move.reset(),
   );
-  const { at, barberId } = seat;
+  const { at, barberId } = slot;
   const newTime = at && at.start !== visit.start ? at.time : null;
 
-  const save = (): void => {
+  // Confirming a flagged visit unchanged keeps it outside the working hours.
+  const isUnchanged = !newTime && barberId === visit.barberId && !visit.flag;
+  const needsBarber = visit.flag === 'inactive' && barberId === visit.barberId;
+
+  const submitMove = (): void => {
     if (!at) return;
     move.mutate({
       params: { appointmentId: visit.id },
@@ -108,21 +114,19 @@ export function MoveSheet({
   };
   const footer = (
     <>
-      <SeatError write={move} />
+      <SlotError write={move} />
       <Button
         label={
           newTime
             ? t('visit.move.confirm', {
-                day: formatShortDay(seat.date),
+                day: formatShortDay(slot.date),
                 time: newTime,
               })
             : t('common.confirm')
         }
         busy={move.isPending}
-        disabled={
-          !at || (!newTime && barberId === visit.barberId && !visit.flag)
-        }
-        onPress={save}
+        disabled={!at || isUnchanged || needsBarber}
+        onPress={submitMove}
       />
     </>
   );
@@ -140,7 +144,7 @@ export function MoveSheet({
     >
       {visit.actions.includes('reassign') && (
         <BarberChoice
-          seat={seat}
+          slot={slot}
           serviceIds={visit.services.map(({ serviceId }) => serviceId)}
           durationMin={visit.durationMin}
           moving={visit}
@@ -148,8 +152,12 @@ export function MoveSheet({
       )}
       {!keepsTime && (
         <>
-          <WhenFields seat={seat} />
-          <FreeTimes visit={visit} seat={seat} />
+          <WhenFields slot={slot} />
+          {needsBarber ? (
+            <Text color="secondary">{t('visit.move.chooseBarber')}</Text>
+          ) : (
+            <FreeTimes visit={visit} slot={slot} />
+          )}
         </>
       )}
       {visit.customerId ? (

@@ -15,6 +15,8 @@ interface VisitRowProps {
   onPress?: () => void;
   showDate?: boolean;
   showBarber?: boolean;
+  /** In one client's history, the services replace the name as the title. */
+  hideCustomer?: boolean;
 }
 
 /** A visit in any of the staff's lists. */
@@ -23,9 +25,12 @@ export function VisitRow({
   onPress,
   showDate,
   showBarber,
+  hideCustomer,
 }: VisitRowProps): ReactElement {
   const { t } = useTranslation();
   const { now, today } = useWorkplace();
+  const title = hideCustomer ? serviceNames(visit) : personOf(visit);
+  const subtitle = hideCustomer ? visit.guestName : serviceNames(visit);
   const year = visit.date.slice(0, 4);
   return (
     <Card padding="md" onPress={onPress}>
@@ -46,7 +51,7 @@ export function VisitRow({
         <Stack gap="xxs" grow>
           <Row gap="sm">
             <Text variant="card" numberOfLines={1} grow>
-              {personOf(visit)}
+              {title}
             </Text>
             <Text
               variant="label"
@@ -61,7 +66,7 @@ export function VisitRow({
           </Row>
           <Row gap="sm" align="flex-start">
             <Stack gap="none" grow>
-              <Text numberOfLines={1}>{serviceNames(visit)}</Text>
+              {subtitle ? <Text numberOfLines={1}>{subtitle}</Text> : null}
               {showBarber && (
                 <Text variant="caption" numberOfLines={1}>
                   {t('visit.withBarber', { name: visit.barberName })}

@@ -65,6 +65,8 @@ export const home = {
   },
   flagged: {
     title: 'Remanejar',
+    count_one: 'A barbearia tem {{count}} agendamento para remanejar.',
+    count_other: 'A barbearia tem {{count}} agendamentos para remanejar.',
     resolve: 'Resolver agora',
     what: '{{services}} com {{barber}}',
     giveTo: 'Passar para quem está livre nesse horário:',

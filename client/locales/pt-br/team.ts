@@ -100,7 +100,6 @@ export const team = {
     saved: 'Horário bloqueado',
     wholeDays_one: 'Dia inteiro',
     wholeDays_other: '{{count}} dias',
-    between: '{{startTime}} às {{endTime}}',
     free: 'Liberar',
     freeNamed: 'Liberar {{what}}',
     freeTitle: 'Liberar este horário?',

@@ -28,10 +28,8 @@ export const visit = {
   when: '{{day}}, {{time}} às {{endTime}}',
   withBarber: 'com {{name}}',
   note: 'Observação',
-  earlierVisits_zero: 'Nenhum atendimento anterior',
   earlierVisits_one: '1 atendimento anterior',
   earlierVisits_other: '{{count}} atendimentos anteriores',
-  earlierNoShows_zero: 'Nunca faltou',
   earlierNoShows_one: 'Já faltou 1 vez',
   earlierNoShows_other: 'Já faltou {{count}} vezes',
   bill: {
@@ -78,7 +76,7 @@ export const visit = {
     moved: 'Atendimento remarcado',
     reassigned: 'Atendimento passado para {{name}}',
   },
-  seat: {
+  slot: {
     barber: 'Barbeiro',
     date: 'Dia',
     time: 'Horário',

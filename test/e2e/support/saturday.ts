@@ -14,7 +14,7 @@ export const LONG_NAME =
   'Maximiliano Albuquerque de Vasconcellos Cavalcanti Figueiredo Bittencourt Junior';
 
 /** A four-chair shop at 10:40 on a busy Saturday. */
-export async function busySaturday(server, options = {}) {
+export async function createBusySaturday(server, options = {}) {
   const shop = await openShop(server, {
     hours: everyDay('09:00', '18:00', {
       breakStarts: '12:30',
@@ -32,36 +32,42 @@ export async function busySaturday(server, options = {}) {
   const caio = await hireBarber(server, shop, 'Caio Prado');
   const davi = await hireBarber(server, shop, 'Davi Rocha');
   const [cut, beard, brow] = shop.services.map(({ id }) => id);
-  const seat = (
+  const bookWalkIn = (
     { barberId },
     time,
     walkInName,
     serviceIds = [cut],
-    more = {},
+    overrides = {},
   ) =>
     walkIn(owner.must, shop, time, {
       day: SATURDAY,
       barberId,
       walkInName,
       serviceIds,
-      ...more,
+      ...overrides,
     });
 
   const carlos = await signUp(server, 'Carlos Mendes', '+5592988887777');
-  const missed = await book(carlos.must, shop, '09:00');
+  const earlierNoShow = await book(carlos.must, shop, '09:00');
   const visit = await book(carlos.must, shop, '10:30', {
     day: SATURDAY,
     barberId: bruno.barberId,
     note: 'Máquina 2 nas laterais',
   });
-  const done = await seat(owner, '09:30', 'João Simões', [cut, beard], {
-    walkInPhone: '92 99123-4567',
-  });
-  const absent = await seat(caio, '10:00', 'Pedro Lima');
-  await seat(davi, '10:00', 'Rafael Souza');
-  await seat(caio, '10:30', LONG_NAME, [cut, brow]);
-  await seat(bruno, '11:00', 'Tiago Reis', [brow]);
-  await seat(owner, '11:30', 'Marcos Vieira', [beard]);
+  const completedVisit = await bookWalkIn(
+    owner,
+    '09:30',
+    'João Simões',
+    [cut, beard],
+    {
+      walkInPhone: '92 99123-4567',
+    },
+  );
+  const noShow = await bookWalkIn(caio, '10:00', 'Pedro Lima');
+  await bookWalkIn(davi, '10:00', 'Rafael Souza');
+  await bookWalkIn(caio, '10:30', LONG_NAME, [cut, brow]);
+  await bookWalkIn(bruno, '11:00', 'Tiago Reis', [brow]);
+  await bookWalkIn(owner, '11:30', 'Marcos Vieira', [beard]);
   await owner.must.post(`${shop.path}/barbers/${davi.barberId}/time-off`, {
     from: SATURDAY,
     to: SATURDAY,
@@ -71,15 +77,17 @@ export async function busySaturday(server, options = {}) {
   });
 
   server.clock.hold(at('10:40', SATURDAY));
-  await setStatus(owner.must, missed, 'no_show');
-  await setStatus(owner.must, absent, 'no_show');
-  await setStatus(owner.must, done, 'completed', { paymentMethod: 'pix' });
+  await setStatus(owner.must, earlierNoShow, 'no_show');
+  await setStatus(owner.must, noShow, 'no_show');
+  await setStatus(owner.must, completedVisit, 'completed', {
+    paymentMethod: 'pix',
+  });
 
-  const saved = async (name, date = SATURDAY) => {
+  const findVisit = async (name, date = SATURDAY) => {
     const { items } = await owner.must.get(`${shop.path}/appointments`, {
       date,
     });
     return items.findLast(({ customerName }) => customerName === name);
   };
-  return { shop, owner, bruno, caio, davi, visit, seat, saved };
+  return { shop, owner, bruno, caio, davi, visit, bookWalkIn, findVisit };
 }

@@ -14,6 +14,7 @@ import { useWorkplace } from '../../../hooks/use-workplace';
 import type { ScreenProps } from '../../navigation/routes';
 import { PersonCard } from '../person-card';
 import { VisitList } from '../visit-list';
+import { BookClientButton } from './book-client-button';
 
 const dateOrDash = (day: Day | null): string => (day ? formatDate(day) : '–');
 
@@ -70,11 +71,19 @@ export function ClientScreen({ route }: ScreenProps<'Client'>): ReactElement {
   const history = usePagedQuery('GET /shops/:shopId/clients/:clientId/visits', {
     params,
   });
+  // A booking made by staff never links to a customer's account.
+  const footer = client.data?.kind === 'walk_in' && (
+    <BookClientButton client={client.data} />
+  );
   return (
-    <Screen title={t('clients.one')} scroll={false}>
+    <Screen title={t('clients.one')} scroll={false} footer={footer}>
       <QueryView query={client} fill>
-        {(found) => (
-          <VisitList query={history} header={<Summary client={found} />} />
+        {(data) => (
+          <VisitList
+            query={history}
+            hideCustomer
+            header={<Summary client={data} />}
+          />
         )}
       </QueryView>
     </Screen>

@@ -1,7 +1,7 @@
 import type { Appointment } from '@aprumo/domain/api/appointments';
 import type { Home } from '@aprumo/domain/api/home';
 import { DAY_MIN } from '@aprumo/domain/days';
-import { formatShortDate } from '@aprumo/domain/format/days';
+import { formatNearDay } from '@aprumo/domain/format/days';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { IconCircle } from '../../../components/icon';
@@ -10,10 +10,11 @@ import { RowGroup } from '../../../components/list-row';
 import { Section } from '../../../components/section';
 import { Tap } from '../../../components/tap';
 import { Text } from '../../../components/text';
+import { useWorkplace } from '../../../hooks/use-workplace';
 
 type Event = Home['activity'][number];
 
-const looks = {
+const iconsByKind = {
   booked: { name: 'calendar', tone: 'success' },
   moved: { name: 'clock', tone: 'warning' },
   reassigned: { name: 'repeat', tone: 'warning' },
@@ -23,7 +24,7 @@ const looks = {
   reverted: { name: 'rotate-ccw', tone: 'neutral' },
 } as const;
 
-function ago(minutes: number): string {
+function formatElapsed(minutes: number): string {
   if (minutes < 1) return t('home.activity.now');
   if (minutes < 60) return t('home.activity.minutes', { count: minutes });
   return minutes < DAY_MIN
@@ -38,21 +39,22 @@ function EventRow({
   event: Event;
   onPress: () => void;
 }): ReactElement {
+  const { today } = useWorkplace();
   const when = t('home.when', {
-    day: formatShortDate(visit.date),
+    day: formatNearDay(visit.date, today),
     time: visit.time,
   });
   return (
     <Tap onPress={onPress}>
       <Row padding="md">
-        <IconCircle size={36} {...looks[kind]} />
+        <IconCircle size={36} {...iconsByKind[kind]} />
         <Stack gap="xxs" grow>
           <Row gap="sm">
             <Text variant="label" numberOfLines={1} grow>
               {visit.customerName}
             </Text>
             <Text variant="caption" weight="regular" tabular>
-              {ago(minutesAgo)}
+              {formatElapsed(minutesAgo)}
             </Text>
           </Row>
           <Text color="secondary" numberOfLines={2}>

@@ -24,6 +24,7 @@ import { useScheduleWrite } from '../../../hooks/use-schedule-write';
 import { useShopSetup } from '../../../hooks/use-shop-setup';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { wordError } from '../../../locales/wording';
+import { FlaggedBanner } from '../team/flagged-banner';
 import { ClosureSheet } from './closure-sheet';
 
 const onError = (error: unknown): void => toast.error(wordError(error));
@@ -111,6 +112,7 @@ export function ShopClosuresScreen(): ReactElement {
       <QueryView query={setup}>
         {({ closures }) => (
           <>
+            <FlaggedBanner />
             <Section title={t('shop.closures.coming')}>
               {closures.length === 0 ? (
                 <Banner

@@ -16,6 +16,7 @@ import { Text } from '../../../components/text';
 import { useShopSetup } from '../../../hooks/use-shop-setup';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { nav } from '../../navigation/nav';
+import { FlaggedBanner } from '../team/flagged-banner';
 
 function Parts({ shop }: { shop: ShopProfile }): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +68,7 @@ export function ShopEditorScreen(): ReactElement {
       <QueryView query={setup}>
         {(shop) => (
           <>
+            <FlaggedBanner />
             <Card padding="none" gap="none" style={styles.card}>
               <Photo
                 photo={shop.cover}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
-import { ListRow, RowGroup } from '../../../components/list-row';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Empty } from '../../../components/states';
@@ -15,6 +14,7 @@ import { nav } from '../../navigation/nav';
 import type { ScreenProps } from '../../navigation/routes';
 import { PersonCard } from '../person-card';
 import { BarberSettings } from './barber-settings';
+import { CommissionSection } from './commission-section';
 import { FlaggedBanner } from './flagged-banner';
 import { InviteSheet } from './invite-sheet';
 import { OpenInvite } from './open-invite';
@@ -69,16 +69,8 @@ function BarberPage({ barber }: { barber: TeamBarber }): ReactElement {
       ) : (
         <BarberSettings barber={barber} />
       )}
-      {premium && !invite && (
-        <RowGroup>
-          <ListRow
-            icon="file-text"
-            title={t('team.commission.statement')}
-            onPress={() => nav.go('Statement', { barberId: barber.id })}
-          />
-        </RowGroup>
-      )}
       {active && <TimeOffSection barber={barber} />}
+      {(premium || state !== 'left') && <CommissionSection barber={barber} />}
       {(active || state === 'inactive') && (
         <Button
           label={standing.label}

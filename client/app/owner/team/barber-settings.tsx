@@ -1,32 +1,21 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import type { TeamBarber } from '@aprumo/domain/api/team';
-import { formatPercent } from '@aprumo/domain/format/numbers';
 import { formatList } from '@aprumo/domain/format/text';
 import { wholeWeek } from '@aprumo/domain/schedule/week';
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { Stack } from '../../../components/layout';
 import { ListRow, RowGroup } from '../../../components/list-row';
-import { PremiumLock } from '../../../components/premium-lock';
 import { QueryView } from '../../../components/query-view';
 import { useSavedShop } from '../../../hooks/use-agenda';
-import { useWorkplace } from '../../../hooks/use-workplace';
-import { nav } from '../../navigation/nav';
-import {
-  CommissionSheet,
-  HoursSheet,
-  ProfileSheet,
-  ServicesSheet,
-} from './setting-sheets';
+import { HoursSheet, ProfileSheet, ServicesSheet } from './setting-sheets';
 
 const sheets = {
   profile: ProfileSheet,
   services: ServicesSheet,
   hours: HoursSheet,
-  commission: CommissionSheet,
 };
 
-function servicesSummary(
+function summarizeServices(
   { serviceIds }: TeamBarber,
   shop: ShopProfile,
 ): string {
@@ -35,16 +24,10 @@ function servicesSummary(
   return formatList(done.map(({ name }) => name)) || t('team.services.none');
 }
 
-function hoursSummary({ hours }: TeamBarber): string {
+function summarizeHours({ hours }: TeamBarber): string {
   if (!hours) return t('team.hours.shop');
   const worked = wholeWeek(hours).filter(({ closed }) => !closed);
   return t('team.hours.own', { count: worked.length });
-}
-
-function commissionSummary({ commissionPct }: TeamBarber): string {
-  return commissionPct === null
-    ? t('team.commission.unset')
-    : t('team.commission.rate', { percent: formatPercent(commissionPct) });
 }
 
 /** What the owner sets for a barber. Each row opens its own sheet. */
@@ -53,14 +36,13 @@ export function BarberSettings({
 }: {
   barber: TeamBarber;
 }): ReactElement {
-  const { premium } = useWorkplace();
   const setup = useSavedShop();
   const [editing, setEditing] = useState<keyof typeof sheets | null>(null);
   const OpenSheet = editing && sheets[editing];
   return (
     <QueryView query={setup}>
       {(shop) => (
-        <Stack>
+        <>
           <RowGroup>
             <ListRow
               icon="user"
@@ -70,31 +52,16 @@ export function BarberSettings({
             <ListRow
               icon="scissors"
               title={t('team.services.title')}
-              subtitle={servicesSummary(barber, shop)}
+              subtitle={summarizeServices(barber, shop)}
               onPress={() => setEditing('services')}
             />
             <ListRow
               icon="clock"
               title={t('team.hours.title')}
-              subtitle={hoursSummary(barber)}
+              subtitle={summarizeHours(barber)}
               onPress={() => setEditing('hours')}
             />
-            {premium && (
-              <ListRow
-                icon="percent"
-                title={t('team.commission.title')}
-                subtitle={commissionSummary(barber)}
-                onPress={() => setEditing('commission')}
-              />
-            )}
           </RowGroup>
-          {!premium && (
-            <PremiumLock
-              compact
-              message={t('team.commission.locked')}
-              onUpgrade={() => nav.go('Plan')}
-            />
-          )}
           {OpenSheet && (
             <OpenSheet
               barber={barber}
@@ -102,7 +69,7 @@ export function BarberSettings({
               onClose={() => setEditing(null)}
             />
           )}
-        </Stack>
+        </>
       )}
     </QueryView>
   );

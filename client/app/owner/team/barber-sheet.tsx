@@ -1,4 +1,3 @@
-import type { ShopProfile } from '@aprumo/domain/api/shops';
 import type { TeamBarber } from '@aprumo/domain/api/team';
 import type { Sent } from '@aprumo/domain/api/types';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,12 +9,12 @@ import { WriteError } from '../../../components/write-error';
 import { useDraft } from '../../../hooks/use-draft';
 import type { ErrorOf } from '../../../hooks/use-problems';
 import { useScheduleWrite } from '../../../hooks/use-schedule-write';
+import { useWorkplace } from '../../../hooks/use-workplace';
 
 const UPDATE = 'PATCH /shops/:shopId/barbers/:barberId';
 
 export interface EditingBarber {
   barber: TeamBarber;
-  shop: ShopProfile;
   onClose: () => void;
 }
 
@@ -32,7 +31,6 @@ interface BarberSheetProps<Values> extends EditingBarber {
 /** A sheet that edits some of a barber's fields and saves them. */
 export function BarberSheet<Values extends Sent<typeof UPDATE, 'body'>>({
   barber,
-  shop,
   title,
   initial,
   onClose,
@@ -40,7 +38,7 @@ export function BarberSheet<Values extends Sent<typeof UPDATE, 'body'>>({
 }: BarberSheetProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { draft, change, dirty } = useDraft(initial);
-  const params = { shopId: shop.id, barberId: barber.id };
+  const params = { shopId: useWorkplace().shopId, barberId: barber.id };
   const save = useScheduleWrite(UPDATE, {
     onSuccess() {
       toast.success(t('common.saved'));

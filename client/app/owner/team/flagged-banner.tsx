@@ -12,7 +12,7 @@ export function FlaggedBanner(): ReactElement | null {
   return (
     <Banner
       tone="warning"
-      message={t('home.attention.flaggedVisits', { count })}
+      message={t('home.flagged.count', { count })}
       action={{
         label: t('home.flagged.resolve'),
         onPress: () => nav.go('FlaggedVisits'),

@@ -3,6 +3,7 @@ import { formatDayMonth } from '@aprumo/domain/format/days';
 import { formatPercent } from '@aprumo/domain/format/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/avatar';
 import { Badge } from '../../../components/badge';
 import { Card } from '../../../components/card';
@@ -17,7 +18,7 @@ import { nav } from '../../navigation/nav';
 export function MemberCard({ member }: { member: TeamMember }): ReactElement {
   const { t } = useTranslation();
   const { visits, occupancyPct } = member.today;
-  const away = occupancyPct === null && visits === 0;
+  const isDayOff = occupancyPct === null && visits === 0;
   return (
     <Card gap="sm" onPress={() => nav.go('Barber', { barberId: member.id })}>
       <Row>
@@ -30,7 +31,7 @@ export function MemberCard({ member }: { member: TeamMember }): ReactElement {
             {member.isOwner && <Badge label={t('team.you')} />}
           </Row>
           <Text color="secondary">
-            {away
+            {isDayOff
               ? t('team.load.away')
               : t('team.load.visits', { count: visits })}
           </Text>
@@ -45,7 +46,7 @@ export function MemberCard({ member }: { member: TeamMember }): ReactElement {
               value={occupancyPct / 100}
             />
           </Stack>
-          <Text variant="caption" tabular>
+          <Text variant="caption" align="right" tabular style={styles.percent}>
             {t('team.load.busy', { percent: formatPercent(occupancyPct) })}
           </Text>
         </Row>
@@ -62,7 +63,9 @@ export function MemberRow({ member }: { member: TeamMember }): ReactElement {
   if (!invite) {
     return (
       <ListRow
-        left={<Avatar name={displayName} photo={photo} size={36} tone="neutral" />}
+        left={
+          <Avatar name={displayName} photo={photo} size={36} tone="neutral" />
+        }
         title={displayName}
         subtitle={t(`team.state.${member.state}`)}
         onPress={open}
@@ -82,3 +85,6 @@ export function MemberRow({ member }: { member: TeamMember }): ReactElement {
     />
   );
 }
+
+// Fits the 100% label, so that every card's bar has the same length.
+const styles = StyleSheet.create({ percent: { minWidth: 88 } });

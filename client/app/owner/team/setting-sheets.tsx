@@ -1,4 +1,5 @@
-import { formatDecimal, formatDuration } from '@aprumo/domain/format/numbers';
+import type { ShopProfile } from '@aprumo/domain/api/shops';
+import { formatDuration } from '@aprumo/domain/format/numbers';
 import { limits } from '@aprumo/domain/limits';
 import { wholeWeek } from '@aprumo/domain/schedule/week';
 import type { ReactElement } from 'react';
@@ -12,11 +13,17 @@ import { TextField } from '../../../components/text-field';
 import { WeekHoursEditor } from '../../../components/week-hours-editor';
 import { BarberSheet, type EditingBarber } from './barber-sheet';
 
+type SettingSheetProps = EditingBarber & { shop: ShopProfile };
+
 export function ProfileSheet(props: EditingBarber): ReactElement {
   const { t } = useTranslation();
   const { id, photo, displayName } = props.barber;
   return (
-    <BarberSheet {...props} title={t('team.barber.profile')} initial={{ displayName }}>
+    <BarberSheet
+      {...props}
+      title={t('team.barber.profile')}
+      initial={{ displayName }}
+    >
       {(draft, change, fieldError) => (
         <>
           <BarberPhotoField barberId={id} photo={photo} />
@@ -35,11 +42,15 @@ export function ProfileSheet(props: EditingBarber): ReactElement {
   );
 }
 
-export function ServicesSheet(props: EditingBarber): ReactElement {
+export function ServicesSheet(props: SettingSheetProps): ReactElement {
   const { t } = useTranslation();
   const { services } = props.shop;
   return (
-    <BarberSheet {...props} title={t('team.services.title')} initial={{ serviceIds: props.barber.serviceIds }}>
+    <BarberSheet
+      {...props}
+      title={t('team.services.title')}
+      initial={{ serviceIds: props.barber.serviceIds }}
+    >
       {({ serviceIds }, change, fieldError) => {
         const chosen = serviceIds ?? services.map(({ id }) => id);
         return (
@@ -51,7 +62,9 @@ export function ServicesSheet(props: EditingBarber): ReactElement {
               value={!serviceIds}
               onChange={(all) => change({ serviceIds: all ? null : chosen })}
             />
-            {fieldError('serviceIds') ? <FieldError error={t('team.services.chooseOne')} /> : null}
+            {fieldError('serviceIds') ? (
+              <FieldError error={t('team.services.chooseOne')} />
+            ) : null}
             <RowGroup>
               {services.map(({ id, name, durationMin }) => (
                 <CheckRow
@@ -60,7 +73,11 @@ export function ServicesSheet(props: EditingBarber): ReactElement {
                   subtitle={formatDuration(durationMin)}
                   value={chosen.includes(id)}
                   onChange={(does) =>
-                    change({ serviceIds: does ? [...chosen, id] : chosen.filter((other) => other !== id) })
+                    change({
+                      serviceIds: does
+                        ? [...chosen, id]
+                        : chosen.filter((other) => other !== id),
+                    })
                   }
                 />
               ))}
@@ -72,12 +89,16 @@ export function ServicesSheet(props: EditingBarber): ReactElement {
   );
 }
 
-export function HoursSheet(props: EditingBarber): ReactElement {
+export function HoursSheet(props: SettingSheetProps): ReactElement {
   const { t } = useTranslation();
   const { barber, shop } = props;
   const ownWeek = wholeWeek(barber.hours ?? shop.hours);
   return (
-    <BarberSheet {...props} title={t('team.hours.title')} initial={{ hours: barber.hours }}>
+    <BarberSheet
+      {...props}
+      title={t('team.hours.title')}
+      initial={{ hours: barber.hours }}
+    >
       {({ hours }, change) => (
         <>
           <SwitchRow
@@ -90,36 +111,14 @@ export function HoursSheet(props: EditingBarber): ReactElement {
           {hours && (
             <>
               <Text color="secondary">{t('team.hours.ownHint')}</Text>
-              <WeekHoursEditor of="barber" value={hours} onChange={(week) => change({ hours: week })} />
+              <WeekHoursEditor
+                of="barber"
+                value={hours}
+                onChange={(week) => change({ hours: week })}
+              />
             </>
           )}
         </>
-      )}
-    </BarberSheet>
-  );
-}
-
-export function CommissionSheet(props: EditingBarber): ReactElement {
-  const { t } = useTranslation();
-  const rate = props.barber.commissionPct;
-  return (
-    <BarberSheet
-      {...props}
-      title={t('team.commission.title')}
-      initial={{ commissionPct: rate === null ? '' : formatDecimal(rate) }}
-    >
-      {(draft, change, fieldError) => (
-        <TextField
-          label={t('team.commission.label')}
-          hint={t('team.commission.hint')}
-          suffix="%"
-          inputMode="decimal"
-          autoFocus
-          selectTextOnFocus
-          value={draft.commissionPct}
-          error={fieldError('commissionPct')}
-          onChangeText={(commissionPct) => change({ commissionPct })}
-        />
       )}
     </BarberSheet>
   );

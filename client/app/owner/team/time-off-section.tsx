@@ -13,21 +13,23 @@ import { Section } from '../../../components/section';
 import { useApiQuery } from '../../../hooks/use-api-query';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { TimeOffSheet } from '../../time-off/time-off-sheet';
-import { useFreeTimeOff } from '../../time-off/use-free-time-off';
+import { useDeleteTimeOff } from '../../time-off/use-delete-time-off';
 
 function TimeOffRow({ entry }: { entry: TimeOff }): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkplace();
-  const free = useFreeTimeOff();
+  const deleteTimeOff = useDeleteTimeOff();
   const { from, to, startTime, endTime } = entry;
-  const days = capitalize(from === to ? formatRelativeDay(from, today) : formatPeriod(from, to));
-  const whole = startTime === '00:00' && endTime === '24:00';
-  const length = whole
+  const days = capitalize(
+    from === to ? formatRelativeDay(from, today) : formatPeriod(from, to),
+  );
+  const isAllDay = startTime === '00:00' && endTime === '24:00';
+  const length = isAllDay
     ? t('team.timeOff.wholeDays', { count: dayCount(entry) })
-    : t('team.timeOff.between', { startTime, endTime });
+    : t('hours.span', { from: startTime, to: endTime });
   return (
     <ListRow
-      icon={whole ? 'sun' : 'coffee'}
+      icon={isAllDay ? 'sun' : 'coffee'}
       title={days}
       subtitle={[length, entry.reason].filter(Boolean).join(' · ')}
       right={
@@ -35,14 +37,18 @@ function TimeOffRow({ entry }: { entry: TimeOff }): ReactElement {
           icon="trash-2"
           variant="plain"
           label={t('team.timeOff.freeNamed', { what: days })}
-          onPress={() => free(entry.id, `${days} · ${length}`)}
+          onPress={() => deleteTimeOff(entry.id, `${days} · ${length}`)}
         />
       }
     />
   );
 }
 
-export function TimeOffSection({ barber }: { barber: TeamBarber }): ReactElement {
+export function TimeOffSection({
+  barber,
+}: {
+  barber: TeamBarber;
+}): ReactElement {
   const { t } = useTranslation();
   const [adding, setAdding] = useState(false);
   const entries = useApiQuery('GET /shops/:shopId/barbers/:barberId/time-off', {
@@ -71,7 +77,11 @@ export function TimeOffSection({ barber }: { barber: TeamBarber }): ReactElement
         }
       </QueryView>
       {adding && (
-        <TimeOffSheet barberId={barber.id} barberName={barber.displayName} onClose={() => setAdding(false)} />
+        <TimeOffSheet
+          barberId={barber.id}
+          barberName={barber.displayName}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Section>
   );

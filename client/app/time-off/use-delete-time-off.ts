@@ -5,10 +5,10 @@ import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { wordError } from '../../locales/wording';
 
-/** Asks, then frees blocked time. `what` names it in the question. */
-export function useFreeTimeOff(): (
+/** Deletes time off after a confirmation whose message starts with `description`. */
+export function useDeleteTimeOff(): (
   timeOffId: string,
-  what?: string,
+  description: string,
 ) => Promise<void> {
   const { t } = useTranslation();
   const { shopId } = useWorkplace();
@@ -18,12 +18,12 @@ export function useFreeTimeOff(): (
     onError: (error) => toast.error(wordError(error)),
   });
 
-  return async (timeOffId, what) => {
-    const sure = await confirm({
+  return async (timeOffId, description) => {
+    const confirmed = await confirm({
       title: t('team.timeOff.freeTitle'),
-      message: [what, t('team.timeOff.freeMessage')].filter(Boolean).join('\n'),
+      message: `${description}\n${t('team.timeOff.freeMessage')}`,
       confirmLabel: t('team.timeOff.free'),
     });
-    if (sure) remove.mutate({ params: { shopId, timeOffId } });
+    if (confirmed) remove.mutate({ params: { shopId, timeOffId } });
   };
 }

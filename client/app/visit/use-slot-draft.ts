@@ -8,51 +8,56 @@ import { useWorkplace } from '../../hooks/use-workplace';
 import type { ApiError } from '../../services/api/api-error';
 
 /** Where a visit goes on the agenda. */
-export interface Seat {
+export interface Slot {
   barberId: string;
   date: Day;
   time: string;
 }
 
-export interface SeatDraft extends Omit<Seat, 'time'> {
+export interface SlotDraft extends Omit<Slot, 'time'> {
   typedTime: string;
   /** Null while the typed time cannot be read. */
   at: { time: string; start: string } | null;
   timeProblem?: FieldProblem;
-  change: (part: Partial<Seat>) => void;
+  change: (part: Partial<Slot>) => void;
 }
 
-export function useSeat(first: Seat, onChange: () => void): SeatDraft {
+export function useSlotDraft(
+  initialSlot: Slot,
+  onChange: () => void,
+): SlotDraft {
   const { shop } = useWorkplace();
-  const [{ barberId, date, time }, setSeat] = useState(first);
-  const read = parseTime(time);
+  const [{ barberId, date, time }, setSlot] = useState(initialSlot);
+  const parsed = parseTime(time);
   return {
     barberId,
     date,
     typedTime: time,
-    at: read.ok
+    at: parsed.ok
       ? {
-          time: read.value,
-          start: startAt(date, read.value, shop.utcOffsetMin),
+          time: parsed.value,
+          start: startAt(date, parsed.value, shop.utcOffsetMin),
         }
       : null,
-    timeProblem: read.ok ? undefined : { code: read.code },
+    timeProblem: parsed.ok ? undefined : { code: parsed.code },
     change(part) {
-      setSeat((seat) => ({ ...seat, ...part }));
+      setSlot((slot) => ({ ...slot, ...part }));
       onChange();
     },
   };
 }
 
-/** Whether a refusal was only about working hours, and staff want the time anyway. */
-export function useBookAnyway(): (error: ApiError) => Promise<boolean> {
+/** Resolves to true if the error is `outside_hours` and the user confirms the time. */
+export function useConfirmOutsideHours(): (
+  error: ApiError,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return async ({ code }) =>
     code === 'outside_hours' &&
     confirm({
-      title: t('visit.seat.outsideTitle'),
-      message: t('visit.seat.outsideMessage'),
-      confirmLabel: t('visit.seat.outsideConfirm'),
+      title: t('visit.slot.outsideTitle'),
+      message: t('visit.slot.outsideMessage'),
+      confirmLabel: t('visit.slot.outsideConfirm'),
     });
 }

@@ -19,10 +19,10 @@ import { WriteError } from '../../components/write-error';
 import { useAgenda } from '../../hooks/use-agenda';
 import type { Write } from '../../hooks/use-api-mutation';
 import { useWorkplace } from '../../hooks/use-workplace';
-import type { SeatDraft } from './use-seat';
+import type { SlotDraft } from './use-slot-draft';
 
 interface BarberChoiceProps {
-  seat: SeatDraft;
+  slot: SlotDraft;
   serviceIds: string[];
   durationMin: number;
   /** The visit that is being moved, which never stands in its own way. */
@@ -31,13 +31,13 @@ interface BarberChoiceProps {
 
 /** The active barbers, each marked free or not at the chosen time. */
 export function BarberChoice({
-  seat,
+  slot,
   serviceIds,
   durationMin,
   moving,
 }: BarberChoiceProps): ReactElement {
   const { t } = useTranslation();
-  const agenda = useAgenda(seat.date, { keepPrevious: true });
+  const agenda = useAgenda(slot.date, { keepPrevious: true });
   const barbers = agenda.data?.columns.filter(({ active }) => active) ?? [];
   const visits = agenda.data?.items.filter(({ id }) => id !== moving?.id) ?? [];
 
@@ -46,34 +46,34 @@ export function BarberChoice({
       barber.name,
       barbers.map((other) => other.name),
     );
-    if (!seat.at) return name;
+    if (!slot.at) return name;
     const obstacle = columnObstacle(
       barber,
       visits,
-      spanOf({ time: seat.at.time, durationMin }),
+      spanOf({ time: slot.at.time, durationMin }),
       barber.barberId === moving?.barberId ? [] : serviceIds,
     );
-    if (!obstacle) return t('visit.seat.free', { name });
+    if (!obstacle) return t('visit.slot.free', { name });
     const present = obstacle === 'taken' || obstacle === 'service';
-    return t(`visit.seat.${present ? obstacle : 'away'}`, { name });
+    return t(`visit.slot.${present ? obstacle : 'away'}`, { name });
   }
 
   return (
-    <Field label={t('visit.seat.barber')}>
+    <Field label={t('visit.slot.barber')}>
       <QueryView query={agenda}>
         {() => (
           <Row
             gap="sm"
             wrap
             role="radiogroup"
-            aria-label={t('visit.seat.barber')}
+            aria-label={t('visit.slot.barber')}
           >
             {barbers.map((barber) => (
               <Chip
                 key={barber.barberId}
                 label={labelOf(barber)}
-                selected={barber.barberId === seat.barberId}
-                onPress={() => seat.change({ barberId: barber.barberId })}
+                selected={barber.barberId === slot.barberId}
+                onPress={() => slot.change({ barberId: barber.barberId })}
               />
             ))}
           </Row>
@@ -83,46 +83,46 @@ export function BarberChoice({
   );
 }
 
-export function WhenFields({ seat }: { seat: SeatDraft }): ReactElement {
+export function WhenFields({ slot }: { slot: SlotDraft }): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkplace();
   return (
     <Row align="flex-start">
       <DateField
-        label={t('visit.seat.date')}
-        value={seat.date}
+        label={t('visit.slot.date')}
+        value={slot.date}
         min={today}
         max={addDays(today, limits.bookingHorizonDays)}
         grow
-        onChange={(date) => isDay(date) && seat.change({ date })}
+        onChange={(date) => isDay(date) && slot.change({ date })}
       />
       <View style={styles.time}>
         <TimeField
-          label={t('visit.seat.time')}
-          value={seat.typedTime}
-          error={seat.timeProblem}
-          onChangeText={(time) => seat.change({ time })}
+          label={t('visit.slot.time')}
+          value={slot.typedTime}
+          error={slot.timeProblem}
+          onChangeText={(time) => slot.change({ time })}
         />
       </View>
     </Row>
   );
 }
 
-interface SeatErrorProps<Result, Input> {
+interface SlotErrorProps<Result, Input> {
   write: Write<Result, Input>;
   fields?: string[];
 }
 
 /** Staff type any time, so a taken one was not "just" taken. Hours are asked about instead. */
-export function SeatError<Result, Input>(
-  props: SeatErrorProps<Result, Input>,
+export function SlotError<Result, Input>(
+  props: SlotErrorProps<Result, Input>,
 ): ReactElement | null {
   const { t } = useTranslation();
   switch (props.write.error?.code) {
     case 'outside_hours':
       return null;
     case 'slot_taken':
-      return <Banner tone="danger" message={t('visit.seat.overlaps')} />;
+      return <Banner tone="danger" message={t('visit.slot.overlaps')} />;
     default:
       return <WriteError {...props} />;
   }

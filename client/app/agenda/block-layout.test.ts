@@ -1,0 +1,41 @@
+import { COLLAPSED_WIDTH, layoutBlocks } from './block-layout';
+
+const COLUMN_WIDTH = 80;
+const NOON = 720;
+const createVisit = (time, status) => ({ time, status, durationMin: 30 });
+
+test('a past no-show takes the full column width', () => {
+  const visits = [createVisit('10:00', 'no_show')];
+  expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
+    { left: 0, width: COLUMN_WIDTH, collapsed: false },
+  ]);
+});
+
+test('a no-show collapses while its time is still bookable', () => {
+  const visits = [createVisit('11:45', 'no_show')];
+  expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
+    { left: 0, width: COLLAPSED_WIDTH, collapsed: true },
+  ]);
+});
+
+test('a visit that replaces a no-show takes the remaining width', () => {
+  const visits = [
+    createVisit('10:00', 'no_show'),
+    createVisit('10:10', 'completed'),
+  ];
+  expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
+    { left: 0, width: COLLAPSED_WIDTH },
+    { left: COLLAPSED_WIDTH, width: COLUMN_WIDTH - COLLAPSED_WIDTH },
+  ]);
+});
+
+test('a visit booked over one that completed early shares the width equally', () => {
+  const visits = [
+    createVisit('10:00', 'completed'),
+    createVisit('10:20', 'booked'),
+  ];
+  expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
+    { left: 0, width: 40 },
+    { left: 40, width: 40 },
+  ]);
+});

@@ -1,0 +1,48 @@
+import type { Appointment } from '@aprumo/domain/api/appointments';
+import { blocks } from '@aprumo/domain/schedule/day-grid';
+import { overlaps, type Span } from '@aprumo/domain/schedule/hours';
+
+export const COLLAPSED_WIDTH = 24;
+
+export interface BlockLayout extends Span {
+  visit: Appointment;
+  left: number;
+  width: number;
+  /** Only the status icon is drawn. */
+  collapsed: boolean;
+}
+
+/**
+ * Positions one barber's `visits`, sorted by start, across a column. A no-show
+ * collapses to the left edge while its time is bookable or shared, so that the
+ * visit which replaces it stays legible. `nowMinute` counts from the day's midnight.
+ */
+export function layoutBlocks(
+  visits: Appointment[],
+  columnWidth: number,
+  nowMinute: number,
+): BlockLayout[] {
+  const attended = blocks(visits.filter(({ status }) => status !== 'no_show'));
+  const noShows = blocks(visits.filter(({ status }) => status === 'no_show'));
+
+  const noShowLayouts = noShows.map(({ lane, lanes, ...block }) => {
+    const collapsed =
+      block.end > nowMinute ||
+      lanes > 1 ||
+      attended.some((other) => overlaps(other, block));
+    const width = collapsed ? COLLAPSED_WIDTH : columnWidth;
+    return { ...block, left: lane * width, width, collapsed };
+  });
+  const attendedLayouts = attended.map(({ lane, lanes, ...block }) => {
+    const noShowRightEdges = noShowLayouts
+      .filter((noShow) => overlaps(noShow, block))
+      .map(({ left, width }) => left + width);
+    const inset = Math.max(0, ...noShowRightEdges);
+    const width = (columnWidth - inset) / lanes;
+    return { ...block, left: inset + lane * width, width, collapsed: false };
+  });
+  // Screen readers follow this order.
+  return [...noShowLayouts, ...attendedLayouts].sort(
+    (a, b) => a.start - b.start,
+  );
+}

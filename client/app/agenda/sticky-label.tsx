@@ -1,0 +1,39 @@
+import { ROW_MIN } from '@aprumo/domain/schedule/day-grid';
+import type { Span } from '@aprumo/domain/schedule/hours';
+import type { ReactNode } from 'react';
+import { Animated } from 'react-native';
+import type { GridScale } from './grid-scale';
+
+/** The height of a label's first line, in minutes of the grid. */
+const FIRST_LINE_MIN = 13;
+
+interface StickyLabelProps {
+  span: Span;
+  scale: GridScale;
+  scrollY: Animated.Value;
+  children: ReactNode;
+}
+
+/** Keeps the label of a block taller than one row visible while its top is scrolled out. */
+export function StickyLabel({
+  span,
+  scale,
+  scrollY,
+  children,
+}: StickyLabelProps): ReactNode {
+  if (span.end - span.start <= ROW_MIN) return children;
+  const { top, height: maxOffset } = scale.getBounds({
+    start: span.start,
+    end: span.end - FIRST_LINE_MIN,
+  });
+  const translateY = scrollY.interpolate({
+    inputRange: [top, top + maxOffset],
+    outputRange: [0, maxOffset],
+    extrapolate: 'clamp',
+  });
+  return (
+    <Animated.View style={{ transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
+  );
+}
