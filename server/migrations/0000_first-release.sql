@@ -365,7 +365,7 @@ CREATE INDEX "appointments_shop_day" ON "appointments" USING btree ("shop_id","d
 CREATE INDEX "appointments_booked" ON "appointments" USING btree ("shop_id","day") WHERE status = 'booked';--> statement-breakpoint
 CREATE INDEX "appointments_completed" ON "appointments" USING btree ("shop_id","day","barber_id","price_cents","commission_bp","payment_method","payout_id","start_minute","services_key") WHERE status = 'completed';--> statement-breakpoint
 CREATE INDEX "appointments_missed" ON "appointments" USING btree ("shop_id","day","barber_id") WHERE status = 'no_show';--> statement-breakpoint
-CREATE INDEX "appointments_client" ON "appointments" USING btree ("shop_id","client_id","status","day");--> statement-breakpoint
+CREATE INDEX "appointments_client" ON "appointments" USING btree ("shop_id","client_id","status","day","start","end","created_at","anonymised","barber_id","walk_in_name","walk_in_phone");--> statement-breakpoint
 CREATE INDEX "appointments_unpaid" ON "appointments" USING btree ("shop_id","day","barber_id") WHERE payout_id is null and commission_bp > 0 and price_cents > 0;--> statement-breakpoint
 CREATE INDEX "appointments_customer" ON "appointments" USING btree ("customer_id","start") WHERE customer_id is not null;--> statement-breakpoint
 CREATE INDEX "appointments_walk_in_phone" ON "appointments" USING btree ("walk_in_phone") WHERE walk_in_phone is not null;--> statement-breakpoint

@@ -108,11 +108,19 @@ export const appointments = pgTable(
     index('appointments_missed')
       .on(table.shopId, table.day, table.barberId)
       .where(sql`status = 'no_show'`),
+    // Covers the client list and the walk-in suggestions, which aggregate a shop's history.
     index('appointments_client').on(
       table.shopId,
       table.clientId,
       table.status,
       table.day,
+      table.start,
+      table.end,
+      table.createdAt,
+      table.anonymised,
+      table.barberId,
+      table.walkInName,
+      table.walkInPhone,
     ),
     index('appointments_unpaid')
       .on(table.shopId, table.day, table.barberId)

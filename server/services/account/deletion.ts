@@ -19,7 +19,7 @@ import { changeVisit } from '../appointments/changes';
 import { readMe } from '../auth/me';
 import { lockUser } from '../auth/users';
 import { discardDraftShop } from '../ownership/closing';
-import { scheduleChanged } from '../schedule/changes';
+import { applyScheduleChange } from '../schedule/changes';
 import { lockShop } from '../shops/access';
 import { tellOwner } from '../team/notices';
 import { eraseRepliesHolding, eraseRepliesOf } from './stored-replies';
@@ -119,7 +119,7 @@ async function anonymiseBarber(
       await tellOwner(ctx, shop, { kind: 'barber_left', barberId });
     }
     if (memberships.some(({ shopId }) => shopId === shop.id)) {
-      await scheduleChanged(ctx, shop);
+      await applyScheduleChange(ctx, shop);
       await enqueue(ctx, 'sweepPhotos', { shopId: shop.id });
     }
   }

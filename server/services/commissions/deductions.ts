@@ -4,7 +4,6 @@ import type { Context, StaffContext } from '../../context';
 import { appointments } from '../../models/appointments';
 import { deductions } from '../../models/deductions';
 import type { Shop } from '../../models/shops';
-import { users } from '../../models/users';
 import { customerNameOf } from '../appointments/views';
 import { customerColumns } from './lines';
 
@@ -12,7 +11,7 @@ export const stillOpen = (shop: Shop): SQL =>
   sql`${deductions.shopId} = ${shop.id} and ${deductions.openCents} > 0 and not ${deductions.voided}`;
 
 /** Oldest first, which is the order in which payouts absorb them. */
-export async function deductionsWhere(
+export async function listDeductions(
   { db }: Context,
   condition: SQL | undefined,
 ): Promise<Deduction[]> {
@@ -20,7 +19,6 @@ export async function deductionsWhere(
     .select({ deduction: deductions, ...customerColumns })
     .from(deductions)
     .leftJoin(appointments, eq(appointments.id, deductions.appointmentId))
-    .leftJoin(users, eq(users.id, appointments.customerId))
     .where(condition)
     .orderBy(deductions.date, deductions.position);
   return rows.map(({ deduction, customer, accountName }) => ({
@@ -38,7 +36,7 @@ export function openDeductions(
   ctx: StaffContext,
   barberId: string,
 ): Promise<Deduction[]> {
-  return deductionsWhere(
+  return listDeductions(
     ctx,
     and(stillOpen(ctx.shop), eq(deductions.barberId, barberId)),
   );

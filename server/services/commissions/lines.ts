@@ -7,13 +7,12 @@ import {
   toPercent,
 } from '@aprumo/domain/money/commission';
 import type { DayRange } from '@aprumo/domain/periods';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context, StaffContext } from '../../context';
 import { PAGE_ROWS, pastCursor, toPage } from '../../database/rows';
 import { appointments, type Visit } from '../../models/appointments';
 import { barbers } from '../../models/barbers';
 import { payoutVisits } from '../../models/payout-lines';
-import { users } from '../../models/users';
 import { selectVisits } from '../appointments/queries';
 import { customerNameOf } from '../appointments/views';
 import { completedIn } from '../finance/conditions';
@@ -30,14 +29,17 @@ export const workColumns = {
   commissionBp,
 };
 
-/** For `customerNameOf`, in a query that joins `appointments` and `users`. */
+/** For `customerNameOf`, in a query that reads `appointments`. */
 export const customerColumns = {
   customer: {
     id: appointments.id,
     anonymised: appointments.anonymised,
     walkInName: appointments.walkInName,
   },
-  accountName: users.name,
+  // With a join, the planner scans all of `users` for a few hundred visits.
+  accountName: sql<
+    string | null
+  >`(select name from users where users.id = ${appointments.customerId})`,
 };
 
 interface LineRow {
@@ -95,7 +97,7 @@ export async function statementLines(
 }
 
 /** A payout's visits, as it froze them. */
-export async function payoutLines(
+export async function listPayoutLines(
   { db }: Context,
   payoutId: string,
 ): Promise<CommissionLine[]> {
@@ -103,7 +105,6 @@ export async function payoutLines(
     .select({ work: payoutVisits, ...customerColumns })
     .from(payoutVisits)
     .innerJoin(appointments, eq(appointments.id, payoutVisits.appointmentId))
-    .leftJoin(users, eq(users.id, appointments.customerId))
     .where(eq(payoutVisits.payoutId, payoutId))
     .orderBy(payoutVisits.day, payoutVisits.startMinute, appointments.id);
   return rows.map((row) =>
@@ -115,7 +116,7 @@ type ShopLine = CommissionLine &
   Pick<Visit, 'barberId' | 'paymentMethod'> & { barberName: string };
 
 /** Every completed visit of a period, oldest first, for the spreadsheets. */
-export async function completedLines(
+export async function listCompletedLines(
   ctx: StaffContext,
   period: DayRange,
 ): Promise<ShopLine[]> {
@@ -130,7 +131,6 @@ export async function completedLines(
     })
     .from(appointments)
     .innerJoin(barbers, eq(barbers.id, appointments.barberId))
-    .leftJoin(users, eq(users.id, appointments.customerId))
     .where(completedIn(ctx, period))
     .orderBy(day, startMinute, barbers.sort);
   return rows.map((row) => ({

@@ -8,8 +8,8 @@ import { deductions } from '../../models/deductions';
 import { payoutDeductions } from '../../models/payout-lines';
 import { payouts } from '../../models/payouts';
 import { ofBarber, reachBarber } from '../team/barbers';
-import { deductionsWhere } from './deductions';
-import { payoutLines } from './lines';
+import { listDeductions } from './deductions';
+import { listPayoutLines } from './lines';
 
 type History = 'GET /shops/:shopId/payouts';
 
@@ -80,7 +80,7 @@ async function absorbedBy(
     .from(payoutDeductions)
     .where(eq(payoutDeductions.payoutId, payoutId));
   const ids = parts.map(({ deductionId }) => deductionId);
-  const absorbed = await deductionsWhere(ctx, inArray(deductions.id, ids));
+  const absorbed = await listDeductions(ctx, inArray(deductions.id, ids));
   return absorbed.map((deduction) => ({
     deduction,
     amountCents: found(
@@ -95,7 +95,7 @@ export async function receiptOf(
 ): Promise<Receipt> {
   const payout = await reachPayout(ctx, id);
   const [visits, absorbed, undoable] = await Promise.all([
-    payoutLines(ctx, id),
+    listPayoutLines(ctx, id),
     absorbedBy(ctx, id),
     ctx.staff.role === 'owner' && isLatest(ctx, payout),
   ]);

@@ -9,7 +9,7 @@ import { stringify } from 'csv-stringify/sync';
 import { sql } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { transact } from '../../database/transaction';
-import { completedLines } from '../commissions/lines';
+import { listCompletedLines } from '../commissions/lines';
 import { listCommissions } from '../commissions/totals';
 import { selectExpenses } from '../expenses/queries';
 import { spentIn } from './conditions';
@@ -26,7 +26,7 @@ async function ledgerRows(
   ctx: StaffContext,
   days: DayRange,
 ): Promise<Cell[][]> {
-  const visits = await completedLines(ctx, days);
+  const visits = await listCompletedLines(ctx, days);
   const spent = await selectExpenses(ctx.db)
     .where(spentIn(ctx, days))
     .orderBy(({ position }) => position);
@@ -102,7 +102,7 @@ const commissionVisits: Table = async function* (ctx, period) {
   ];
   const listed = new Map<string, number>();
   for (const week of inWeeks(period)) {
-    const visits = await completedLines(ctx, week);
+    const visits = await listCompletedLines(ctx, week);
     for (const { barberId, commissionCents } of visits) {
       listed.set(barberId, (listed.get(barberId) ?? 0) + commissionCents);
     }

@@ -1,10 +1,11 @@
 import { findUnwaivedAbsence } from '@aprumo/domain/schedule/waiver';
 import {
+  absences,
   workdays,
   type Absence,
   type Schedule,
 } from '@aprumo/domain/schedule/workday';
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { appointments, type Visit } from '../../models/appointments';
 import type { Shop } from '../../models/shops';
@@ -14,7 +15,15 @@ import { loadSchedule } from './load';
 import { wallSpan } from './placing';
 import { bookableRange } from './slots';
 
-export function computeFlag(schedule: Schedule, visit: Visit): Absence | null {
+type FlagInput = Pick<
+  Visit,
+  'barberId' | 'day' | 'startMinute' | 'durationMin' | 'waiver'
+>;
+
+export function computeFlag(
+  schedule: Schedule,
+  visit: FlagInput,
+): Absence | null {
   const barbers = schedule.barbers.filter(({ id }) => id === visit.barberId);
   const [workday] = workdays({ ...schedule, barbers }, visit.day);
   if (!workday) return null;
@@ -22,31 +31,43 @@ export function computeFlag(schedule: Schedule, visit: Visit): Absence | null {
 }
 
 /**
- * Follows any change to hours, closures, time off or the team, under the shop's
- * lock. No visit is cancelled: those left without a barber are flagged, and
- * those that fit again are cleared. Returns how many this change flagged.
+ * Recomputes the flags of upcoming visits and notifies the waiting list. Call it
+ * with `shop` locked, after any change to hours, closures, time off or the team.
+ * Returns the number of newly flagged visits; none is cancelled.
  */
-export async function scheduleChanged(
+export async function applyScheduleChange(
   ctx: Context,
   shop: Shop,
 ): Promise<number> {
   const range = bookableRange(ctx);
   const schedule = await loadSchedule(ctx, { shopId: shop.id, ...range });
-  const upcoming = await ctx.db
-    .select()
+  const { id, barberId, day, startMinute, durationMin, waiver } = appointments;
+  const upcomingVisits = await ctx.db
+    .select({
+      id,
+      barberId,
+      day,
+      startMinute,
+      durationMin,
+      waiver,
+      oldFlag: appointments.flag,
+    })
     .from(appointments)
     .where(isComing({ ...ctx, shop }));
+  const changedVisits = upcomingVisits
+    .map((visit) => ({ ...visit, newFlag: computeFlag(schedule, visit) }))
+    .filter(({ oldFlag, newFlag }) => newFlag !== oldFlag);
 
-  let flagged = 0;
-  for (const visit of upcoming) {
-    const flag = computeFlag(schedule, visit);
-    if (flag === visit.flag) continue;
-    if (!visit.flag) flagged++;
+  for (const flag of [null, ...absences]) {
+    const visitIds = changedVisits
+      .filter(({ newFlag }) => newFlag === flag)
+      .map((visit) => visit.id);
+    if (visitIds.length === 0) continue;
     await ctx.db
       .update(appointments)
       .set({ flag })
-      .where(eq(appointments.id, visit.id));
+      .where(inArray(id, visitIds));
   }
   await offerOpenings(ctx, { shopId: shop.id, ...range });
-  return flagged;
+  return changedVisits.filter(({ oldFlag }) => oldFlag === null).length;
 }

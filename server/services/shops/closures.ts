@@ -9,7 +9,7 @@ import { and, between, eq } from 'drizzle-orm';
 import type { StaffContext } from '../../context';
 import { closures } from '../../models/shops';
 import { Refusal } from '../../refusal';
-import { scheduleChanged } from '../schedule/changes';
+import { applyScheduleChange } from '../schedule/changes';
 import { profileOf } from './profile';
 
 export async function suggestedHolidays(ctx: StaffContext): Promise<Holiday[]> {
@@ -39,7 +39,7 @@ export async function closeDays(
       target: [closures.shopId, closures.date],
       set: { reason },
     });
-  return scheduleChanged(ctx, shop);
+  return applyScheduleChange(ctx, shop);
 }
 
 export async function reopenDays(
@@ -51,5 +51,5 @@ export async function reopenDays(
     .where(
       and(eq(closures.shopId, ctx.shop.id), between(closures.date, from, to)),
     );
-  await scheduleChanged(ctx, ctx.shop);
+  await applyScheduleChange(ctx, ctx.shop);
 }

@@ -8,7 +8,7 @@ import { shops, type Shop } from '../../models/shops';
 import { invalidFields } from '../../refusal';
 import { lockUser } from '../auth/users';
 import { findCity } from '../cities/cities';
-import { scheduleChanged } from '../schedule/changes';
+import { applyScheduleChange } from '../schedule/changes';
 import { indexShopName } from '../search/indexing';
 import { profileOf } from './profile';
 import { keepWallHours } from './zone-change';
@@ -76,6 +76,8 @@ export async function updateShop(
   await keepWallHours(ctx, shop.timezone);
   // A new time zone can move a past visit into the future, where it may need a flag.
   const affectsSchedule = changes.hours || shop.timezone !== ctx.shop.timezone;
-  const affectedVisits = affectsSchedule ? await scheduleChanged(ctx, shop) : 0;
+  const affectedVisits = affectsSchedule
+    ? await applyScheduleChange(ctx, shop)
+    : 0;
   return { ...(await profileOf(ctx, shop)), affectedVisits };
 }

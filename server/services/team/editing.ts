@@ -8,7 +8,7 @@ import { barbers, type Barber } from '../../models/barbers';
 import { services } from '../../models/services';
 import { Refusal } from '../../refusal';
 import { notify } from '../notices/notify';
-import { scheduleChanged } from '../schedule/changes';
+import { applyScheduleChange } from '../schedule/changes';
 import { requirePremium } from '../shops/access';
 import { reachBarber } from './barbers';
 import { checkTeamSize, readBarber } from './members';
@@ -73,14 +73,16 @@ export async function updateBarber(
   const rescheduled = ['active', 'hours', 'serviceIds'].some(
     (field) => field in changes,
   );
-  const affectedVisits = rescheduled ? await scheduleChanged(ctx, ctx.shop) : 0;
+  const affectedVisits = rescheduled
+    ? await applyScheduleChange(ctx, ctx.shop)
+    : 0;
   return { ...(await readBarber(ctx, id)), affectedVisits };
 }
 
 export async function startCutting(ctx: StaffContext): Promise<TeamBarber> {
   const { id } = await seatOwner(ctx);
   await checkTeamSize(ctx);
-  await scheduleChanged(ctx, ctx.shop);
+  await applyScheduleChange(ctx, ctx.shop);
   return readBarber(ctx, id);
 }
 
@@ -94,5 +96,5 @@ export async function leaveTeam(ctx: StaffContext): Promise<number> {
     .set({ active: false, leftAt: role === 'owner' ? null : ctx.now })
     .where(eq(barbers.id, barberId));
   await tellOwner(ctx, ctx.shop, { kind: 'barber_left', barberId });
-  return scheduleChanged(ctx, ctx.shop);
+  return applyScheduleChange(ctx, ctx.shop);
 }

@@ -8,7 +8,7 @@ import { invites } from '../../models/invites';
 import { Refusal } from '../../refusal';
 import { readMe } from '../auth/me';
 import { lockUser } from '../auth/users';
-import { scheduleChanged } from '../schedule/changes';
+import { applyScheduleChange } from '../schedule/changes';
 import { lockShop } from '../shops/access';
 import { loadBarber } from './barbers';
 import { readInvitation } from './invitations';
@@ -77,6 +77,6 @@ export async function acceptInvite(
   const invited = await loadBarber(ctx, found(used).barberId);
   const barberId = await takePlace(ctx, invited);
   await tellOwner(ctx, shop, { kind: 'barber_joined', barberId });
-  await scheduleChanged(ctx, shop);
+  await applyScheduleChange(ctx, shop);
   return readMe(ctx, ctx.user.id);
 }

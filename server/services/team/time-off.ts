@@ -8,7 +8,7 @@ import type { StaffContext } from '../../context';
 import { found } from '../../database/rows';
 import { timeOff } from '../../models/barbers';
 import { Refusal } from '../../refusal';
-import { scheduleChanged } from '../schedule/changes';
+import { applyScheduleChange } from '../schedule/changes';
 import { reachBarber } from './barbers';
 import { tellOwner } from './notices';
 
@@ -62,7 +62,7 @@ export async function addTimeOff(
     .insert(timeOff)
     .values({ barberId, start: wallMinuteAt(from, startTime), end, reason })
     .returning();
-  const affectedVisits = await scheduleChanged(ctx, ctx.shop);
+  const affectedVisits = await applyScheduleChange(ctx, ctx.shop);
   if (affectedVisits > 0) {
     await tellOwner(ctx, ctx.shop, {
       kind: 'barber_away',
@@ -82,5 +82,5 @@ export async function removeTimeOff(
   );
   await reachBarber(ctx, entry.barberId);
   await ctx.db.delete(timeOff).where(eq(timeOff.id, id));
-  await scheduleChanged(ctx, ctx.shop);
+  await applyScheduleChange(ctx, ctx.shop);
 }
