@@ -1,6 +1,7 @@
 import * as f from '@aprumo/domain/api/fields';
-import type { Runtime } from '@aprumo/server/context';
+import { contextOf, type Runtime } from '@aprumo/server/context';
 import { parseInput } from '@aprumo/server/http/input';
+import { enqueue } from '@aprumo/server/jobs/queue';
 import { rateLimits } from '@aprumo/server/models/requests';
 import { sql } from 'drizzle-orm';
 import express, { type Router } from 'express';
@@ -53,6 +54,8 @@ export function createDevRouter(
     clock.hold(parseInput(clockBody, request.body)?.now ?? null);
     const advanceMs = clock.now().getTime() - previousTime;
     if (advanceMs > 0) await advanceRateLimits(runtime, advanceMs);
+    // Reminders that are now due would otherwise wait for the next cron tick.
+    await enqueue(contextOf(runtime), 'releaseReminders', undefined);
     response.json({ now: clock.now() });
   });
 

@@ -168,3 +168,20 @@ describe('the export after a payout', () => {
     expect(JSON.stringify(exportedData)).not.toContain(payout.id);
   });
 });
+
+test("a shop's spreadsheet lists a deleted customer as Cliente excluído", async () => {
+  const shop = await openShop(server, { premium: true });
+  const customer = await signUp(server, 'Zuleica Quaresma');
+  const visit = await book(customer.must, shop, '09:00');
+  server.clock.hold(at('10:00'));
+  await setStatus(shop.owner.must, visit, 'completed');
+  await customer.must.post('/me/deletion', { confirmation: 'EXCLUIR' });
+
+  const { text } = await shop.owner.must.get(`${shop.path}/spreadsheet`, {
+    of: 'ledger',
+    from: TODAY,
+    to: TODAY,
+  });
+  expect(text).toContain('Cliente excluído');
+  expect(text).not.toContain('Zuleica');
+});

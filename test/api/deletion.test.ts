@@ -293,22 +293,3 @@ test("a deleted owner's closed shop keeps its name but no address or phone", asy
     (await customer.must.get(`/appointments/${visit.id}`)).shop,
   ).toMatchObject({ name: shop.name, address: '', phone: null });
 });
-
-test('a sign-in concurrent with a deletion leaves no session on the deleted account', async () => {
-  for (let attempt = 0; attempt < 5; attempt++) {
-    const { identifier, post } = await signUp(server);
-    await server.guest.must.post('/auth/codes', { identifier });
-    await Promise.all([
-      post('/me/deletion', { confirmation: 'EXCLUIR' }),
-      server.guest.must.post('/auth/sessions', {
-        identifier,
-        code: lastCode(server, identifier),
-      }),
-    ]);
-  }
-  expect(
-    await server.sql(
-      'select user_id from sessions join users on id = user_id where deletion_requested_at is not null',
-    ),
-  ).toEqual([]);
-});

@@ -171,3 +171,16 @@ test("a draft's barber can join another shop after its owner's account is delete
   const { code } = await invite(await openShop(server));
   expect(outcome(await barber.post(`/invites/${code}/accept`))).toBe('200');
 });
+
+test('a closed shop is absent from every search', async () => {
+  const TEFE = 1304203;
+  const shop = await openShop(server, {
+    name: 'Tesoura Dourada',
+    cityId: TEFE,
+  });
+  const { lat, lng } = shop;
+  await shop.owner.must.post(`${shop.path}/close`);
+  for (const query of [{ q: 'tesoura' }, { lat, lng }, { cityId: TEFE }]) {
+    expect((await server.guest.must.get('/shops', query)).items).toEqual([]);
+  }
+});

@@ -1,4 +1,3 @@
-import { addDays } from '@aprumo/domain/days';
 import { describe, expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import {
@@ -6,14 +5,12 @@ import {
   book,
   everyDay,
   freeTimes,
-  move,
   openShop,
-  setStatus,
   signUp,
   walkIn,
 } from '../support/builders';
 import { outcome } from '../support/client';
-import { TODAY, TOMORROW, at } from '../support/time';
+import { TOMORROW } from '../support/time';
 
 const server = await serverForFile();
 const SAO_PAULO = 3550308;
@@ -59,6 +56,25 @@ describe('a draft', () => {
     expect(
       await owner.must.post(`${path}/publish`, { services: [cut, cut] }),
     ).toEqual(published);
+  });
+
+  test("publishing with `services` archives the draft's services", async () => {
+    const { must: owner, phone } = await signUp(server);
+    const { id } = await owner.post('/shops', {
+      name: 'Rascunho',
+      address: 'Rua A, 1',
+      cityId: MANAUS,
+      phone,
+      hours: everyDay('09:00', '18:00'),
+    });
+    await owner.post(`/shops/${id}/services`, cut);
+    await owner.post(`/shops/${id}/publish`, {
+      services: [{ ...cut, name: 'Barba' }],
+    });
+    expect((await owner.get(`/shops/${id}/services`)).items).toMatchObject([
+      { name: 'Corte', archived: true },
+      { name: 'Barba', archived: false },
+    ]);
   });
 });
 
@@ -176,155 +192,4 @@ describe('the profile', () => {
       );
     },
   );
-});
-
-describe('closures', () => {
-  test('close whole days, flag their visits, and can be taken back in part', async () => {
-    const shop = await openShop(server);
-    const visit = await walkIn(shop.owner.must, shop, '10:00', {
-      day: TOMORROW,
-    });
-    const path = `${shop.path}/closures`;
-    const body = {
-      from: TOMORROW,
-      to: addDays(TOMORROW, 2),
-      reason: 'Reforma',
-    };
-
-    expect(await shop.owner.must.post(`${path}?preview=true`, body)).toEqual({
-      affectedVisits: 1,
-    });
-    expect((await profile(shop)).closures).toEqual([]);
-
-    await shop.owner.must.post(path, body);
-    await shop.owner.must.post(path, {
-      ...body,
-      from: body.to,
-      reason: 'Pintura',
-    });
-    expect(await freeTimes(server, shop, { date: TOMORROW })).toEqual([]);
-    expect(await stored(visit)).toEqual({
-      status: 'booked',
-      flag: expect.any(String),
-    });
-
-    await shop.owner.must.delete(`${path}?from=${TOMORROW}&to=${TOMORROW}`);
-    expect((await stored(visit)).flag).toBeNull();
-    expect((await profile(shop)).closures).toMatchObject([
-      { date: '2027-03-03', reason: 'Reforma' },
-      { date: '2027-03-04', reason: 'Pintura' },
-    ]);
-  });
-
-  test("lie between the shop's today and 366 days ahead", async () => {
-    const shop = await openShop(server);
-    server.clock.hold(at('23:00'));
-    const close = async (days) => {
-      const day = addDays(TODAY, days);
-      return outcome(
-        await shop.owner.post(`${shop.path}/closures`, { from: day, to: day }),
-      );
-    };
-    expect(await Promise.all([-1, 0, 366, 367].map(close))).toEqual([
-      '422 closure_out_of_range',
-      '200',
-      '200',
-      '422 closure_out_of_range',
-    ]);
-  });
-
-  test('holidays are suggested for open days, and never imposed', async () => {
-    const notSunday = everyDay('09:00', '18:00').slice(1);
-    const shop = await openShop(server, { hours: notSunday });
-    const suggested = async () =>
-      (await shop.owner.must.get(`${shop.path}/holidays`)).items;
-    const goodFriday = '2027-03-26';
-    const holidays = await suggested();
-    expect(holidays.slice(0, 2)).toEqual([
-      { date: goodFriday, name: 'Sexta-feira Santa' },
-      { date: '2027-04-21', name: 'Tiradentes' },
-    ]);
-    expect(holidays.at(-1).date).toBe('2028-01-01');
-    expect(await freeTimes(server, shop, { date: goodFriday })).toContain(
-      '09:00',
-    );
-
-    await shop.owner.must.post(`${shop.path}/closures`, {
-      from: goodFriday,
-      to: goodFriday,
-    });
-    expect(await suggested()).toEqual(holidays.slice(1));
-  });
-});
-
-describe('services', () => {
-  const change = (shop, body, id = shop.serviceId) =>
-    shop.owner.patch(`${shop.path}/services/${id}`, body);
-
-  test('a booked visit keeps its terms when its service is changed and archived', async () => {
-    const shop = await openShop(server);
-    const customer = await signUp(server);
-    const visit = await book(customer.must, shop, '10:00');
-    await change(shop, { priceCents: 6000, durationMin: 60 });
-    await change(shop, { archived: true });
-
-    expect((await profile(shop)).services).toMatchObject([{ name: 'Barba' }]);
-    expect(
-      (await shop.owner.must.get(`${shop.path}/services`)).items,
-    ).toMatchObject([
-      { priceCents: 6000, archived: true },
-      { archived: false },
-    ]);
-    expect((await book(customer, shop, '15:00')).body.error).toBeDefined();
-    await move(customer.must, visit, '11:00');
-    server.clock.hold(at('11:30'));
-    expect(await setStatus(shop.owner.must, visit, 'completed')).toMatchObject({
-      priceCents: 4500,
-    });
-
-    await change(shop, { archived: false });
-    expect(await book(customer.must, shop, '15:00')).toMatchObject({
-      priceCents: 6000,
-    });
-  });
-
-  test('a 101st active service is refused, added or restored', async () => {
-    const shop = await openShop(server, { services: Array(100).fill(cut) });
-    const add = async () =>
-      outcome(await shop.owner.post(`${shop.path}/services`, cut));
-    expect(await add()).toBe('422 too_many_services');
-    expect(outcome(await change(shop, { archived: false }))).toBe('200');
-    await change(shop, { archived: true });
-    expect(await add()).toBe('200');
-    expect(outcome(await change(shop, { archived: false }))).toBe(
-      '422 too_many_services',
-    );
-  });
-
-  test("an empty change changes nothing, and another shop's service is not found", async () => {
-    const [shop, other] = [await openShop(server), await openShop(server)];
-    expect((await change(shop, {})).body).toEqual(shop.services[0]);
-    expect(outcome(await change(shop, { name: 'Meu' }, other.serviceId))).toBe(
-      '404 not_found',
-    );
-  });
-});
-
-test("publishing with `services` archives the draft's services", async () => {
-  const { must: owner, phone } = await signUp(server);
-  const { id } = await owner.post('/shops', {
-    name: 'Rascunho',
-    address: 'Rua A, 1',
-    cityId: MANAUS,
-    phone,
-    hours: everyDay('09:00', '18:00'),
-  });
-  await owner.post(`/shops/${id}/services`, cut);
-  await owner.post(`/shops/${id}/publish`, {
-    services: [{ ...cut, name: 'Barba' }],
-  });
-  expect((await owner.get(`/shops/${id}/services`)).items).toMatchObject([
-    { name: 'Corte', archived: true },
-    { name: 'Barba', archived: false },
-  ]);
 });

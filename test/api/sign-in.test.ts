@@ -1,12 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
-import { expect, test } from 'vitest';
+import { pino } from 'pino';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import { lastCode, newPhone, signUp } from '../support/builders';
 import { outcome, tally } from '../support/client';
+import { startTestServer } from '../support/server';
 import { NOW } from '../support/time';
 
-const server = await serverForFile();
+const server = await serverForFile({ log: pino({ level: 'silent' }) });
 const { guest } = server;
 
 async function askCode(identifier = newPhone()) {
@@ -118,4 +120,54 @@ test('a refusal names the field, the cause and the limit', async () => {
   expect((await guest.post('/auth/codes', {})).body.error.fields).toEqual({
     identifier: { code: 'required' },
   });
+});
+
+test('a sign-in concurrent with a deletion leaves no session on the deleted account', async () => {
+  for (let attempt = 0; attempt < 5; attempt++) {
+    const { identifier, post } = await signUp(server);
+    await server.guest.must.post('/auth/codes', { identifier });
+    await Promise.all([
+      post('/me/deletion', { confirmation: 'EXCLUIR' }),
+      server.guest.must.post('/auth/sessions', {
+        identifier,
+        code: lastCode(server, identifier),
+      }),
+    ]);
+  }
+  expect(
+    await server.sql(
+      'select user_id from sessions join users on id = user_id where deletion_requested_at is not null',
+    ),
+  ).toEqual([]);
+});
+
+test('a code request gets the same reply before and after the account exists', async () => {
+  const identifier = newPhone();
+  const replyWithoutAccount = await guest.post('/auth/codes', { identifier });
+  await signUp(server, 'Ana', identifier);
+  expect(await guest.post('/auth/codes', { identifier })).toEqual(
+    replyWithoutAccount,
+  );
+});
+
+test('a code that cannot be delivered gives 503 and does not count toward the limit', async () => {
+  const identifier = newPhone();
+  const sendMessage = vi.spyOn(server.outbox, 'send');
+  for (let attempt = 0; attempt < 5; attempt++) {
+    sendMessage.mockRejectedValueOnce(new Error('SMPP connection closed'));
+    expect(outcome(await guest.post('/auth/codes', { identifier }))).toBe(
+      '503 code_not_sent',
+    );
+  }
+  expect(outcome(await guest.post('/auth/codes', { identifier }))).toBe('200');
+});
+
+test('a server without an SMS gateway offers e-mail only', async () => {
+  const mailOnlyServer = await startTestServer({ adapters: { sms: null } });
+  onTestFinished(() => mailOnlyServer.stop());
+  const { must, post } = mailOnlyServer.guest;
+  expect(await must.get('/auth/channels')).toEqual({ email: true, sms: false });
+  expect(outcome(await post('/auth/codes', { identifier: newPhone() }))).toBe(
+    '422 sms_unavailable',
+  );
 });

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import {
   book,
+  changeBarber,
   hireBarber,
   openShop,
   setStatus,
@@ -73,3 +74,22 @@ describe.each`
     },
   );
 });
+
+test('a past visit stays booked until staff change its status', async () => {
+  server.clock.hold(at('12:00', TOMORROW));
+  await server.runJobs();
+  const { status } = await shop.owner.must.get(`/appointments/${visit.id}`);
+  expect(status).toBe('booked');
+});
+
+test.each(['completed', 'no_show'])(
+  'a deactivated barber cannot set their own past visit to %s',
+  async (status) => {
+    const { barber } = userByRole;
+    server.clock.hold(at('13:00'));
+    await changeBarber(shop.owner.must, shop, barber.barberId, {
+      active: false,
+    });
+    expect(outcome(await setStatus(barber, visit, status))).toBe(NOT_FOUND);
+  },
+);

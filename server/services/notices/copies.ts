@@ -1,13 +1,14 @@
 import { timeOf } from '@aprumo/domain/days';
+import { formatShortDate } from '@aprumo/domain/format/days';
 import { formatPhone } from '@aprumo/domain/format/phone';
 import type { NoticeKind } from '@aprumo/domain/notices';
-import { tierAt } from '@aprumo/domain/premium';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { notices } from '../../models/notices';
+import type { Shop } from '../../models/shops';
 import { loadUser } from '../auth/users';
 import { loadShop } from '../shops/access';
-import { bookingLink } from '../shops/links';
+import { buildBookingUrl, buildNoticeUrl } from './links';
 import { type NoticeRow, selectNotices } from './queries';
 import { isMuted } from './settings';
 import { wordNotice } from './wording';
@@ -29,22 +30,30 @@ function isOutdated({ notice, visit }: NoticeRow, now: Date): boolean {
   return !isCurrent;
 }
 
-/** How a customer reaches the shop, also without the app. */
-async function shopDetails(ctx: Context, shopId: string): Promise<string> {
-  const shop = await loadShop(ctx, shopId);
-  const hasLink =
-    shop.published && tierAt(shop.premiumUntil, ctx.now) === 'premium';
-  return [
+function buildMailText(ctx: Context, shop: Shop, row: NoticeRow): string {
+  const { body } = wordNotice(row, ctx.now);
+  if (row.notice.audience !== 'customer') return `${body}\n\n${SIGNATURE}`;
+  const contactLines = [
     shop.name,
     shop.address,
     shop.phone && formatPhone(shop.phone),
-    hasLink && bookingLink(ctx, shop),
-  ]
-    .filter(Boolean)
-    .join('\n');
+    buildNoticeUrl(ctx, shop, row.notice),
+  ].filter(Boolean);
+  return `${body}\n\n${contactLines.join('\n')}\n\n${SIGNATURE}`;
 }
 
-/** A phone cannot be woken, so a notice also goes by e-mail or, if urgent, by SMS. */
+function buildSmsText(ctx: Context, shop: Shop, row: NoticeRow): string {
+  const { date, time } = row.notice.facts ?? {};
+  const url = buildBookingUrl(ctx, shop, { date, time });
+  if (row.notice.kind === 'time_opened' && date && url) {
+    // 140 characters leave no room for the full text or for ids in the URL.
+    return `Aprumo: vaga ${formatShortDate(date)}, ${time}. ${url}`;
+  }
+  const { title, body } = wordNotice(row, ctx.now);
+  return `Aprumo: ${title}. ${body}`;
+}
+
+/** Sends a notice by e-mail or, if urgent, by SMS, since a closed app receives nothing. */
 export async function sendCopy(ctx: Context, noticeId: string): Promise<void> {
   const [row] = await selectNotices(ctx.db).where(eq(notices.id, noticeId));
   if (!row || isOutdated(row, ctx.now)) return;
@@ -53,20 +62,19 @@ export async function sendCopy(ctx: Context, noticeId: string): Promise<void> {
   const settings = user.notificationSettings;
   if (isMuted(notice, settings)) return;
 
-  const { title, body } = wordNotice(row, ctx.now);
-  const toCustomer = notice.audience === 'customer';
-  const urgent = toCustomer && URGENT.includes(notice.kind);
+  const shop = await loadShop(ctx, notice.shopId);
+  const isUrgent =
+    notice.audience === 'customer' && URGENT.includes(notice.kind);
   if (user.email && settings.email) {
-    const details = toCustomer ? [await shopDetails(ctx, notice.shopId)] : [];
     await ctx.adapters.mailer.send({
       to: user.email,
-      subject: `${title} · ${row.shop.name}`,
-      text: [body, ...details, SIGNATURE].join('\n\n'),
+      subject: `${wordNotice(row, ctx.now).title} · ${shop.name}`,
+      text: buildMailText(ctx, shop, row),
     });
-  } else if (urgent && user.provedPhone && settings.sms) {
+  } else if (isUrgent && user.provedPhone && settings.sms) {
     await ctx.adapters.sms?.send({
       to: user.provedPhone,
-      text: `Aprumo: ${title}. ${body}`,
+      text: buildSmsText(ctx, shop, row),
     });
   }
 }

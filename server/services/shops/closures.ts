@@ -4,9 +4,8 @@ import { daysBetween, eachDay, startOfDay } from '@aprumo/domain/days';
 import { comingHolidays } from '@aprumo/domain/holidays';
 import { limits } from '@aprumo/domain/limits';
 import { openSpans } from '@aprumo/domain/schedule/hours';
-import { dayAt } from '@aprumo/domain/zone';
 import { and, between, eq } from 'drizzle-orm';
-import type { StaffContext } from '../../context';
+import { shopToday, type StaffContext } from '../../context';
 import { closures } from '../../models/shops';
 import { Refusal } from '../../refusal';
 import { applyScheduleChange } from '../schedule/changes';
@@ -26,8 +25,8 @@ export async function closeDays(
   ctx: StaffContext,
   { from, to, reason }: Read<'POST /shops/:shopId/closures', 'body'>,
 ): Promise<number> {
-  const { db, shop, now } = ctx;
-  const today = dayAt(shop.timezone, now);
+  const { db, shop } = ctx;
+  const today = shopToday(ctx);
   if (from < today || daysBetween(today, to) > limits.periodDays)
     throw new Refusal('closure_out_of_range');
   await db
