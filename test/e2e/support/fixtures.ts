@@ -10,6 +10,7 @@ import { exportedApp, startTestServer } from '../../support/server';
 import { NOW } from '../../support/time';
 import { appFolder } from './export-app';
 import { inspect } from './inspect';
+import { createSessionStorage } from './session-storage';
 
 type Server = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -35,11 +36,6 @@ async function empty(server: Server) {
   await server.sql(
     `truncate graphile_worker._private_jobs, ${tables.map(({ tablename }) => tablename)}`,
   );
-}
-
-function signedInStorage(origin: string, token: string) {
-  const value = JSON.stringify({ state: { token }, version: 0 });
-  return { origin, localStorage: [{ name: 'aprumo.session', value }] };
 }
 
 function prepareWindow() {
@@ -84,7 +80,7 @@ export const test = base.extend<Fixtures, { workerServer: Server }>({
         baseURL: origin,
         storageState: {
           cookies: [],
-          origins: as ? [signedInStorage(origin, as.token)] : [],
+          origins: as ? [createSessionStorage(origin, as.token)] : [],
         },
         ...options,
       });
