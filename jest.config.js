@@ -4,18 +4,16 @@ export default {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    // Projects with the same id share a transform cache directory.
+    id: 'aprumo',
     testMatch: [
       '<rootDir>/client/**/*.test.{ts,tsx}',
       '<rootDir>/test/components/**/*.test.{ts,tsx}',
     ],
-    // Metro applies this preset by default; Jest has to be told.
     transform: {
       '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          presets: ['babel-preset-expo'],
-          caller: { name: 'metro', bundler: 'jest', platform },
-        },
+        '<rootDir>/test/components/babel-transformer.mjs',
+        { platform },
       ],
     },
     setupFiles: ['<rootDir>/test/components/native-mocks.ts'],
