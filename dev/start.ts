@@ -1,35 +1,24 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { expoCli, expoEnv, root } from './expo';
+import { LOOPBACK, resolvePort } from './ports';
 
-const LOOPBACK = '127.0.0.1';
+const POLL_INTERVAL_MS = 300;
+
 const { phone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
 
-function lanAddress(): string {
-  const found = Object.values(networkInterfaces())
+function getLanAddress(): string {
+  const lanInterface = Object.values(networkInterfaces())
     .flat()
-    .find((each) => each?.family === 'IPv4' && !each.internal);
-  if (found) return found.address;
-  console.error('Connect this computer to the network that the phone is on.');
-  process.exit(1);
-}
-
-const host = phone ? (process.env.DEV_HOST ?? lanAddress()) : LOOPBACK;
-
-/** The usual port, or any other when that one is taken. */
-async function freePort(usual: number): Promise<string> {
-  const server = createServer().listen(usual, host);
-  await once(server, 'listening').catch(() =>
-    once(server.listen(0, host), 'listening'),
+    .find((entry) => entry?.family === 'IPv4' && !entry.internal);
+  if (lanInterface) return lanInterface.address;
+  console.error(
+    "Connect this computer to the phone's network, or set DEV_HOST to its IPv4 address.",
   );
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return String(port);
+  process.exit(1);
 }
 
 const children: ChildProcess[] = [];
@@ -37,24 +26,34 @@ process.on('exit', () => children.forEach((child) => child.kill()));
 process.on('SIGINT', () => process.exit());
 process.on('SIGTERM', () => process.exit());
 
-/** Starts a Node program and waits for `readyUrl`. When one ends, all do. */
-async function serve(
+/** Spawns Node with `args` and polls `readyUrl`. If the child exits, so does this process. */
+async function startServer(
   readyUrl: string,
   args: string[],
   options: { cwd: string; env: NodeJS.ProcessEnv },
 ): Promise<void> {
   const child = spawn(process.execPath, args, { ...options, stdio: 'inherit' });
   children.push(child.on('exit', (code) => process.exit(code ?? 1)));
-  while (!(await fetch(readyUrl).catch(() => null))?.ok) await pause(300);
+  while (!(await fetch(readyUrl).catch(() => null))?.ok) {
+    await sleep(POLL_INTERVAL_MS);
+  }
 }
 
-const apiPort = process.env.API_PORT ?? (await freePort(3000));
-const appPort = process.env.APP_PORT ?? (await freePort(8081));
+const host = phone ? (process.env.DEV_HOST ?? getLanAddress()) : LOOPBACK;
+const apiPort = String(await resolvePort(host, 'API_PORT', 3000));
+const appPort = String(await resolvePort(host, 'APP_PORT', 8081));
 const apiUrl = `http://${host}:${apiPort}`;
 const appUrl = `http://${phone ? host : 'localhost'}:${appPort}`;
 const expoGoUrl = `exp://${host}:${appPort}`;
 
-await serve(`${apiUrl}/health`, ['--import', 'tsx', 'dev/api.ts'], {
+const phoneEnv = {
+  REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  // Expo Go on an iPhone requires the account of `npx expo login`, which
+  // offline mode omits from the manifest.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE,
+};
+
+await startServer(`${apiUrl}/health`, ['--import', 'tsx', 'dev/api.ts'], {
   cwd: root,
   env: {
     ...process.env,
@@ -64,16 +63,12 @@ await serve(`${apiUrl}/health`, ['--import', 'tsx', 'dev/api.ts'], {
   },
 });
 
-await serve(
+await startServer(
   `${appUrl}/status`,
   [expoCli, 'start', '--port', appPort, phone ? '--lan' : '--localhost'],
   {
     cwd: join(root, phone ? 'dev/app/phone' : 'dev'),
-    env: {
-      ...expoEnv,
-      EXPO_PUBLIC_API_URL: apiUrl,
-      ...(phone && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),
-    },
+    env: { ...expoEnv, EXPO_PUBLIC_API_URL: apiUrl, ...(phone && phoneEnv) },
   },
 );
 
