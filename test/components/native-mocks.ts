@@ -10,6 +10,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Only the gallery's pinch gesture uses it, and a browser test covers that.
+jest.mock('react-native-reanimated', () => ({}));
 // Expo's own mock answers with no UUID at all.
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('@react-native-community/netinfo', () =>

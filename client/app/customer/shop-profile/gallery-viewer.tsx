@@ -13,6 +13,8 @@ import { IconButton } from '../../../components/icon-button';
 import { Layer } from '../../../components/layer';
 import { Row } from '../../../components/layout';
 import { Photo } from '../../../components/photo';
+import { PinchZoom } from '../../../components/pinch-zoom';
+import { frame } from '../../../components/screen-styles';
 import { Text } from '../../../components/text';
 import { colors } from '../../../theme/tokens';
 
@@ -70,16 +72,17 @@ export function GalleryViewer({
           }}
         >
           {gallery.map((photo, index) => (
-            <Photo
-              key={photo.id}
-              photo={photo}
-              // Only the photos within a swipe are worth their download.
-              large={Math.abs(index - shown) <= 1}
-              fit="contain"
-              radius="none"
-              label={captionOf(index)}
-              style={[styles.page, { width }]}
-            />
+            <PinchZoom key={photo.id} style={[styles.page, { width }]}>
+              <Photo
+                photo={photo}
+                // Only the photos within a swipe are worth their download.
+                large={Math.abs(index - shown) <= 1}
+                fit="contain"
+                radius="none"
+                label={captionOf(index)}
+                style={frame.fill}
+              />
+            </PinchZoom>
           ))}
         </ScrollView>
         <Row padding="lg" justify="space-between">
