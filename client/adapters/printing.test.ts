@@ -6,18 +6,23 @@ import { printing } from './printing';
 jest.mock('expo-print');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const onA4 = { html: '<h1>Janeiro</h1>', width: 595, height: 842 };
+const expectedOptions = {
+  html: '<h1>Janeiro</h1>',
+  width: 595,
+  height: 842,
+  margins: { top: 45, bottom: 45, left: 40, right: 40 },
+};
 
 test('closing the print dialog is no error, but a failed job is', async () => {
   jest
     .mocked(printAsync)
     .mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
-  await printing.print(onA4.html);
-  expect(printAsync).toHaveBeenCalledWith(onA4);
+  await printing.print(expectedOptions.html);
+  expect(printAsync).toHaveBeenCalledWith(expectedOptions);
 
   const failure = { code: 'ERR_PRINTING_JOB_FAILED' };
   jest.mocked(printAsync).mockRejectedValueOnce(failure);
-  await expect(printing.print(onA4.html)).rejects.toBe(failure);
+  await expect(printing.print(expectedOptions.html)).rejects.toBe(failure);
 });
 
 test('a PDF is laid out on A4 and shared under its own name', async () => {
@@ -27,10 +32,10 @@ test('a PDF is laid out on A4 and shared under its own name', async () => {
     .mocked(printToFileAsync)
     .mockResolvedValue({ uri: printed.uri, numberOfPages: 1 });
 
-  await printing.sharePdf(onA4.html, 'janeiro.pdf');
+  await printing.sharePdf(expectedOptions.html, 'janeiro.pdf');
 
   const shared = new File(Paths.cache, 'janeiro.pdf');
-  expect(printToFileAsync).toHaveBeenCalledWith(onA4);
+  expect(printToFileAsync).toHaveBeenCalledWith(expectedOptions);
   expect(shareAsync).toHaveBeenCalledWith(shared.uri, {
     mimeType: 'application/pdf',
   });

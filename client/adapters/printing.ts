@@ -4,8 +4,13 @@ import type { PrintService } from '../services/printing';
 import { errorCode } from './error-code';
 import { shareAsFile } from './sharing';
 
-/** In points. The library's default is US Letter. */
-const A4 = { width: 595, height: 842 };
+/** In points. The library's default is US Letter with no margins. */
+const A4 = {
+  width: 595,
+  height: 842,
+  // iOS only: Android reads the margins from the HTML's `@page` rule.
+  margins: { top: 45, bottom: 45, left: 40, right: 40 },
+};
 
 export const printing: PrintService = {
   async print(html) {

@@ -1,12 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { Button } from './button';
-import { toast } from './toast';
+import { copyText } from './copy-text';
 
 interface CopyButtonProps {
   label: string;
   text: string;
-  /** Said once the text is on the clipboard. */
+  /** The toast shown once `text` is on the clipboard. */
   copied: string;
 }
 
@@ -15,9 +14,6 @@ export function CopyButton({
   text,
   copied,
 }: CopyButtonProps): ReactElement {
-  async function copy(): Promise<void> {
-    if (await setStringAsync(text)) toast.success(copied);
-  }
   return (
     <Button
       label={label}
@@ -25,7 +21,7 @@ export function CopyButton({
       variant="outline"
       small
       grow
-      onPress={copy}
+      onPress={() => copyText(text, copied)}
     />
   );
 }

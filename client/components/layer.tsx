@@ -64,6 +64,6 @@ export function OverlayHost(): ReactElement | null {
   return question ? (
     <OverlayContainer label={question.title} isStacked isTopmost />
   ) : (
-    <ToastView />
+    <ToastView edge="bottom" />
   );
 }

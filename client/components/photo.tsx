@@ -66,6 +66,7 @@ export function Photo({
         <Image
           source={{ uri }}
           recyclingKey={uri}
+          accessible={label !== ''}
           accessibilityLabel={label}
           contentFit={fit}
           onError={() => setBrokenUri(uri)}

@@ -98,7 +98,7 @@ function Panel({
         ]}
       >
         <Row style={styles.header}>
-          <Stack gap="none" grow>
+          <Stack gap="none" grow style={styles.titles}>
             <Text
               variant="section"
               role="heading"
@@ -189,5 +189,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  titles: { paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.gutter },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { wordError } from '../locales/wording';
+import { ApiError } from '../services/api/api-error';
 import { usePalette, type Tone } from '../theme/accent';
 import { space } from '../theme/tokens';
 import { Button, type Action } from './button';
@@ -46,12 +47,13 @@ export function Loading(): ReactElement {
   const { t } = useTranslation();
   const { main } = usePalette();
   return (
-    <View style={styles.centre}>
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={main}
-      />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.centre}
+    >
+      <ActivityIndicator aria-hidden size="large" color={main} />
     </View>
   );
 }
@@ -68,6 +70,16 @@ export function ErrorState({
   busy,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
+  // A retry cannot fix a 404.
+  if (error instanceof ApiError && error.status === 404) {
+    return (
+      <Empty
+        icon="search"
+        title={t('common.notFound')}
+        message={wordError(error)}
+      />
+    );
+  }
   return (
     <Empty
       icon="cloud-off"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -11,11 +12,17 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of whatever can be tapped: a button that shows it was pressed. */
-export function Tap({ style, disabled, ...rest }: TapProps): ReactElement {
+/** The base of every pressable control, with pressed and disabled styles. */
+export function Tap({
+  role = 'button',
+  style,
+  disabled,
+  ...rest
+}: TapProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for `tab`, so VoiceOver would read it as static text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={disabled}
       style={({ pressed }) => [
         disabled && styles.disabled,

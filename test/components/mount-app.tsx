@@ -17,10 +17,15 @@ afterEach(() => expect(recordings.crashes.splice(0)).toEqual([]));
 /** Starts the whole app as a phone would, from a link or from its icon. */
 export async function mountApp(
   transport,
-  { path = '', token = null, services: others = {} } = {},
+  {
+    path = '',
+    token = null,
+    portal = null,
+    services: serviceOverrides = {},
+  } = {},
 ) {
   await AsyncStorage.clear();
-  useSession.setState({ ...useSession.getInitialState(), token });
+  useSession.setState({ ...useSession.getInitialState(), token, portal });
   jest
     .spyOn(Linking, 'getInitialURL')
     .mockResolvedValue(path ? ORIGIN + path : null);
@@ -30,7 +35,7 @@ export async function mountApp(
       isAllowed: async () => false,
       locate: async () => ({ failure: 'denied' }),
     },
-    ...others,
+    ...serviceOverrides,
     connectivity: { subscribe: () => () => undefined },
   };
   await renderAsync(

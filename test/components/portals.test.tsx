@@ -1,12 +1,14 @@
 import { navigationRef } from '@aprumo/client/app/navigation/nav';
 import { routeNames, routes } from '@aprumo/client/app/navigation/routes';
 import { timeoutManager } from '@tanstack/react-query';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { Platform } from 'react-native';
 import { mountApp, openLink, ORIGIN } from './mount-app';
+import { findBareText, findUnreachableControls } from './native-tree';
 
 // The cache's five-minute timers must not keep Jest from ending.
 timeoutManager.setTimeoutProvider({
@@ -19,7 +21,7 @@ timeoutManager.setTimeoutProvider({
 let server;
 let ended;
 let shop;
-let underWay = 0;
+let pendingRequestCount = 0;
 
 beforeAll(async () => {
   // Real replies and timers arrive when they will, not inside `act`.
@@ -38,7 +40,7 @@ afterAll(async () => {
 });
 
 async function transport({ url, method, headers, body }) {
-  underWay += 1;
+  pendingRequestCount += 1;
   try {
     const sent = request(url.replace(ORIGIN, shop.url), {
       method,
@@ -52,27 +54,27 @@ async function transport({ url, method, headers, body }) {
       header: (name) => reply.headers[name.toLowerCase()] ?? null,
     };
   } finally {
-    underWay -= 1;
+    pendingRequestCount -= 1;
   }
 }
 
-/** A browser draws text outside a <Text>; a phone throws. */
-const bareText = (node) =>
-  node.type === 'Text'
-    ? []
-    : (node.children ?? []).flatMap((child) =>
-        typeof child === 'string' ? child : bareText(child),
-      );
-
-const loaded = (name) =>
+const waitForScreen = (name) =>
   waitFor(() =>
     expect({
       name: navigationRef.getCurrentRoute()?.name,
-      underWay,
+      pendingRequestCount,
       loading: screen.queryAllByLabelText('Carregando').length,
-      failed: screen.queryAllByText(/Não foi possível|Algo deu errado/).length,
+      failed: screen.queryAllByText(
+        /Não foi possível|Nada por aqui|Algo deu errado/,
+      ).length,
       titled: screen.queryAllByRole('heading').length > 0,
-    }).toEqual({ name, underWay: 0, loading: 0, failed: 0, titled: true }),
+    }).toEqual({
+      name,
+      pendingRequestCount: 0,
+      loading: 0,
+      failed: 0,
+      titled: true,
+    }),
   );
 
 test.each([
@@ -80,24 +82,29 @@ test.each([
   ['owner', 'OwnerHome', ['Início', 'Agenda', 'Equipe', 'Finanças', 'Mais']],
   ['barber', 'BarberAgenda', ['Agenda', 'Histórico', 'Comissões', 'Conta']],
 ])(
-  "the %s's portal opens, and every screen of it draws real data",
-  async (portal, first, tabs) => {
+  "the %s's portal opens, and each of its screens renders real data",
+  async (portal, firstRoute, tabs) => {
     await mountApp(transport, { token: shop.people[portal].token });
-    await loaded(first);
-    for (const name of tabs)
-      expect(screen.getByRole('tab', { name })).toBeOnTheScreen();
+    await waitForScreen(firstRoute);
+    const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
+    const tabBar = within(screen.getByTestId('tab-bar'));
+    for (const name of tabs) {
+      expect(tabBar.getByRole(tabRole, { name })).toBeOnTheScreen();
+    }
 
     // SignIn only leads on to a portal.
-    const own = routeNames.filter(
+    const portalRoutes = routeNames.filter(
       (name) =>
         (routes[name].portal ?? 'customer') === portal && name !== 'SignIn',
     );
-    for (const name of own) {
+    for (const name of portalRoutes) {
       await openLink(
         `/${routes[name].path.replace(/:(\w+)\??/g, (_, param) => shop.params[param])}`,
       );
-      await loaded(name);
-      expect([screen.toJSON()].flat().flatMap(bareText)).toEqual([]);
+      await waitForScreen(name);
+      const tree = screen.toJSON();
+      expect(findBareText(tree)).toEqual([]);
+      expect(findUnreachableControls(tree)).toEqual([]);
     }
   },
 );

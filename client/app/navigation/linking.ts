@@ -31,8 +31,8 @@ const screens = {
   ),
 };
 
-/** What lies beneath a screen opened by a link, for back to return to. */
-function beneath(name: RouteName): keyof RootParams | null {
+/** The route that back returns to from a screen opened by a link. */
+function getParentRoute(name: RouteName): keyof RootParams | null {
   if (name === 'Welcome') return null;
   return routes[name].portal ?? useSession.getState().portal ?? 'Welcome';
 }
@@ -45,11 +45,14 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParams> {
     // The default implementation drops the URL after a 150 ms timeout.
     getInitialURL: () => Linking.getInitialURL(),
     getStateFromPath(path, config) {
-      const state = getStateFromPath(path, config);
+      // On a phone, the URL fragment would be parsed as part of the last param.
+      const state = getStateFromPath(path.replace(/#.*/, ''), config);
       const [top] = state?.routes ?? [];
       const stacked = stackedRoutes.find((name) => name === top?.name);
-      const base = stacked && beneath(stacked);
-      return top && base ? { index: 1, routes: [{ name: base }, top] } : state;
+      const parentRoute = stacked && getParentRoute(stacked);
+      return top && parentRoute
+        ? { index: 1, routes: [{ name: parentRoute }, top] }
+        : state;
     },
     // With no action, a link replaces the stack instead of piling on top of it.
     getActionFromState: () => undefined,

@@ -44,6 +44,7 @@ export function TabBar({
   return (
     <View style={frame.footer}>
       <View
+        testID="tab-bar"
         role="tablist"
         style={[frame.column, styles.tabs, isHidden && styles.hidden]}
       >

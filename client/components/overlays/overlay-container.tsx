@@ -68,7 +68,7 @@ export function OverlayContainer({
         </ScrollControllerContext>
       </View>
       {question && <Dialog {...question} />}
-      {isTopmost && <ToastView />}
+      {isTopmost && <ToastView edge="top" />}
     </SafeAreaProvider>
   );
   if (wasStackedAtMount && stackedContainer) {

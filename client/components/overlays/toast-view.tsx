@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   colors,
   palettes,
@@ -17,8 +18,14 @@ import { useOverlays } from './store';
 /** Clears a pinned button or the tab bar. */
 const BOTTOM_OFFSET = 88;
 
-export function ToastView(): ReactElement | null {
+interface ToastViewProps {
+  /** `top` keeps the toast off the fields of an open sheet. */
+  edge: 'top' | 'bottom';
+}
+
+export function ToastView({ edge }: ToastViewProps): ReactElement | null {
   const toast = useOverlays((state) => state.toast);
+  const top = useSafeAreaInsets().top + space.md;
   const bottom = useBottomInset() + BOTTOM_OFFSET;
   useEffect(() => {
     if (!toast) return;
@@ -32,7 +39,7 @@ export function ToastView(): ReactElement | null {
   if (!toast) return null;
   const failed = toast.kind === 'error';
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, edge === 'top' ? { top } : { bottom }]}>
       <Row
         role={failed ? 'alert' : 'status'}
         style={[styles.toast, failed && styles.failed]}

@@ -12,7 +12,6 @@ export const common = {
   continue: 'Continuar',
   copy: 'Copiar',
   delete: 'Excluir',
-  edit: 'Editar',
   loading: 'Carregando',
   ok: 'Entendi',
   done: 'OK',
@@ -32,6 +31,7 @@ export const common = {
   withCount_zero: '{{label}}',
   withCount_one: '{{label}}, {{count}} novo',
   withCount_other: '{{label}}, {{count}} novos',
+  notFound: 'Nada por aqui',
   loadFailed: 'Não foi possível carregar',
   legal: { terms: 'Termos de uso', privacy: 'Privacidade' },
   offline: {

@@ -23,6 +23,8 @@ export type Transport = (request: HttpRequest) => Promise<HttpReply>;
 export const httpTransport: Transport = (request) =>
   new Promise((resolve, reject) => {
     const { method, url, headers, body, signal, onProgress } = request;
+    const rejectRequest = (): void =>
+      reject(new Error(`No response to the ${method} request`));
     const xhr = new XMLHttpRequest();
     xhr.open(method, url);
     for (const [name, value] of Object.entries(headers)) {
@@ -38,7 +40,8 @@ export const httpTransport: Transport = (request) =>
         text: xhr.responseText,
         header: (name) => xhr.getResponseHeader(name),
       });
-    xhr.onerror = xhr.onabort = (): void => reject(new Error('No reply'));
+    // React Native reports the system's own timeout as `timeout`, not `error`.
+    xhr.onerror = xhr.onabort = xhr.ontimeout = rejectRequest;
     signal.addEventListener('abort', () => xhr.abort());
     xhr.send(body);
   });
