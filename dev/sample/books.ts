@@ -6,8 +6,9 @@ import {
   type Day,
 } from '@aprumo/domain/days';
 import { periodBefore, periodOf } from '@aprumo/domain/periods';
-import { instantAt } from '@aprumo/domain/zone';
+import { dayAt, instantAt } from '@aprumo/domain/zone';
 import type { UserContext } from '@aprumo/server/context';
+import { min } from 'date-fns/min';
 import { act } from './acting';
 import type { Chance } from './chance';
 import { HISTORY_DAYS } from './history';
@@ -63,25 +64,26 @@ async function payLastFortnight(
 }
 
 /** The premium shop's money, entered day by day as its owner would have. */
-export async function keepBooks(
+export async function addFinancialRecords(
   { owner, profile }: OpenedShop,
-  today: Day,
-  chance: Chance,
+  now: Date,
+  random: Chance,
 ): Promise<void> {
   const shopId = profile.id;
-  const first = addDays(today, -HISTORY_DAYS);
-  const on = (day: Day): UserContext => ({
+  const today = dayAt(profile.timezone, now);
+  const firstDay = addDays(today, -HISTORY_DAYS);
+  const getOwnerContext = (day: Day): UserContext => ({
     ...owner,
-    now: instantAt(profile.timezone, wallMinuteAt(day, '00:00')),
+    now: min([now, instantAt(profile.timezone, wallMinuteAt(day, '09:30'))]),
   });
 
-  for (const day of eachDay(first, today)) {
+  for (const day of eachDay(firstDay, today)) {
     if (periodOf('fortnight', day).from === day)
-      await payLastFortnight(on(day), shopId, day);
+      await payLastFortnight(getOwnerContext(day), shopId, day);
     if (weekdayOf(day) !== 1) continue;
-    const amountCents = 18_000 + chance.below(2500) * 10;
+    const amountCents = 18_000 + random.below(2500) * 10;
     await act(
-      on(day),
+      getOwnerContext(day),
       'POST /shops/:shopId/expenses',
       { shopId },
       {
@@ -94,19 +96,19 @@ export async function keepBooks(
         },
       },
     );
-    const barberId = chance.pick(profile.barbers.slice(1)).id;
+    const barberId = random.pick(profile.barbers.slice(1)).id;
     await act(
-      on(day),
+      getOwnerContext(day),
       'POST /shops/:shopId/advances',
       { shopId },
       { body: { barberId, amountCents: 10_000, paymentMethod: 'cash' } },
     );
   }
 
-  const date = addDays(periodOf('month', first).to, 5);
+  const date = addDays(periodOf('month', firstDay).to, 5);
   for (const [category, amountCents] of Object.entries(MONTHLY_CENTS)) {
     await act(
-      on(today),
+      getOwnerContext(today),
       'POST /shops/:shopId/expenses',
       { shopId },
       {

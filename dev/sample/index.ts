@@ -1,27 +1,28 @@
-import { dayAt } from '@aprumo/domain/zone';
 import { contextOf, type Runtime } from '@aprumo/server/context';
 import { transact } from '@aprumo/server/database/transaction';
+import { notices } from '@aprumo/server/models/notices';
 import { shops } from '@aprumo/server/models/shops';
 import { users } from '@aprumo/server/models/users';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { setDevPlan } from '../server/store';
-import { keepBooks, setRates } from './books';
+import { addFinancialRecords, setRates } from './books';
 import { Chance } from './chance';
 import { HISTORY_DAYS, addHistory } from './history';
 import { openShop } from './opening';
-import { addRegular } from './regular';
+import { addRecentBookings, addTeamChanges } from './recent-activity';
 import { freeShop, otherShops, premiumShop } from './shops';
+import { addTestCustomer } from './test-customer';
 
 /** Fills a database that has no accounts, all at once or not at all. */
 export async function addSampleData(runtime: Runtime): Promise<void> {
   if (await runtime.db.$count(users)) return;
 
   const premiumId = await transact(contextOf(runtime), async (ctx) => {
-    const founding = { ...ctx, now: addDays(ctx.now, -HISTORY_DAYS) };
-    const premium = await openShop(founding, premiumShop);
-    const free = await openShop(founding, freeShop);
-    for (const sample of otherShops) await openShop(founding, sample);
+    const historyStart = { ...ctx, now: addDays(ctx.now, -HISTORY_DAYS) };
+    const premium = await openShop(historyStart, premiumShop);
+    const free = await openShop(historyStart, freeShop);
+    for (const sample of otherShops) await openShop(historyStart, sample);
 
     await ctx.db
       .update(shops)
@@ -29,12 +30,17 @@ export async function addSampleData(runtime: Runtime): Promise<void> {
       .where(eq(shops.id, premium.profile.id));
     await setRates(premium);
 
-    const today = dayAt(premium.profile.timezone, ctx.now);
-    const chance = new Chance(2009);
-    await addHistory(ctx, premium, today, chance);
-    await addHistory(ctx, free, today, chance);
-    await keepBooks(premium, today, chance);
-    await addRegular(ctx, premium);
+    const random = new Chance(2009);
+    await addHistory(ctx, premium, ['app', 'link', 'manual'], random);
+    await addHistory(ctx, free, ['app', 'manual'], random);
+    await addFinancialRecords(premium, ctx.now, random);
+    await ctx.db.update(notices).set({ read: true });
+
+    await addRecentBookings(ctx, premium);
+    await addRecentBookings(ctx, free);
+    await addTeamChanges(ctx, premium, 'Everton Dias');
+    await addTeamChanges(ctx, free, 'Bia Monteiro');
+    await addTestCustomer(ctx, premium);
     return premium.profile.id;
   });
   await setDevPlan(runtime, premiumId, 'active');

@@ -1,6 +1,7 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import type { Context, UserContext } from '@aprumo/server/context';
 import { act, addPerson, samplePhone } from './acting';
+import { getHireHours, sixDayHours } from './hours';
 import {
   interior,
   paint,
@@ -8,7 +9,7 @@ import {
   storefront,
   tools,
 } from './pictures/scenes';
-import { menu, usualHours, type SampleShop } from './shops';
+import { menu, type SampleShop } from './shops';
 
 export interface OpenedShop {
   profile: ShopProfile;
@@ -17,7 +18,7 @@ export interface OpenedShop {
 
 const nearestFiveReais = (reais: number): number => Math.round(reais / 5) * 500;
 
-async function furnish(
+async function addServicesAndPhotos(
   owner: UserContext,
   shopId: string,
   sample: SampleShop,
@@ -60,16 +61,17 @@ export async function openShop(
   ctx: Context,
   sample: SampleShop,
 ): Promise<OpenedShop> {
-  const [founder, ...hires] = sample.team;
+  const [ownerPerson, ...hires] = sample.team;
   const [lat, lng] = sample.pin;
-  const owner = await addPerson(ctx, founder);
+  const hours = sample.hours ?? sixDayHours;
+  const owner = await addPerson(ctx, ownerPerson);
   const { id: shopId } = await act(
     owner,
     'POST /shops',
     {},
-    { body: { ...sample, lat, lng, phone: samplePhone(), hours: usualHours } },
+    { body: { ...sample, lat, lng, phone: samplePhone(), hours } },
   );
-  await furnish(owner, shopId, sample);
+  await addServicesAndPhotos(owner, shopId, sample);
   await act(
     owner,
     'POST /shops/:shopId/publish',
@@ -87,16 +89,11 @@ export async function openShop(
     await act(await addPerson(ctx, hire), 'POST /invites/:code/accept', {
       code,
     });
-    const lunch = {
-      breakStarts: `${12 + index}:00`,
-      breakEnds: `${13 + index}:00`,
-    };
-    const hours = usualHours.map((day) => ({ ...day, ...lunch }));
     await act(
       owner,
       'PATCH /shops/:shopId/barbers/:barberId',
       { shopId, barberId },
-      { body: { hours } },
+      { body: { hours: getHireHours(hours, index) } },
     );
   }
   return {

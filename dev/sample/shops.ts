@@ -1,4 +1,5 @@
 import type { DayHours } from '@aprumo/domain/schedule/hours';
+import { sevenDayHours } from './hours';
 import { testLogins } from './logins';
 import {
   grooming,
@@ -23,6 +24,8 @@ export interface SampleShop {
   description: string;
   /** None: a shop that has no photos yet. */
   look?: keyof typeof palettes;
+  /** Defaults to `sixDayHours`. */
+  hours?: DayHours[];
   /** In reais; the other prices follow from it. */
   haircut: number;
   /** The owner first. */
@@ -43,6 +46,7 @@ export const premiumShop: SampleShop = {
   description:
     'Barbearia de bairro desde 2009. Corte na tesoura, barba com toalha quente e café passado na hora.',
   look: 'brick',
+  hours: sevenDayHours,
   haircut: 55,
   team: [
     { name: 'Jorge Almeida', email: testLogins.premiumOwner.identifier },
@@ -60,6 +64,7 @@ export const freeShop: SampleShop = {
   pin: [-23.5553, -46.6886],
   description: 'Degradê, cachos e barba, sem pressa e com música boa.',
   look: 'forest',
+  hours: sevenDayHours,
   haircut: 50,
   team: [
     { name: 'Marina Duarte', email: testLogins.freeOwner.identifier },
@@ -193,10 +198,3 @@ export const menu: {
   { name: 'Degradê navalhado', share: 1.2, durationMin: 45, scene: grooming },
   { name: 'Sobrancelha', share: 0.35, durationMin: 15 },
 ];
-
-export const usualHours: DayHours[] = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
-  weekday,
-  opens: '09:00',
-  closes: weekday === 6 ? '18:00' : '20:00',
-  closed: weekday === 0,
-}));
