@@ -36,7 +36,7 @@ export interface DevServer {
   stop: () => Promise<void>;
 }
 
-/** The real server on a real database, with stand-ins for what a laptop lacks. */
+/** Starts the real server and database with stand-ins for mail, SMS, the stores and the clock. */
 export async function startDevServer(
   options: DevServerOptions,
 ): Promise<DevServer> {
@@ -78,6 +78,8 @@ export async function startDevServer(
     options.port ?? 0,
     options.host ?? '127.0.0.1',
   );
+  // Longer than a client's idle timeout, so no request races a closing connection.
+  http.keepAliveTimeout = 60_000;
   await once(http, 'listening');
   const url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
   runtime.config.publicUrl ||= url;

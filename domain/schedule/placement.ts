@@ -74,10 +74,12 @@ export function placeForCustomer(
   const [barberId] = freeBarberIds(schedule, request);
   if (barberId) return { barberId, waiver: null };
 
-  const able = ableBarbers(schedule, request);
-  if (able.length === 0) return { refusal: 'barber_unavailable' };
-  const atWork = able.some((workday) => !absence(workday, spanOf(request)));
-  return { refusal: atWork ? 'slot_taken' : 'slot_unavailable' };
+  const qualifiedWorkdays = ableBarbers(schedule, request);
+  if (qualifiedWorkdays.length === 0) return { refusal: 'barber_unavailable' };
+  const isAnyBarberWorking = qualifiedWorkdays.some(
+    (workday) => !absence(workday, spanOf(request)),
+  );
+  return { refusal: isAnyBarberWorking ? 'slot_taken' : 'slot_unavailable' };
 }
 
 /** Staff may book off the 15-minute grid and, with `outsideHours`, during an absence. */

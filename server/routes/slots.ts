@@ -1,6 +1,6 @@
 import type { slotCalls } from '@aprumo/domain/api/slots';
 import type { Routes } from '../http/route';
-import { timesToMoveTo } from '../services/appointments/moving';
+import { listMoveTimes } from '../services/appointments/moving';
 import { daySlots, shopAvailability } from '../services/schedule/slots';
 
 export const slotRoutes: Routes<typeof slotCalls> = {
@@ -10,5 +10,5 @@ export const slotRoutes: Routes<typeof slotCalls> = {
   'GET /shops/:shopId/availability': (ctx, { params, query }) =>
     shopAvailability(ctx, params.shopId, query),
   'GET /appointments/:appointmentId/availability': (ctx, { params, query }) =>
-    timesToMoveTo(ctx, params.appointmentId, query.barberId),
+    listMoveTimes(ctx, params.appointmentId, query.barberId),
 };

@@ -6,7 +6,7 @@ import { dropDatabase, ensureDatabase } from '../../dev/server/databases';
 import { serverForFile } from '../support/api-suite';
 import { walkIn } from '../support/builders';
 import { openBusyShop } from '../support/busy-shop';
-import { apiClient, outcome } from '../support/client';
+import { createApiClient, outcome } from '../support/client';
 import { dumpDatabase } from '../support/dumps';
 import { generateDatabaseUrl, startTestServer } from '../support/server';
 import { TOMORROW } from '../support/time';
@@ -38,7 +38,7 @@ test('a dump restored into an empty database is complete and serves requests', a
 
   const restoredServer = await startTestServer({ databaseUrl: restoredUrl });
   onTestFinished(() => restoredServer.stop());
-  const owner = apiClient(restoredServer.url, people.owner.token);
+  const owner = createApiClient(restoredServer.url, people.owner.token);
   expect(
     (await owner.must.get('/shops', { lat: shop.lat, lng: shop.lng })).items,
   ).toMatchObject([{ id: shop.id }]);

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { serverForFile } from '../support/api-suite';
 import { newPhone } from '../support/builders';
-import { apiClient, outcome } from '../support/client';
+import { createApiClient, outcome } from '../support/client';
 import { at, TODAY } from '../support/time';
 
 // The core calls as an external client makes them: over HTTP only, with minimal
@@ -25,7 +25,7 @@ async function signIn(identifier = newPhone()) {
     identifier,
     code,
   });
-  return apiClient(url, token).must;
+  return createApiClient(url, token).must;
 }
 
 async function findCity(q) {

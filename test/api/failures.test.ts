@@ -6,7 +6,7 @@ import pg from 'pg';
 import { afterAll, expect, test, vi } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../dev/server/databases';
 import { book, everyDay, openShop } from '../support/builders';
-import { apiClient, outcome, tally } from '../support/client';
+import { createApiClient, outcome, tally } from '../support/client';
 import { overlappingVisits } from '../support/invariants';
 import { startSmtp } from '../support/message-servers';
 import {
@@ -48,7 +48,7 @@ const PHONE = '92988887777';
 const personal = [PHONE, 'Zeferino', '@example.com'];
 let turn = 0;
 const nextClient = (token) =>
-  apiClient(processes[turn++ % 2].url, token, VIA_PROXY);
+  createApiClient(processes[turn++ % 2].url, token, VIA_PROXY);
 const mailTo = (address) =>
   smtp.received.filter(({ to }) => to.includes(address));
 

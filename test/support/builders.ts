@@ -1,5 +1,5 @@
 import { parseIdentifier } from '@aprumo/domain/typed/identifier';
-import { apiClient } from './client';
+import { createApiClient } from './client';
 import { TODAY, at } from './time';
 
 export const MANAUS = 1302603;
@@ -24,7 +24,7 @@ export async function signUp(
     identifier,
     code: lastCode(server, identifier),
   });
-  const client = apiClient(server.url, token, server.clientHeaders);
+  const client = createApiClient(server.url, token, server.clientHeaders);
   const me = await client.must.patch('/me', {
     name,
     phone: identifier.includes('@') ? newPhone() : undefined,

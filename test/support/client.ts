@@ -11,7 +11,7 @@ const sendHttpRequest = (url, options, payload) =>
  * Calls the API as one user. `get`, `post` and the rest return `{status, body}`.
  * The same methods under `must` return the body, and throw on an error status.
  */
-export function apiClient(origin, token = '', defaultHeaders = {}) {
+export function createApiClient(origin, token = '', defaultHeaders = {}) {
   async function send(method, path, body, headers = {}) {
     const response = await sendHttpRequest(
       `${origin}${path.startsWith('/dev/') ? '' : '/api/v1'}${path}`,

@@ -57,17 +57,19 @@ const goodValues = ({ ids }) => ({
   preview: undefined,
 });
 
-const fieldsOf = (schema) =>
+const getSchemaFields = (schema) =>
   schema ? z.toJSONSchema(schema, { io: 'input' }).properties : {};
 
 function fill(schema, values) {
-  const entries = Object.entries(fieldsOf(schema)).map(([name, field]) => {
-    const { enum: choices, type } = field.anyOf?.[0] ?? field;
-    if (choices) return [name, choices[0]];
-    if (type === 'boolean') return [name, true];
-    if (!(name in values)) throw new Error(`Give "${name}" a good value`);
-    return [name, values[name]];
-  });
+  const entries = Object.entries(getSchemaFields(schema)).map(
+    ([name, field]) => {
+      const { enum: choices, type } = field.anyOf?.[0] ?? field;
+      if (choices) return [name, choices[0]];
+      if (type === 'boolean') return [name, true];
+      if (!(name in values)) throw new Error(`Give "${name}" a good value`);
+      return [name, values[name]];
+    },
+  );
   return Object.fromEntries(entries);
 }
 

@@ -10,7 +10,7 @@ import { runOnce } from 'graphile-worker';
 import { pino } from 'pino';
 import { dropDatabase, siblingUrl } from '../../dev/server/databases';
 import { startDevServer } from '../../dev/server/dev-server';
-import { apiClient } from './client';
+import { createApiClient } from './client';
 import { NOW } from './time';
 
 export const generateDatabaseUrl = () =>
@@ -39,7 +39,7 @@ export async function startTestServer({
     databaseUrl,
     photoDirectory,
     clientHeaders,
-    guest: apiClient(server.url),
+    guest: createApiClient(server.url),
     sql: async (text, values = []) =>
       (await server.runtime.pool.query(text, values)).rows,
 

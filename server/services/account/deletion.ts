@@ -24,10 +24,10 @@ import { lockShop } from '../shops/access';
 import { tellOwner } from '../team/notices';
 import { eraseRepliesHolding, eraseRepliesOf } from './stored-replies';
 
-const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
+const getIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
-/** Their own bookings, and the walk-ins entered under the phone that they proved. */
-const visitsOf = ({ id, provedPhone }: User): SQL | undefined =>
+/** Matches the user's bookings, and walk-ins recorded under their verified phone. */
+const matchUserVisits = ({ id, provedPhone }: User): SQL | undefined =>
   or(
     eq(appointments.customerId, id),
     provedPhone ? eq(appointments.walkInPhone, provedPhone) : undefined,
@@ -40,7 +40,7 @@ async function lockRelatedShops(ctx: UserContext, user: User): Promise<Shop[]> {
     db
       .select({ id: appointments.shopId })
       .from(appointments)
-      .where(visitsOf(user)),
+      .where(matchUserVisits(user)),
     db
       .select({ id: barbers.shopId })
       .from(barbers)
@@ -48,7 +48,7 @@ async function lockRelatedShops(ctx: UserContext, user: User): Promise<Shop[]> {
     db.select({ id: shops.id }).from(shops).where(eq(shops.ownerId, user.id)),
   );
   const lockedShops: Shop[] = [];
-  for (const id of idsOf(relatedShops).sort())
+  for (const id of getIds(relatedShops).sort())
     lockedShops.push(await lockShop(ctx, id));
   return lockedShops;
 }
@@ -68,7 +68,7 @@ async function anonymiseCustomer(
       guestName: null,
       note: null,
     })
-    .where(visitsOf(user))
+    .where(matchUserVisits(user))
     .returning();
   for (const before of visits) {
     if (before.status !== 'booked' || before.start <= ctx.now) continue;
@@ -79,7 +79,7 @@ async function anonymiseCustomer(
       { status: 'cancelled', cancelledBy: 'customer' },
     );
   }
-  return idsOf(visits);
+  return getIds(visits);
 }
 
 /** Returns the memberships. Their totals and payouts stay. */
@@ -100,7 +100,7 @@ async function anonymiseBarber(
     })
     .where(eq(barbers.userId, user.id))
     .returning();
-  const ids = idsOf(memberships);
+  const ids = getIds(memberships);
   await db.delete(timeOff).where(inArray(timeOff.barberId, ids));
   for (const table of [deductions, expenses]) {
     await db
@@ -108,7 +108,7 @@ async function anonymiseBarber(
       .set({ note: null })
       .where(
         and(
-          inArray(table.shopId, idsOf(lockedShops)),
+          inArray(table.shopId, getIds(lockedShops)),
           inArray(table.barberId, ids),
         ),
       );
@@ -153,8 +153,8 @@ export async function deleteAccount(ctx: UserContext): Promise<void> {
   const { db, now } = ctx;
   const user = await lockUser(ctx);
   const lockedShops = await lockRelatedShops(ctx, user);
-  const owned = lockedShops.filter(({ ownerId }) => ownerId === user.id);
-  if (owned.some(({ published }) => published)) {
+  const ownedShops = lockedShops.filter(({ ownerId }) => ownerId === user.id);
+  if (ownedShops.some(({ published }) => published)) {
     throw new Refusal('shop_still_open');
   }
 
@@ -164,11 +164,11 @@ export async function deleteAccount(ctx: UserContext): Promise<void> {
   await eraseRepliesOf(ctx, user.id);
   await eraseRepliesHolding(
     ctx,
-    [...visitIds, ...idsOf(memberships), user.phone, user.provedPhone],
+    [...visitIds, ...getIds(memberships), user.phone, user.provedPhone],
     {
-      staffOf: idsOf(lockedShops),
+      staffOf: getIds(lockedShops),
       customersOf: [
-        ...idsOf(owned),
+        ...getIds(ownedShops),
         ...memberships.map(({ shopId }) => shopId),
       ],
     },

@@ -5,7 +5,7 @@ import { dayAt } from '@aprumo/domain/zone';
 import type { UserContext } from '../../context';
 import { loadSchedule } from '../schedule/load';
 import { place } from '../schedule/placing';
-import { moveAvailability } from '../schedule/slots';
+import { loadMoveAvailability } from '../schedule/slots';
 import { moveWish } from '../schedule/wishes';
 import { changeVisit } from './changes';
 import { checkCustomerCanHold } from './customer-rules';
@@ -18,13 +18,13 @@ export async function moveVisit(
   id: string,
   move: Read<'POST /appointments/:appointmentId/reschedule', 'body'>,
 ): Promise<AppointmentWithShop> {
-  const open = await lockVisit(ctx, id);
-  const { visit, shop } = open;
-  const role = actAs(open, 'move');
+  const lockedVisit = await lockVisit(ctx, id);
+  const { visit, shop } = lockedVisit;
+  const role = actAs(lockedVisit, 'move');
   const { barberId = visit.barberId } = move;
   // Customers choose their barber; among staff, only the owner does.
   if (role !== 'customer' && barberId !== visit.barberId)
-    actAs(open, 'reassign');
+    actAs(lockedVisit, 'reassign');
 
   const day = dayAt(shop.timezone, move.start);
   const schedule = await loadSchedule(ctx, {
@@ -33,27 +33,27 @@ export async function moveVisit(
     to: day,
     ignoreVisitId: id,
   });
-  const placed = place(ctx, schedule, moveWish(schedule, visit, barberId), {
+  const placement = place(ctx, schedule, moveWish(schedule, visit, barberId), {
     ...move,
     role,
   });
-  await checkCustomerCanHold(ctx, { ...visit, ...placed });
+  await checkCustomerCanHold(ctx, { ...visit, ...placement });
 
-  const sameTime = placed.start.getTime() === visit.start.getTime();
-  const sameBarber = placed.barberId === visit.barberId;
+  const sameTime = placement.start.getTime() === visit.start.getTime();
+  const sameBarber = placement.barberId === visit.barberId;
   const kind = sameTime && !sameBarber ? 'reassigned' : 'moved';
   const unchanged = sameTime && sameBarber && !visit.flag;
   const row = unchanged
-    ? open
-    : await changeVisit(ctx, { kind, shop, role, before: visit }, placed);
-  return visitWithShopView(row, shop, open.viewer);
+    ? lockedVisit
+    : await changeVisit(ctx, { kind, shop, role, before: visit }, placement);
+  return visitWithShopView(row, shop, lockedVisit.viewer);
 }
 
-export async function timesToMoveTo(
+export async function listMoveTimes(
   ctx: UserContext,
   id: string,
   barberId?: string | null,
 ): Promise<Availability> {
   const open = await openVisit(ctx, id);
-  return moveAvailability(ctx, open.visit, actAs(open, 'move'), barberId);
+  return loadMoveAvailability(ctx, open.visit, actAs(open, 'move'), barberId);
 }

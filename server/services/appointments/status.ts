@@ -81,9 +81,9 @@ const complete: StatusMove = async (ctx, open, request) => {
   );
 };
 
-const revertCompletion: StatusMove = async (ctx, open) => {
-  const { visit, shop } = open;
-  const role = actAs(open, 'revert');
+const revertCompletion: StatusMove = async (ctx, lockedVisit) => {
+  const { visit, shop } = lockedVisit;
+  const role = actAs(lockedVisit, 'revert');
   const schedule = await loadSchedule(ctx, {
     shopId: shop.id,
     from: visit.day,

@@ -116,7 +116,7 @@ export async function shopAvailability(
   return availability(ctx, schedule, newVisitWish(schedule, query), 'customer');
 }
 
-export async function moveAvailability(
+export async function loadMoveAvailability(
   ctx: Context,
   visit: Visit,
   role: Role,

@@ -65,13 +65,18 @@ export async function updateService(
   id: string,
   changes: Read<'PATCH /shops/:shopId/services/:serviceId', 'body'>,
 ): Promise<Service> {
-  const own = and(eq(services.id, id), eq(services.shopId, ctx.shop.id));
-  const { archived } = found(await ctx.db.select().from(services).where(own));
+  const isTargetService = and(
+    eq(services.id, id),
+    eq(services.shopId, ctx.shop.id),
+  );
+  const { archived } = found(
+    await ctx.db.select().from(services).where(isTargetService),
+  );
   if (archived && changes.archived === false) await checkRoom(ctx);
   const updated = await ctx.db
     .update(services)
     .set({ archived, ...changes })
-    .where(own)
+    .where(isTargetService)
     .returning();
   // A shortened or restored service may now fit on a day that was full.
   await offerOpenings(ctx, { shopId: ctx.shop.id, ...bookableRange(ctx) });
