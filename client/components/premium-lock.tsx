@@ -2,12 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, gradients, radii, space } from '../theme/tokens';
+import { colors, gradients, radii, sizes, space } from '../theme/tokens';
 import { Button } from './button';
 import { Card } from './card';
 import { Icon, IconCircle, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Empty } from './states';
+import { Tap } from './tap';
 import { Text } from './text';
 
 const BENEFITS = [
@@ -17,16 +18,35 @@ const BENEFITS = [
   ['link', 'link'],
 ] as const;
 
-export function PremiumBenefits(): ReactElement {
+export type Benefit = (typeof BENEFITS)[number][0];
+
+/** With `onOpen`, each benefit links to its feature. */
+export function PremiumBenefits({
+  onOpen,
+}: {
+  onOpen?: (benefit: Benefit) => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card gap="sm">
-      {BENEFITS.map(([benefit, icon]) => (
-        <Row key={benefit}>
-          <IconCircle name={icon} tone="shop" size={32} />
-          <Text weight="medium">{t(`common.premium.${benefit}`)}</Text>
-        </Row>
-      ))}
+    <Card gap="none" padding="md">
+      {BENEFITS.map(([benefit, icon]) => {
+        const row = (
+          <Row key={benefit} style={styles.benefit}>
+            <IconCircle name={icon} tone="shop" size={32} />
+            <Text weight="medium" grow>
+              {t(`common.premium.${benefit}`)}
+            </Text>
+            {onOpen && <Icon name="chevron-right" color="faint" />}
+          </Row>
+        );
+        return onOpen ? (
+          <Tap key={benefit} onPress={() => onOpen(benefit)}>
+            {row}
+          </Tap>
+        ) : (
+          row
+        );
+      })}
     </Card>
   );
 }
@@ -127,6 +147,7 @@ export function PremiumLock({
 }
 
 const styles = StyleSheet.create({
+  benefit: { minHeight: sizes.touch },
   hero: {
     alignItems: 'center',
     gap: space.sm,

@@ -67,7 +67,8 @@ function useRedeem(): (
   };
 }
 
-export type UpgradeOutcome = 'premium' | 'pending' | 'cancelled' | 'nothing';
+export type UpgradeOutcome =
+  'premium' | 'pending' | 'on_hold' | 'cancelled' | 'nothing';
 
 /** Buys a plan, or restores what the store account has already bought. */
 export function useUpgrade(
@@ -78,26 +79,44 @@ export function useUpgrade(
   const billing = useService('billing');
   const redeem = useRedeem();
 
-  async function upgrade(wanted: Plan | 'restore'): Promise<UpgradeOutcome> {
-    // Asked afresh, so that nobody pays while offline, or pays twice.
-    const { tier, accountToken } = await api.call('GET /shops/:shopId/plan', {
-      params: { shopId },
-    });
-    if (tier === 'premium') return 'premium';
-    const bought =
-      wanted === 'restore'
-        ? null
-        : await billing.purchase(wanted, accountToken).catch(storeFailed);
-    if (bought?.state === 'pending' || bought?.state === 'cancelled')
-      return bought.state;
-    const receipts =
-      bought?.state === 'purchased'
-        ? [bought.receipt]
-        : await billing.restore().catch(storeFailed);
+  async function restorePurchases(): Promise<UpgradeOutcome> {
+    const receipts = await billing.restore().catch(storeFailed);
     return (await redeem(shopId, receipts)) ? 'premium' : 'nothing';
   }
 
-  return useWrite(upgrade, { onSuccess });
+  async function purchasePlan(
+    plan: Plan,
+    accountToken: string,
+  ): Promise<UpgradeOutcome> {
+    // A store sells the yearly plan on top of a monthly one that the server has not seen.
+    const existing = await billing.status().catch(storeFailed);
+    if (await redeem(shopId, existing.receipts)) return 'premium';
+    if (existing.pending) return 'pending';
+
+    const purchase = await billing
+      .purchase(plan, accountToken)
+      .catch(storeFailed);
+    if (purchase.state === 'already_owned') return restorePurchases();
+    if (purchase.state !== 'purchased') return purchase.state;
+    return (await redeem(shopId, [purchase.receipt])) ? 'premium' : 'nothing';
+  }
+
+  async function upgradeShop(
+    request: Plan | 'restore',
+  ): Promise<UpgradeOutcome> {
+    // Bypasses the cache, so that nobody pays while offline or already subscribed.
+    const { tier, state, accountToken } = await api.call(
+      'GET /shops/:shopId/plan',
+      { params: { shopId } },
+    );
+    if (tier === 'premium') return 'premium';
+    if (state === 'on_hold') return 'on_hold';
+    return request === 'restore'
+      ? restorePurchases()
+      : purchasePlan(request, accountToken);
+  }
+
+  return useWrite(upgradeShop, { onSuccess });
 }
 
 /**

@@ -8,7 +8,7 @@ export const plan = {
   premium: 'Plano Premium',
   renews: 'Renova em {{day}}',
   ends: 'Vale até {{day}}',
-  offer: 'Com o Premium',
+  offer: 'Assine o Premium',
   period: { month: 'Mensal', year: 'Anual' },
   price: { month: '{{price}} por mês', year: '{{price}} por ano' },
   renewal: {

@@ -126,8 +126,8 @@ export function Offer({ plan, onRefresh }: OfferProps): ReactElement {
         />
       </RowGroup>
       <Section title={t('plan.offer')}>
-        <PremiumBenefits />
         <Prices prices={prices} chosen={chosen} onChoose={choose} />
+        <PremiumBenefits />
         <Text variant="caption">{t('plan.terms')}</Text>
       </Section>
       <Stack gap="xs">

@@ -7,14 +7,29 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { ValueRow } from '../../../components/detail-rows';
 import { Stack } from '../../../components/layout';
-import { PremiumBenefits, PremiumHero } from '../../../components/premium-lock';
+import {
+  PremiumBenefits,
+  PremiumHero,
+  type Benefit,
+} from '../../../components/premium-lock';
 import { Text } from '../../../components/text';
 import { WriteError } from '../../../components/write-error';
 import { phoneStore, useManageSubscription } from '../../../hooks/use-billing';
+import { nav } from '../../navigation/nav';
+
+const BENEFIT_SCREENS = {
+  finance: 'Finance',
+  commissions: 'Commissions',
+  reports: 'Reports',
+  link: 'ShareLink',
+} as const;
+
+const openBenefit = (benefit: Benefit): void =>
+  nav.go(BENEFIT_SCREENS[benefit]);
 
 export function Subscription({ plan }: { plan: ShopPlan }): ReactElement {
   const { t } = useTranslation();
-  const { state, until, period, store } = plan;
+  const { tier, state, until, period, store } = plan;
   const manage = useManageSubscription();
   const boughtHere = store === phoneStore;
   const openStore = {
@@ -45,6 +60,7 @@ export function Subscription({ plan }: { plan: ShopPlan }): ReactElement {
           }
         />
       )}
+      <PremiumBenefits onOpen={tier === 'premium' ? openBenefit : undefined} />
       {store && period && (
         <Card>
           <ValueRow
@@ -63,14 +79,14 @@ export function Subscription({ plan }: { plan: ShopPlan }): ReactElement {
         />
       )}
       <WriteError write={manage} />
-      <PremiumBenefits />
       {state === 'renewing' && boughtHere && (
         <Stack gap="sm">
           <Button
             label={t('plan.cancel')}
             icon="external-link"
-            variant="outline"
+            variant="plain"
             tone="danger"
+            small
             {...openStore}
           />
           <Text variant="caption" align="center">
