@@ -9,22 +9,18 @@ import {
   periodProblem,
   type DayRange,
 } from '@aprumo/domain/periods';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type ScrollView } from 'react-native';
-import { space } from '../theme/tokens';
+import { StyleSheet } from 'react-native';
+import { sizes, space } from '../theme/tokens';
 import { Button } from './button';
 import { Chip } from './chip';
 import { DateField } from './date-field';
+import { Icon } from './icon';
 import { IconButton } from './icon-button';
-import { Row, Stack, Strip } from './layout';
+import { Row, Stack } from './layout';
 import { Sheet } from './sheet';
+import { Tap } from './tap';
 import { Text } from './text';
 
 interface PeriodPickerProps {
@@ -72,55 +68,35 @@ function CustomPeriodSheet({
   );
 }
 
-/** Chips for the kind of period, over its name between previous and next. */
+/** Chips select a calendar period; the title between the arrows opens a custom one. */
 export function PeriodPicker({
   value,
   onChange,
   today,
 }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
-  const current = kindOf(value);
-  const otherDay = current === 'day' && value.from !== today;
-
-  // A small phone holds all but the last two chips.
-  const strip = useRef<ScrollView>(null);
-  const atEnd = current === 'year' || current === 'custom';
-  const showChosen = useCallback(() => {
-    if (atEnd) strip.current?.scrollToEnd({ animated: false });
-    else strip.current?.scrollTo({ x: 0, animated: false });
-  }, [atEnd]);
-  useEffect(showChosen, [showChosen]);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const selectedKind = kindOf(value);
+  const isOtherDay = selectedKind === 'day' && value.from !== today;
+  const title = periodTitle(value, today);
 
   return (
     <Stack gap="xs">
-      <Strip
-        ref={strip}
-        onContentSizeChange={showChosen}
-        role="radiogroup"
-        aria-label={t('periods.label')}
-      >
+      <Row gap="xs" wrap role="radiogroup" aria-label={t('periods.label')}>
         {calendarKinds.map((kind) => (
           <Chip
             key={kind}
             label={t(
-              kind === 'day' && otherDay
+              kind === 'day' && isOtherDay
                 ? 'periods.otherDay'
                 : `periods.kinds.${kind}`,
             )}
-            selected={kind === current}
+            selected={kind === selectedKind}
             onPress={() => onChange(periodOf(kind, today))}
             style={styles.chip}
           />
         ))}
-        <Chip
-          label={t('periods.kinds.custom')}
-          icon="calendar"
-          selected={current === 'custom'}
-          onPress={() => setChoosing(true)}
-          style={styles.chip}
-        />
-      </Strip>
+      </Row>
       <Row gap="none" style={styles.steps}>
         <IconButton
           icon="chevron-left"
@@ -128,9 +104,21 @@ export function PeriodPicker({
           label={t('periods.previous')}
           onPress={() => onChange(periodBefore(value))}
         />
-        <Text variant="card" align="center" grow aria-live="polite">
-          {periodTitle(value, today)}
-        </Text>
+        <Tap
+          aria-label={`${t('periods.choose')}: ${title}`}
+          onPress={() => setSheetOpen(true)}
+          style={styles.title}
+        >
+          <Icon name="calendar" size={16} color="accent" />
+          <Text
+            variant="card"
+            color={selectedKind === 'custom' ? 'accent' : 'heading'}
+            align="center"
+            aria-live="polite"
+          >
+            {title}
+          </Text>
+        </Tap>
         <IconButton
           icon="chevron-right"
           variant="plain"
@@ -138,11 +126,11 @@ export function PeriodPicker({
           onPress={() => onChange(periodAfter(value))}
         />
       </Row>
-      {choosing && (
+      {isSheetOpen && (
         <CustomPeriodSheet
           value={value}
           onChange={onChange}
-          onClose={() => setChoosing(false)}
+          onClose={() => setSheetOpen(false)}
         />
       )}
     </Stack>
@@ -150,7 +138,15 @@ export function PeriodPicker({
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingHorizontal: space.md },
-  // The arrows keep their touch area without taking its room.
+  chip: { flexGrow: 1, minWidth: sizes.touch, paddingHorizontal: space.xs },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: sizes.touch,
+  },
+  // Negative margins keep the arrows' touch targets out of the layout.
   steps: { marginHorizontal: -space.md, marginBottom: -space.sm },
 });

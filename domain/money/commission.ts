@@ -1,4 +1,6 @@
-import type { Commission, Deduction } from '../api/commissions';
+import type { Commission, CommissionLine, Deduction } from '../api/commissions';
+import type { Payout } from '../api/payouts';
+import type { DayRange } from '../periods';
 import { sumOf } from './sum';
 
 /** A rate is stored in hundredths of a percent, so the whole is this many. */
@@ -113,3 +115,21 @@ export function isVoidable(
     deduction.openCents === deduction.amountCents
   );
 }
+
+/** A payout made before `periodEnd` covers only the days up to `paidOn`. */
+export function getCoveredPeriod({
+  periodStart,
+  periodEnd,
+  paidOn,
+}: Pick<Payout, 'periodStart' | 'periodEnd' | 'paidOn'>): DayRange {
+  return { from: periodStart, to: paidOn < periodEnd ? paidOn : periodEnd };
+}
+
+/** True when a line has a fraction of a cent, so the lines may not sum to the total. */
+export const hasRoundedLine = (
+  lines: Pick<CommissionLine, 'priceCents' | 'commissionPct'>[],
+): boolean =>
+  lines.some(
+    ({ priceCents, commissionPct }) =>
+      (priceCents * toBp(commissionPct ?? 0)) % WHOLE_BP !== 0,
+  );

@@ -1,4 +1,5 @@
 import type { Day } from '../days';
+import { fold } from '../typed/text';
 
 /** The owner enters a `manual` expense; the others follow from a payout or an advance. */
 export const expenseKinds = ['manual', 'payout', 'advance'] as const;
@@ -16,6 +17,12 @@ export const usualCategories = [
 ];
 
 export const linkedCategories = { payout: 'Comissões', advance: 'Vales' };
+
+/** Entered as a manual expense, an advance or payout would be subtracted from the result twice. */
+export const isBarberPayCategory = (category: string): boolean =>
+  /^(vales?|adiantamentos?|comissao|comissoes)\b(?! (transporte|refeicao|alimentacao))/.test(
+    fold(category),
+  );
 
 /** That day in the month of `day`, or some months on. A shorter month gives its last. */
 export function onDayOfMonth(day: Day, dayOfMonth: number, monthsOn = 0): Day {

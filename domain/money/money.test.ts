@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parsePixKey } from '../typed/pix-key';
-import { roundShare, toBp } from './commission';
-import { dueDates, monthlyAfter } from './expenses';
+import {
+  getCoveredPeriod,
+  hasRoundedLine,
+  roundShare,
+  toBp,
+} from './commission';
+import { dueDates, isBarberPayCategory, monthlyAfter } from './expenses';
 import { buildPixCode } from './pix';
 
 test('half a cent rounds up, and anything less down', () => {
@@ -12,6 +17,41 @@ test('half a cent rounds up, and anything less down', () => {
 test('every rate with two decimals is stored exactly', () => {
   const rates = Array.from({ length: 10_001 }, (_, bp) => bp);
   expect(rates.map((bp) => toBp(bp / 100))).toEqual(rates);
+});
+
+test.each([
+  ['2027-03-05', '2027-03-05'],
+  ['2027-04-02', '2027-03-31'],
+])('a payout for March made on %s covers up to %s', (paidOn, expectedEnd) => {
+  expect(
+    getCoveredPeriod({
+      periodStart: '2027-03-01',
+      periodEnd: '2027-03-31',
+      paidOn,
+    }),
+  ).toEqual({ from: '2027-03-01', to: expectedEnd });
+});
+
+test.each([
+  [3490, 35, true],
+  [5000, 37.5, false],
+  [3490, null, false],
+])(
+  'a line of %i cents at %s percent is rounded: %s',
+  (priceCents, commissionPct, expected) => {
+    expect(hasRoundedLine([{ priceCents, commissionPct }])).toBe(expected);
+  },
+);
+
+test.each([
+  ['vale', true],
+  ['Vale do Bruno', true],
+  ['COMISSÕES', true],
+  ['Adiantamento', true],
+  ['Vale-transporte', false],
+  ['Aluguel', false],
+])('the category %j names an advance or a payout: %s', (category, expected) => {
+  expect(isBarberPayCategory(category)).toBe(expected);
 });
 
 test('a monthly expense crosses the year and a leap February', () => {

@@ -97,12 +97,12 @@ test('a shop that got Premium on another phone is not charged again', async () =
 test('a second plan is not sold while the receipt of the first is unsent', async () => {
   const { server, billing } = await openPlan(FREE);
   server.storeDown = true;
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText(/A loja de aplicativos não respondeu/);
 
   server.storeDown = false;
   fireEvent.press(screen.getByRole('radio', { name: /por ano/ }));
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText('Renova em 31/03/2099');
   expect(billing.purchase).toHaveBeenCalledTimes(1);
 });
@@ -111,7 +111,7 @@ test('a second plan is not sold while the first is on hold', async () => {
   const { server, billing } = await openPlan(FREE);
   await screen.findByText('Plano Grátis');
   server.plan = { ...FREE, state: 'on_hold' };
-  await tap('Assinar Premium');
+  await pressButton('Assinar Premium');
   await screen.findByText('Premium suspenso');
   expect(billing.purchase).not.toHaveBeenCalled();
 });

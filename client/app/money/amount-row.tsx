@@ -19,6 +19,7 @@ interface AmountRowProps {
   icon?: IconName;
   tone?: Tone;
   color?: Ink;
+  strong?: boolean;
   struck?: boolean;
   /** A button of its own, in a row that has no `onPress`. */
   right?: ReactNode;
@@ -34,6 +35,7 @@ export function AmountRow({
   icon,
   tone,
   color,
+  strong,
   struck,
   right,
   onPress,
@@ -58,7 +60,12 @@ export function AmountRow({
       </Stack>
       <Row gap="xs">
         <Stack gap="xxs" align="flex-end">
-          <Text variant="label" color={color} struck={struck} tabular>
+          <Text
+            variant={strong ? 'card' : 'label'}
+            color={color}
+            struck={struck}
+            tabular
+          >
             {formatMoney(cents)}
           </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}

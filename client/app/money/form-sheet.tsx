@@ -1,11 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Button } from '../../components/button';
+import { Button, type ButtonVariant } from '../../components/button';
 import type { IconName } from '../../components/icon';
 import { Sheet } from '../../components/sheet';
 import { toast } from '../../components/toast';
 import { useConfirm } from '../../components/use-confirm';
 import { WriteError } from '../../components/write-error';
 import type { Write } from '../../hooks/use-api-mutation';
+import { nav } from '../navigation/nav';
 
 /** The options of a write that ends its sheet with a toast. */
 export function closing(
@@ -17,6 +18,14 @@ export function closing(
       toast.success(message);
       onClose();
     },
+  };
+}
+
+/** Returns a `nav.go` that first closes the sheet, which would cover the next screen. */
+export function createSheetNavigator(onClose: () => void): typeof nav.go {
+  return (...destination) => {
+    onClose();
+    nav.go(...destination);
   };
 }
 
@@ -58,6 +67,7 @@ export function FormSheet<Result, Input>({
 interface RemoveButtonProps<Result, Input> {
   label: string;
   icon?: IconName;
+  variant?: ButtonVariant;
   write: Write<Result, Input>;
   input: NoInfer<Input>;
   /** Asked first. */
@@ -67,12 +77,13 @@ interface RemoveButtonProps<Result, Input> {
 export function RemoveButton<Result, Input>({
   label,
   icon = 'trash-2',
+  variant = 'soft',
   write,
   input,
   question,
 }: RemoveButtonProps<Result, Input>): ReactElement {
   const confirm = useConfirm();
-  async function remove(): Promise<void> {
+  async function confirmRemoval(): Promise<void> {
     if (question && !(await confirm({ ...question, danger: true }))) return;
     write.mutate(input);
   }
@@ -82,11 +93,11 @@ export function RemoveButton<Result, Input>({
       <Button
         label={label}
         icon={icon}
-        variant="soft"
+        variant={variant}
         tone="danger"
         small
         busy={write.isPending}
-        onPress={remove}
+        onPress={confirmRemoval}
       />
     </>
   );

@@ -6,7 +6,7 @@ import { useRefreshAll } from '../../hooks/use-money-read';
 
 interface MoneyListProps<Item> {
   query: PagedQuery<Item>;
-  header: ReactNode;
+  header?: ReactNode;
   empty: ReactElement;
   renderItem: (item: Item, index: number) => ReactElement;
 }

@@ -1,6 +1,10 @@
 import type { Receipt } from '@aprumo/domain/api/payouts';
 import { formatDate } from '@aprumo/domain/format/days';
 import { formatMoney } from '@aprumo/domain/format/numbers';
+import {
+  getCoveredPeriod,
+  hasRoundedLine,
+} from '@aprumo/domain/money/commission';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/banner';
@@ -20,11 +24,11 @@ import { useApiQuery } from '../../hooks/use-api-query';
 import { useMoneyRead } from '../../hooks/use-money-read';
 import { useWorkplace } from '../../hooks/use-workplace';
 import type { ScreenProps } from '../navigation/routes';
-import { DeductionRow, LineCard } from './commission-parts';
+import { DeductionRow, LineCard } from './commission-rows';
 import { RemoveButton } from './form-sheet';
 import { MoneyScreen } from './money-screen';
-import { receiptFileName, receiptPage } from './receipt-page';
-import { countVisits, dotted, shortPeriod } from './wording';
+import { receiptFileName, buildReceiptPage } from './receipt-page';
+import { formatVisitCount, dotted, shortPeriod } from './wording';
 
 function UndoButton({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +43,7 @@ function UndoButton({ receipt }: { receipt: Receipt }): ReactElement {
     <RemoveButton
       label={t('payouts.undo.action')}
       icon="rotate-ccw"
+      variant="plain"
       write={undo}
       input={{ params: { shopId, payoutId: receipt.id } }}
       question={{
@@ -57,7 +62,7 @@ function ReceiptHead({ receipt }: { receipt: Receipt }): ReactElement {
   const { role, today } = useWorkplace();
   const { amountCents, commissionCents, paymentMethod, undoneOn, absorbed } =
     receipt;
-  const period = { from: receipt.periodStart, to: receipt.periodEnd };
+  const period = getCoveredPeriod(receipt);
   return (
     <Stack gap="xl">
       <Stack>
@@ -99,10 +104,12 @@ function ReceiptHead({ receipt }: { receipt: Receipt }): ReactElement {
             label={t('payouts.receipt.commission')}
             value={formatMoney(commissionCents)}
           />
-          <ValueRow
-            label={t('commissions.deducted')}
-            value={formatMoney(amountCents - commissionCents)}
-          />
+          {absorbed.length > 0 && (
+            <ValueRow
+              label={t('commissions.deducted')}
+              value={formatMoney(amountCents - commissionCents)}
+            />
+          )}
         </Card>
         {role === 'owner' && !undoneOn && <UndoButton receipt={receipt} />}
       </Stack>
@@ -120,8 +127,12 @@ function ReceiptHead({ receipt }: { receipt: Receipt }): ReactElement {
         </Section>
       )}
       <Section
-        title={countVisits(receipt.visits.length)}
-        hint={t('commissions.roundedOnce')}
+        title={formatVisitCount(receipt.visits.length)}
+        hint={
+          hasRoundedLine(receipt.visits)
+            ? t('commissions.roundedOnce')
+            : undefined
+        }
       />
     </Stack>
   );
@@ -147,7 +158,7 @@ export function PayoutScreen({
       footer={
         data && (
           <PrintActions
-            page={() => receiptPage(data, today)}
+            page={() => buildReceiptPage(data, today)}
             fileName={receiptFileName(data)}
           />
         )

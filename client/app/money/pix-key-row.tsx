@@ -2,7 +2,7 @@ import type { PixKey } from '@aprumo/domain/api/commissions';
 import { formatPixKey } from '@aprumo/domain/format/pix-key';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup } from '../../components/list-row';
+import { ListRow } from '../../components/list-row';
 import { TextField } from '../../components/text-field';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useDraft } from '../../hooks/use-draft';
@@ -61,20 +61,18 @@ function PixKeySheet({
   );
 }
 
-/** The caller's own Pix key, and the way to change it. */
+/** A `RowGroup` row that shows and edits the caller's own Pix key. */
 export function PixKeyRow({ pixKey }: PixKeyProps): ReactElement {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(false);
   return (
     <>
-      <RowGroup>
-        <ListRow
-          icon="key"
-          title={t('commissions.pix.title')}
-          subtitle={pixKey ? namePixKey(pixKey) : t('commissions.pix.offer')}
-          onPress={() => setEditing(true)}
-        />
-      </RowGroup>
+      <ListRow
+        icon="key"
+        title={t('commissions.pix.title')}
+        subtitle={pixKey ? namePixKey(pixKey) : t('commissions.pix.offer')}
+        onPress={() => setEditing(true)}
+      />
       {editing && (
         <PixKeySheet pixKey={pixKey} onClose={() => setEditing(false)} />
       )}

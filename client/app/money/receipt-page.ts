@@ -3,12 +3,16 @@ import type { Day } from '@aprumo/domain/days';
 import { formatDate, formatPeriod } from '@aprumo/domain/format/days';
 import { formatMoney, formatPercent } from '@aprumo/domain/format/numbers';
 import { formatList } from '@aprumo/domain/format/text';
+import {
+  getCoveredPeriod,
+  hasRoundedLine,
+} from '@aprumo/domain/money/commission';
 import { sumOf } from '@aprumo/domain/money/sum';
 import { fold } from '@aprumo/domain/typed/text';
 import { t } from 'i18next';
 import { html, type Html } from '../../print/html';
 import { figures, printedPage, table } from '../../print/page';
-import { countVisits, dotted, reasonFor } from './wording';
+import { formatVisitCount, dotted, reasonFor } from './wording';
 
 export function receiptFileName({ barberName, paidOn }: Receipt): string {
   const name = fold(barberName).replaceAll(' ', '-');
@@ -40,7 +44,7 @@ function visitsTable({ visits, commissionCents }: Receipt): Html {
     { returnObjects: true },
   );
   return table({
-    title: countVisits(visits.length),
+    title: formatVisitCount(visits.length),
     columns: [
       date,
       customer,
@@ -72,19 +76,30 @@ function visitsTable({ visits, commissionCents }: Receipt): Html {
   });
 }
 
-/** The receipt on A4. The signature comes before the lists, so it is on the first page. */
-export function receiptPage(receipt: Receipt, today: Day): string {
-  const {
-    shopName,
-    barberName,
-    amountCents,
-    commissionCents,
-    paymentMethod,
-    undoneOn,
-  } = receipt;
-  const amount = formatMoney(amountCents);
-  const period = formatPeriod(receipt.periodStart, receipt.periodEnd);
-  const sums = figures([
+function renderDeclaration(receipt: Receipt, period: string): Html {
+  const { amountCents, commissionCents, undoneOn, absorbed } = receipt;
+  if (undoneOn) {
+    const warning = t('payouts.undoneOn', { date: formatDate(undoneOn) });
+    return html`<strong>${warning}</strong>`;
+  }
+  const variant = absorbed.length > 0 ? 'withDeductions' : 'plain';
+  const declaration = t(`payouts.receipt.declaration.${variant}`, {
+    shop: receipt.shopName,
+    amount: formatMoney(amountCents),
+    deducted: formatMoney(commissionCents - amountCents),
+    visits: formatVisitCount(receipt.visits.length),
+    period,
+  });
+  return html`<p>${declaration}</p>
+    <p class="signature">${receipt.barberName}</p>`;
+}
+
+/** The receipt on A4. The signature precedes the tables, so it is on the first page. */
+export function buildReceiptPage(receipt: Receipt, today: Day): string {
+  const { amountCents, commissionCents, paymentMethod, undoneOn } = receipt;
+  const { from, to } = getCoveredPeriod(receipt);
+  const period = formatPeriod(from, to);
+  const totals = figures([
     {
       label: t('payouts.receipt.commission'),
       value: formatMoney(commissionCents),
@@ -95,30 +110,24 @@ export function receiptPage(receipt: Receipt, today: Day): string {
     },
     {
       label: t('payouts.receipt.amount'),
-      value: amount,
+      value: formatMoney(amountCents),
       hint: dotted(
         formatDate(receipt.paidOn),
         paymentMethod && t(`visit.payment.${paymentMethod}`),
       ),
     },
   ]);
-  const declaration = undoneOn
-    ? html`<strong
-        >${t('payouts.undoneOn', { date: formatDate(undoneOn) })}</strong
-      >`
-    : html`<p>
-          ${t('payouts.receipt.declaration', { shop: shopName, amount, period })}
-        </p>
-        <p class="signature">${barberName}</p>`;
+  const roundingNote =
+    hasRoundedLine(receipt.visits) && t('commissions.roundedOnce');
   return printedPage({
     title: t(`payouts.receipt.${undoneOn ? 'printedUndone' : 'printedTitle'}`),
-    shopName,
-    subtitle: dotted(barberName, period),
+    shopName: receipt.shopName,
+    subtitle: dotted(receipt.barberName, period),
     today,
-    body: html`${sums}
-      <section class="whole">${declaration}</section>
+    body: html`${totals}
+      <section class="whole">${renderDeclaration(receipt, period)}</section>
       ${receipt.absorbed.length > 0 && deductionsTable(receipt)}
       ${visitsTable(receipt)}
-      <small>${t('commissions.roundedOnce')}</small>`,
+      <small>${roundingNote}</small>`,
   });
 }

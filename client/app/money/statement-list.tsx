@@ -4,14 +4,15 @@ import type {
   Statement,
 } from '@aprumo/domain/api/commissions';
 import type { Payout } from '@aprumo/domain/api/payouts';
-import { formatMoney } from '@aprumo/domain/format/numbers';
+import { formatMoney, formatPercent } from '@aprumo/domain/format/numbers';
+import { hasRoundedLine } from '@aprumo/domain/money/commission';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/banner';
 import { Card } from '../../components/card';
 import { Stack } from '../../components/layout';
-import { RowGroup } from '../../components/list-row';
+import { ListRow, RowGroup } from '../../components/list-row';
 import { Section } from '../../components/section';
 import { Segmented } from '../../components/segmented';
 import { Empty } from '../../components/states';
@@ -21,21 +22,22 @@ import { useMoneyRead } from '../../hooks/use-money-read';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { space } from '../../theme/tokens';
 import {
-  CommissionSum,
   DeductionRow,
-  EarlierUnpaid,
   LineCard,
+  NoPayouts,
   PayoutCard,
-} from './commission-parts';
+} from './commission-rows';
+import { CommissionSum, EarlierUnpaid } from './commission-sum';
 import { MoneyList } from './money-list';
 import type { PeriodChoice } from './money-screen';
 import { PixKeyRow } from './pix-key-row';
-import { countVisits } from './wording';
+import { formatVisitCount } from './wording';
 
 interface StatementListProps extends PeriodChoice {
   statement: Statement;
-  /** The owner's ways to act on it. */
-  onRate?: () => void;
+  /** These three are passed for the owner only. */
+  onEditRate?: () => void;
+  onBackfillRate?: () => void;
   deductionAction?: (deduction: Deduction) => ReactNode;
 }
 
@@ -43,13 +45,14 @@ const TABS = ['visits', 'payouts'] as const;
 
 function StatementHead({
   statement,
-  onRate,
+  onEditRate,
+  onBackfillRate,
   deductionAction,
   ...choice
 }: StatementListProps): ReactElement {
   const { t } = useTranslation();
-  const { role, barberId, active } = useWorkplace();
-  const { unratedVisits, deductions } = statement;
+  const { role, barberId } = useWorkplace();
+  const { unratedVisits, deductions, commissionPct } = statement;
   return (
     <>
       <Card>
@@ -63,15 +66,31 @@ function StatementHead({
           title={t('commissions.unrated.title', { count: unratedVisits })}
           message={t(`commissions.unrated.${role}`)}
           action={
-            onRate && {
+            onBackfillRate && {
               label: t('commissions.unrated.action'),
-              onPress: onRate,
+              onPress: onBackfillRate,
             }
           }
         />
       )}
-      {active && barberId === statement.barberId && (
-        <PixKeyRow pixKey={statement.pixKey} />
+      {statement.active && (
+        <RowGroup>
+          <ListRow
+            icon="percent"
+            title={t('commissions.rate.current')}
+            right={
+              <Text variant="label" tabular>
+                {commissionPct === null
+                  ? t('commissions.rate.unset')
+                  : formatPercent(commissionPct)}
+              </Text>
+            }
+            onPress={onEditRate}
+          />
+          {barberId === statement.barberId && (
+            <PixKeyRow pixKey={statement.pixKey} />
+          )}
+        </RowGroup>
       )}
       {deductions.length > 0 && (
         <View style={styles.section}>
@@ -133,13 +152,15 @@ export function StatementList(props: StatementListProps): ReactElement {
             <Stack gap="xxs">
               <Text variant="label">
                 {t('commissions.base', {
-                  visits: countVisits(count),
+                  visits: formatVisitCount(count),
                   amount: formatMoney(revenueCents),
                 })}
               </Text>
-              <Text variant="caption" weight="regular">
-                {t('commissions.roundedOnce')}
-              </Text>
+              {hasRoundedLine(lists.visits.data ?? []) && (
+                <Text variant="caption" weight="regular">
+                  {t('commissions.roundedOnce')}
+                </Text>
+              )}
             </Stack>
           )}
         </>
@@ -152,11 +173,7 @@ export function StatementList(props: StatementListProps): ReactElement {
             message={t('commissions.noVisitsMessage')}
           />
         ) : (
-          <Empty
-            icon="file-text"
-            title={t('payouts.empty')}
-            message={t('payouts.emptyMessage')}
-          />
+          <NoPayouts />
         )
       }
       renderItem={(item) =>

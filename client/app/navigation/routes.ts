@@ -53,9 +53,11 @@ export type RouteParams = {
   ShopClosures: undefined;
   ShopGallery: undefined;
   Ledger: (PeriodParams & Partial<LedgerFilter>) | undefined;
-  Expenses: PeriodParams | undefined;
+  Expenses:
+    (PeriodParams & { tab?: 'list' | 'categories' | 'monthly' }) | undefined;
   Commissions: PeriodParams | undefined;
   Statement: PeriodParams & { barberId: string };
+  Payouts: undefined;
   Payout: { payoutId: string };
   Reports: PeriodParams | undefined;
   Plan: undefined;
@@ -145,6 +147,7 @@ export const routes: Record<RouteName, Route> = {
   Expenses: { path: 'loja/despesas', portal: 'owner' },
   Commissions: { path: 'loja/comissoes', portal: 'owner' },
   Statement: { path: 'loja/comissoes/:barberId', portal: 'owner' },
+  Payouts: { path: 'loja/pagamentos', portal: 'owner' },
   Payout: { path: 'loja/pagamentos/:payoutId', portal: 'owner' },
   Reports: { path: 'loja/relatorios', portal: 'owner' },
   Plan: { path: 'loja/plano', portal: 'owner' },

@@ -20,6 +20,7 @@ import { AgendaScreen } from '../agenda/agenda-screen';
 import { ClientScreen } from '../owner/clients/client-screen';
 import { ClientsScreen } from '../owner/clients/clients-screen';
 import { CommissionsScreen } from '../owner/commissions/commissions-screen';
+import { PayoutsScreen } from '../owner/commissions/payouts-screen';
 import { StatementScreen } from '../owner/commissions/statement-screen';
 import { ExpensesScreen } from '../owner/expenses/expenses-screen';
 import { FinanceScreen } from '../owner/finance/finance-screen';
@@ -77,6 +78,7 @@ const screens: { [Name in RouteName]: ComponentType<ScreenProps<Name>> } = {
   OwnerHome: OwnerHomeScreen,
   Ownership: OwnershipScreen,
   Payout: PayoutScreen,
+  Payouts: PayoutsScreen,
   Plan: PlanScreen,
   Reports: ReportsScreen,
   Services: ServicesScreen,

@@ -25,11 +25,11 @@ interface ColumnChartProps {
 function Plot({
   chart,
   tone,
-  chosen,
-  onChoose,
+  selectedIndex,
+  onSelect,
 }: ColumnChartProps & {
-  chosen: number;
-  onChoose: (index: number) => void;
+  selectedIndex: number;
+  onSelect: (index: number) => void;
 }): ReactElement {
   const { main } = usePalette(tone);
   const [width, onLayout] = useWidth();
@@ -61,7 +61,7 @@ function Plot({
             {...box}
             rx={2}
             fill={main}
-            fillOpacity={index === chosen ? 1 : 0.5}
+            fillOpacity={index === selectedIndex ? 1 : 0.5}
           />
           {tick ? (
             <AxisText x={box.x + box.width / 2} y={tickY} textAnchor="middle">
@@ -92,7 +92,7 @@ function Plot({
                 key={key}
                 aria-label={`${label}: ${valueText}`}
                 tabIndex={-1}
-                onPress={() => onChoose(index)}
+                onPress={() => onSelect(index)}
                 style={styles.column}
               />
             ))}
@@ -107,11 +107,11 @@ function Plot({
 export function ColumnChart({ chart, tone }: ColumnChartProps): ReactElement {
   const { t } = useTranslation();
   const { points } = chart;
-  const [tapped, setTapped] = useState<number>();
+  const [tappedIndex, setTappedIndex] = useState<number>();
   const [listed, setListed] = useState(false);
   const values = points.map(({ value }) => value);
-  const chosen = tapped ?? values.indexOf(Math.max(...values));
-  const point = points[chosen];
+  const selectedIndex = tappedIndex ?? values.indexOf(Math.max(...values));
+  const point = points[selectedIndex];
   return (
     <>
       <Row gap="none" style={styles.reading}>
@@ -119,27 +119,32 @@ export function ColumnChart({ chart, tone }: ColumnChartProps): ReactElement {
           icon="chevron-left"
           variant="plain"
           label={t('reports.chart.previous')}
-          disabled={chosen === 0}
-          onPress={() => setTapped(chosen - 1)}
+          disabled={selectedIndex === 0}
+          onPress={() => setTappedIndex(selectedIndex - 1)}
         />
         <Stack gap="none" align="center" grow accessible aria-live="polite">
+          <Text variant="caption">{point?.label}</Text>
           <Text variant="card" weight="bold" tabular>
             {point?.valueText}
           </Text>
-          <Text
-            variant="caption"
-            align="center"
-          >{`${point?.label} · ${point?.detail}`}</Text>
+          <Text variant="caption" weight="regular">
+            {point?.detail}
+          </Text>
         </Stack>
         <IconButton
           icon="chevron-right"
           variant="plain"
           label={t('reports.chart.next')}
-          disabled={chosen >= points.length - 1}
-          onPress={() => setTapped(chosen + 1)}
+          disabled={selectedIndex >= points.length - 1}
+          onPress={() => setTappedIndex(selectedIndex + 1)}
         />
       </Row>
-      <Plot chart={chart} tone={tone} chosen={chosen} onChoose={setTapped} />
+      <Plot
+        chart={chart}
+        tone={tone}
+        selectedIndex={selectedIndex}
+        onSelect={setTappedIndex}
+      />
       <Button
         label={t(
           listed ? 'reports.chart.hideValues' : 'reports.chart.showValues',

@@ -12,7 +12,18 @@ export const commissions = {
   owed: { owner: 'A pagar', barber: 'A receber' },
   carried: 'Ainda a descontar de próximos pagamentos: {{amount}}.',
   inactive: 'Inativo',
-  setRate: 'Definir percentual',
+  totalOwed: 'Total a pagar',
+  rate: {
+    title: 'Percentual de comissão',
+    current: 'Percentual atual',
+    unset: 'Nenhum',
+    set: 'Definir percentual',
+    field: 'Percentual',
+    hint: 'Vale para o que for concluído daqui em diante.',
+    backfill_one: 'Aplicar também a 1 atendimento já feito',
+    backfill_other: 'Aplicar também a {{count}} atendimentos já feitos',
+    saved: 'Percentual salvo',
+  },
   base: '{{visits}}, somando {{amount}}',
   lineSum: '{{percent}} de {{amount}}',
   lineStates: lineStateNames,
@@ -36,9 +47,7 @@ export const commissions = {
     barber:
       'O que foi concluído antes de haver um percentual só rende comissão se a barbearia aplicar um.',
     action: 'Aplicar percentual',
-    field: 'Percentual',
-    hint: 'Vale só para o que está sem percentual neste período, e não pode ser trocado depois.',
-    done: 'Percentual aplicado',
+    hint: 'Só o que está sem percentual no período ({{period}}). Não dá para trocar depois.',
   },
   deductions: {
     title: 'A descontar',
@@ -51,6 +60,7 @@ export const commissions = {
   advance: {
     action: 'Vale',
     title: 'Novo vale',
+    giveTo: 'Novo vale para {{name}}',
     hint: 'Entra nas despesas e é descontado do próximo pagamento.',
     save: 'Registrar vale',
     saved: 'Vale registrado',
@@ -98,6 +108,7 @@ export const payouts = {
   done: 'Pagamento registrado',
   changed: 'O valor mudou de {{before}} para {{now}}.',
   changedAfterPix: 'Se você já fez o Pix, acerte só a diferença.',
+  history: 'Pagamentos e recibos',
   empty: 'Nenhum pagamento ainda',
   emptyMessage: 'Cada pagamento fica guardado aqui, com o recibo.',
   paidOn: 'Pago em {{date}}',
@@ -117,13 +128,16 @@ export const payouts = {
     printedTitle: 'Recibo de comissão',
     printedUndone: 'Recibo de comissão (desfeito)',
     fileName: 'recibo-{{name}}-{{date}}.pdf',
-    barber: 'Barbeiro',
     period: 'Período',
     date: 'Pago em',
     commission: 'Comissão',
     amount: 'Valor pago',
-    declaration:
-      'Recebi de {{shop}} a quantia de {{amount}}, referente às comissões de {{period}}.',
+    declaration: {
+      plain:
+        'Recebi de {{shop}} a quantia de {{amount}}, referente à comissão de {{visits}} de {{period}}.',
+      withDeductions:
+        'Recebi de {{shop}} a quantia de {{amount}}, referente à comissão de {{visits}} de {{period}}, já descontados {{deducted}} de vales e estornos.',
+    },
     columns: {
       date: 'Data',
       customer: 'Cliente',

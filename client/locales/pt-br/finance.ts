@@ -7,14 +7,13 @@ export const finance = {
   revenue: 'Receitas',
   expenses: 'Despesas',
   result: 'Resultado',
+  resultHint: 'O que sobra de verdade',
   owed: 'Comissões a pagar',
-  reports: 'Relatórios',
+  owedEarlier: 'Há mais, de antes do período',
   before: 'Antes: {{amount}}',
   beforeIn: 'Antes ({{period}}): {{amount}}',
   span: '{{from}} a {{to}}',
-  visits_zero: 'Nenhum atendimento',
-  visits_one: '1 atendimento',
-  visits_other: '{{number}} atendimentos',
+  unrated: 'Sem percentual não há comissão, e o resultado fica maior do que é.',
   open: {
     title_one: '1 atendimento ficou em aberto',
     title_other: '{{count}} atendimentos ficaram em aberto',
@@ -22,7 +21,10 @@ export const finance = {
     action: 'Resolver',
   },
   workings: {
-    hint: 'É o que sobra para a barbearia. O saldo conta a comissão quando ela é paga; o resultado, quando o atendimento é feito.',
+    sameAsBalance:
+      'É o que sobra para a barbearia. Neste período, é igual ao saldo.',
+    versusBalance:
+      'O saldo ({{balance}}) é diferente porque desconta o que você pagou à equipe nestes dias ({{paid}}, com vales), e não as comissões destes atendimentos.',
     commissionHint: 'Do período, pagas ou não',
     costs: 'Outras despesas',
     costsHint: 'Sem comissões e vales',
@@ -71,7 +73,7 @@ export const expenses = {
   add: 'Nova despesa',
   edit: 'Editar despesa',
   save: 'Salvar despesa',
-  saved: 'Despesa salva',
+  saved: 'Despesa salva em {{date}}',
   amount: 'Valor',
   date: 'Data',
   category: 'Categoria',
@@ -81,7 +83,11 @@ export const expenses = {
   note: 'Observação',
   empty: 'Nenhuma despesa',
   emptyMessage: 'Anote aluguel, produtos e contas para saber quanto sobra.',
-  share: '{{percent}} do total',
+  barberPay: {
+    message:
+      'É para um barbeiro da equipe? Lance em Comissões: aqui o valor não é abatido do que ele tem a receber.',
+    action: 'Ir para Comissões',
+  },
   delete: {
     action: 'Excluir despesa',
     title: 'Excluir esta despesa?',
@@ -97,8 +103,9 @@ export const expenses = {
       'Lança agora mais {{count}} meses que já passaram. Depois, em {{date}}.',
     nextOn: 'Próxima em {{date}}',
     everyMonth: 'Todo dia {{day}}',
-    onlyThis:
-      'A mudança vale só para este mês. Os próximos ficam em Despesas, na aba Mensais.',
+    onlyThis: 'Despesa mensal. O que você mudar aqui vale só para este mês.',
+    editUpcoming: 'Mudar os próximos',
+    total: 'Total por mês',
     edit: 'Despesa mensal',
     fromNext: 'Vale a partir do próximo lançamento',
     day: 'Dia do mês',

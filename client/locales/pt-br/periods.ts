@@ -1,4 +1,4 @@
-import type { PeriodKind } from '@aprumo/domain/periods';
+import type { CalendarKind } from '@aprumo/domain/periods';
 
 export const periods = {
   label: 'Período',
@@ -8,8 +8,7 @@ export const periods = {
     fortnight: 'Quinzena',
     month: 'Mês',
     year: 'Ano',
-    custom: 'Personalizado',
-  } satisfies Record<PeriodKind, string>,
+  } satisfies Record<CalendarKind, string>,
   otherDay: 'Dia',
   previous: 'Período anterior',
   next: 'Próximo período',

@@ -68,10 +68,8 @@ export const reports = {
     share: 'Parte do total',
     methods: 'Formas de pagamento',
     method: 'Forma',
-    noMethod: 'Não informada',
     in: 'Entradas',
     out: 'Saídas',
-    open_zero: 'Nenhum atendimento em aberto.',
     open_one:
       '1 atendimento passado, de {{amount}}, segue em aberto e não entra nestes valores.',
     open_other:

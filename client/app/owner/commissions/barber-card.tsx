@@ -1,67 +1,79 @@
 import type { Commission } from '@aprumo/domain/api/commissions';
-import { formatMoney, formatPercent } from '@aprumo/domain/format/numbers';
+import { formatPercent } from '@aprumo/domain/format/numbers';
 import type { DayRange } from '@aprumo/domain/periods';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/avatar';
-import { Button, type ButtonProps } from '../../../components/button';
+import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { IconRow } from '../../../components/detail-rows';
 import { Stack } from '../../../components/layout';
 import { ListRow } from '../../../components/list-row';
 import { space } from '../../../theme/tokens';
-import { CommissionSum } from '../../money/commission-parts';
-import { countVisits, dotted } from '../../money/wording';
+import { CommissionSum } from '../../money/commission-sum';
+import { dotted, formatVisitCount } from '../../money/wording';
 import { nav } from '../../navigation/nav';
+import type { CommissionAction } from './action-sheet';
+import { PaymentButtons } from './payment-buttons';
 
-interface PayButtonProps extends Pick<ButtonProps, 'small' | 'grow'> {
+interface CardBodyProps {
   commission: Commission;
-  onPay: () => void;
+  onAction: (action: CommissionAction) => void;
 }
 
-export function PayButton({
+function CardBody({
   commission,
-  onPay,
-  ...look
-}: PayButtonProps): ReactElement {
+  onAction,
+}: CardBodyProps): ReactElement | null {
   const { t } = useTranslation();
-  const {
-    owedCents,
-    deductedCents,
-    unpaidCents,
-    barberName: name,
-  } = commission;
-  const action =
-    owedCents === 0 && deductedCents > 0
-      ? t('payouts.settle')
-      : t('payouts.pay', { amount: formatMoney(owedCents) });
+  const { active, commissionPct, isOwner, unratedVisits } = commission;
+  const hasAmounts = commission.earnedCents + commission.carriedCents > 0;
+  // An owner who is also a barber usually takes no commission.
+  if (isOwner && !hasAmounts) return null;
+
+  const needsRate = active && commissionPct === null;
   return (
-    <Button
-      label={action}
-      aria-label={t('payouts.payTo', { action, name })}
-      disabled={unpaidCents === 0}
-      onPress={onPay}
-      {...look}
-    />
+    <Stack style={styles.body}>
+      {(hasAmounts || !needsRate) && (
+        <>
+          <CommissionSum commission={commission} />
+          <PaymentButtons commission={commission} onAction={onAction} small />
+        </>
+      )}
+      {unratedVisits > 0 && (
+        <IconRow icon="alert-triangle" color="warning">
+          {t('commissions.unrated.title', { count: unratedVisits })}
+        </IconRow>
+      )}
+      {needsRate && (
+        <Button
+          label={t('commissions.rate.set')}
+          variant="soft"
+          small
+          onPress={() => onAction('setRate')}
+        />
+      )}
+      {!needsRate && unratedVisits > 0 && (
+        <Button
+          label={t('commissions.unrated.action')}
+          variant="soft"
+          small
+          onPress={() => onAction('backfillRate')}
+        />
+      )}
+    </Stack>
   );
 }
 
-/** A barber's period in short, with the way to their statement and to paying them. */
+/** A barber's totals and actions. The header opens the statement for `period`. */
 export function BarberCard({
   commission,
   period,
-  onPay,
-}: PayButtonProps & { period: DayRange }): ReactElement {
+  onAction,
+}: CardBodyProps & { period: DayRange }): ReactElement {
   const { t } = useTranslation();
-  const {
-    barberId,
-    barberName,
-    commissionPct,
-    unratedVisits,
-    isOwner,
-    active,
-  } = commission;
+  const { barberId, barberName, commissionPct, active } = commission;
   return (
     <Card gap="none" padding="none">
       <ListRow
@@ -69,36 +81,16 @@ export function BarberCard({
         title={barberName}
         subtitle={dotted(
           !active && t('commissions.inactive'),
-          countVisits(commission.visits),
+          formatVisitCount(commission.visits),
           commissionPct !== null && formatPercent(commissionPct),
         )}
         onPress={() => nav.go('Statement', { barberId, ...period })}
       />
-      {(!isOwner || commission.earnedCents + commission.carriedCents > 0) && (
-        <Stack style={styles.sums}>
-          <CommissionSum commission={commission} />
-          {unratedVisits > 0 && (
-            <IconRow icon="alert-triangle" color="warning">
-              {t('commissions.unrated.title', { count: unratedVisits })}
-            </IconRow>
-          )}
-          {active && commissionPct === null && (
-            <Button
-              label={t('commissions.setRate')}
-              variant="soft"
-              small
-              onPress={() => nav.go('Barber', { barberId })}
-            />
-          )}
-          {commission.unpaidCents > 0 && (
-            <PayButton commission={commission} onPay={onPay} small />
-          )}
-        </Stack>
-      )}
+      <CardBody commission={commission} onAction={onAction} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  sums: { padding: space.lg, paddingTop: space.xs },
+  body: { padding: space.lg, paddingTop: space.xs },
 });

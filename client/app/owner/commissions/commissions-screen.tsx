@@ -1,27 +1,53 @@
 import type { Commission } from '@aprumo/domain/api/commissions';
+import { formatMoney } from '@aprumo/domain/format/numbers';
+import { sumOf } from '@aprumo/domain/money/sum';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ValueRow } from '../../../components/detail-rows';
 import { Stack } from '../../../components/layout';
+import { ListRow, RowGroup } from '../../../components/list-row';
+import { PagedList } from '../../../components/paged-list';
 import { QueryView } from '../../../components/query-view';
-import { Section } from '../../../components/section';
 import { Empty } from '../../../components/states';
-import { Text } from '../../../components/text';
-import { useApiQuery, usePagedQuery } from '../../../hooks/use-api-query';
+import { useApiQuery } from '../../../hooks/use-api-query';
 import { useMoneyRead } from '../../../hooks/use-money-read';
 import { usePeriod } from '../../../hooks/use-period';
 import { useWorkplace } from '../../../hooks/use-workplace';
-import { EarlierUnpaid, PayoutCard } from '../../money/commission-parts';
-import { MoneyList } from '../../money/money-list';
+import { EarlierUnpaid } from '../../money/commission-sum';
 import { MoneyScreen } from '../../money/money-screen';
 import { nav } from '../../navigation/nav';
 import type { ScreenProps } from '../../navigation/routes';
 import { ExportButton } from '../finance/export-button';
+import { CommissionActionSheet, type CommissionAction } from './action-sheet';
 import { BarberCard } from './barber-card';
-import { PaySheet } from './pay-sheet';
 
-/** An owner who cuts is seldom the one to be paid. */
-const ownerLast = (team: Commission[]): Commission[] =>
-  [...team].sort((a, b) => Number(a.isOwner) - Number(b.isOwner));
+interface OpenSheet {
+  action: CommissionAction;
+  commission: Commission;
+}
+
+const sortOwnerLast = (commissions: Commission[]): Commission[] =>
+  [...commissions].sort((a, b) => Number(a.isOwner) - Number(b.isOwner));
+
+function TeamSummary({
+  commissions,
+}: {
+  commissions: Commission[];
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <Stack padding="lg">
+        <ValueRow
+          label={t('commissions.totalOwed')}
+          value={formatMoney(sumOf(commissions, 'owedCents'))}
+          strong
+        />
+      </Stack>
+      <ListRow title={t('payouts.history')} onPress={() => nav.go('Payouts')} />
+    </RowGroup>
+  );
+}
 
 export function CommissionsScreen({
   route,
@@ -29,67 +55,62 @@ export function CommissionsScreen({
   const { t } = useTranslation();
   const params = { shopId: useWorkplace().shopId };
   const [period, setPeriod] = usePeriod(route.params, 'month');
-  const [paying, setPaying] = useState<Commission | null>(null);
-  const read = useMoneyRead();
-  const team = useApiQuery(
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const query = useApiQuery(
     'GET /shops/:shopId/commissions',
     { params, query: period },
-    read,
+    useMoneyRead(),
   );
-  const payouts = usePagedQuery(
-    'GET /shops/:shopId/payouts',
-    { params, query: {} },
-    read,
-  );
-  const choice = { period, setPeriod };
   return (
     <MoneyScreen
       title={t('commissions.title')}
       actions={<ExportButton period={period} of="commissions" />}
       scroll={false}
-      {...choice}
+      period={period}
+      setPeriod={setPeriod}
     >
-      <QueryView query={team} fill>
+      <QueryView query={query} fill>
         {({ items, unpaidSince }) => (
-          <MoneyList
-            query={payouts}
+          <PagedList
+            items={sortOwnerLast(items)}
+            keyOf={({ barberId }) => barberId}
+            onRefresh={() => query.refetch()}
             header={
-              <Stack gap="xl">
-                <Stack>
-                  <EarlierUnpaid since={unpaidSince} {...choice} />
-                  {ownerLast(items).map((commission) => (
-                    <BarberCard
-                      key={commission.barberId}
-                      commission={commission}
-                      period={period}
-                      onPay={() => setPaying(commission)}
-                    />
-                  ))}
-                  {items.length === 0 && (
-                    <Empty
-                      icon="users"
-                      title={t('commissions.noTeam')}
-                      message={t('commissions.noTeamMessage')}
-                      action={{
-                        label: t('commissions.openTeam'),
-                        onPress: () => nav.go('Team'),
-                      }}
-                    />
-                  )}
-                </Stack>
-                <Section title={t('commissions.tabs.payouts')} />
-              </Stack>
+              <>
+                <TeamSummary commissions={items} />
+                <EarlierUnpaid
+                  since={unpaidSince}
+                  period={period}
+                  setPeriod={setPeriod}
+                />
+              </>
             }
-            empty={<Text color="secondary">{t('payouts.emptyMessage')}</Text>}
-            renderItem={(payout) => <PayoutCard payout={payout} named />}
+            renderItem={(commission) => (
+              <BarberCard
+                commission={commission}
+                period={period}
+                onAction={(action) => setOpenSheet({ action, commission })}
+              />
+            )}
+            empty={
+              <Empty
+                icon="users"
+                title={t('commissions.noTeam')}
+                message={t('commissions.noTeamMessage')}
+                action={{
+                  label: t('commissions.openTeam'),
+                  onPress: () => nav.go('Team'),
+                }}
+              />
+            }
           />
         )}
       </QueryView>
-      {paying && (
-        <PaySheet
-          offered={paying}
+      {openSheet && (
+        <CommissionActionSheet
+          {...openSheet}
           period={period}
-          onClose={() => setPaying(null)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
     </MoneyScreen>

@@ -21,9 +21,9 @@ import { WriteError } from '../../../components/write-error';
 import { useApiMutation } from '../../../hooks/use-api-mutation';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { useService } from '../../../services/services';
-import { CarriedNote } from '../../money/commission-parts';
+import { CarriedNote } from '../../money/commission-sum';
 import { useStatement } from '../../money/use-statement';
-import { countVisits, dotted, namePixKey } from '../../money/wording';
+import { formatVisitCount, dotted, namePixKey } from '../../money/wording';
 import { nav } from '../../navigation/nav';
 
 function PixCode({
@@ -60,7 +60,7 @@ function PixCode({
           copyText(pixCode, t('commissions.pix.copied')).then(onCopied)
         }
       />
-      <Text variant="caption" color="body" weight="regular" selectable>
+      <Text variant="caption" color="body" weight="regular" numberOfLines={1}>
         {pixCode}
       </Text>
     </Card>
@@ -84,7 +84,9 @@ export function PaySheet({
   const { shopId, today } = useWorkplace();
   const haptics = useService('haptics');
   const [{ barberId, barberName, owedCents: offeredCents }] = useState(offered);
-  const [paymentMethod, setMethod] = useState<PaymentMethod | null>(null);
+  const [paymentMethod, setPaymentMethod] = useState<PaymentMethod | null>(
+    null,
+  );
   const query = useStatement(barberId, period);
   const pay = useApiMutation('POST /shops/:shopId/payouts', {
     onSuccess({ id }) {
@@ -97,7 +99,10 @@ export function PaySheet({
 
   // A visit can be completed while the owner is away in their bank's app.
   const fresh = query.isFetching ? undefined : query.data;
-  function warning({ owedCents, unpaidCents }: Statement): string | undefined {
+  function getWarning({
+    owedCents,
+    unpaidCents,
+  }: Statement): string | undefined {
     if (unpaidCents === 0) return t('payouts.errors.nothing_to_pay');
     if (owedCents === offeredCents) return undefined;
     const change = t('payouts.changed', {
@@ -108,7 +113,7 @@ export function PaySheet({
       ? `${change} ${t('payouts.changedAfterPix')}`
       : change;
   }
-  const message = fresh && warning(fresh);
+  const message = fresh && getWarning(fresh);
 
   return (
     <Sheet
@@ -147,17 +152,19 @@ export function PaySheet({
               <Text variant="caption">
                 {dotted(
                   periodTitle(period, today),
-                  countVisits(statement.unpaidVisits),
+                  formatVisitCount(statement.unpaidVisits),
                 )}
               </Text>
               <ValueRow
                 label={t('payouts.unpaid')}
                 value={formatMoney(statement.unpaidCents)}
               />
-              <ValueRow
-                label={t('commissions.deducted')}
-                value={formatMoney(-statement.deductedCents)}
-              />
+              {statement.deductedCents > 0 && (
+                <ValueRow
+                  label={t('commissions.deducted')}
+                  value={formatMoney(-statement.deductedCents)}
+                />
+              )}
               <Divider />
               <ValueRow
                 label={t('commissions.owed.owner')}
@@ -169,10 +176,13 @@ export function PaySheet({
             </Stack>
             {statement.owedCents > 0 && (
               <>
-                <MethodField value={paymentMethod} onChange={setMethod} />
+                <MethodField
+                  value={paymentMethod}
+                  onChange={setPaymentMethod}
+                />
                 <PixCode
                   statement={statement}
-                  onCopied={() => setMethod('pix')}
+                  onCopied={() => setPaymentMethod('pix')}
                 />
               </>
             )}

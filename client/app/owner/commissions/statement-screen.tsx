@@ -1,28 +1,24 @@
 import { isVoidable } from '@aprumo/domain/money/commission';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/button';
-import { Row } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { usePeriod } from '../../../hooks/use-period';
 import { MoneyScreen } from '../../money/money-screen';
 import { StatementList } from '../../money/statement-list';
 import { useStatement } from '../../money/use-statement';
 import type { ScreenProps } from '../../navigation/routes';
-import { AdvanceSheet, VoidAdvanceButton } from './advance-sheet';
-import { PayButton } from './barber-card';
-import { PaySheet } from './pay-sheet';
-import { RateSheet } from './rate-sheet';
+import { CommissionActionSheet, type CommissionAction } from './action-sheet';
+import { VoidAdvanceButton } from './advance-sheet';
+import { PaymentButtons } from './payment-buttons';
 
 export function StatementScreen({
   route: { params },
 }: ScreenProps<'Statement'>): ReactElement {
   const { t } = useTranslation();
   const [period, setPeriod] = usePeriod(params, 'month');
-  const [sheet, setSheet] = useState<'pay' | 'advance' | 'rate' | null>(null);
+  const [action, setAction] = useState<CommissionAction | null>(null);
   const query = useStatement(params.barberId, period);
   const choice = { period, setPeriod };
-  const onClose = (): void => setSheet(null);
   return (
     <MoneyScreen
       title={query.data?.barberName ?? t('commissions.title')}
@@ -30,20 +26,7 @@ export function StatementScreen({
       scroll={false}
       footer={
         query.data && (
-          <Row gap="sm">
-            <Button
-              label={t('commissions.advance.action')}
-              aria-label={t('commissions.advance.title')}
-              icon="plus"
-              variant="outline"
-              onPress={() => setSheet('advance')}
-            />
-            <PayButton
-              commission={query.data}
-              onPay={() => setSheet('pay')}
-              grow
-            />
-          </Row>
+          <PaymentButtons commission={query.data} onAction={setAction} />
         )
       }
       {...choice}
@@ -53,7 +36,8 @@ export function StatementScreen({
           <>
             <StatementList
               statement={statement}
-              onRate={() => setSheet('rate')}
+              onEditRate={() => setAction('setRate')}
+              onBackfillRate={() => setAction('backfillRate')}
               deductionAction={(deduction) =>
                 isVoidable(deduction) && (
                   <VoidAdvanceButton advance={deduction} />
@@ -61,14 +45,13 @@ export function StatementScreen({
               }
               {...choice}
             />
-            {sheet === 'pay' && (
-              <PaySheet offered={statement} period={period} onClose={onClose} />
-            )}
-            {sheet === 'advance' && (
-              <AdvanceSheet barber={statement} onClose={onClose} />
-            )}
-            {sheet === 'rate' && (
-              <RateSheet barber={statement} period={period} onClose={onClose} />
+            {action && (
+              <CommissionActionSheet
+                action={action}
+                commission={statement}
+                period={period}
+                onClose={() => setAction(null)}
+              />
             )}
           </>
         )}

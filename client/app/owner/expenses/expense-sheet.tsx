@@ -3,17 +3,27 @@ import type { Sent } from '@aprumo/domain/api/types';
 import type { Day } from '@aprumo/domain/days';
 import { formatDate } from '@aprumo/domain/format/days';
 import { formatMoney } from '@aprumo/domain/format/numbers';
-import { dueDates, monthlyAfter } from '@aprumo/domain/money/expenses';
+import {
+  dueDates,
+  isBarberPayCategory,
+  monthlyAfter,
+} from '@aprumo/domain/money/expenses';
 import { isDay } from '@aprumo/domain/periods';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { SwitchRow } from '../../../components/choice-rows';
 import { Stack } from '../../../components/layout';
+import { toast } from '../../../components/toast';
 import { useApi } from '../../../hooks/use-api';
 import { useApiMutation, useWrite } from '../../../hooks/use-api-mutation';
 import { useWorkplace } from '../../../hooks/use-workplace';
-import { FormSheet, RemoveButton, closing } from '../../money/form-sheet';
+import {
+  FormSheet,
+  RemoveButton,
+  closing,
+  createSheetNavigator,
+} from '../../money/form-sheet';
 import { CategoryField } from './category-field';
 import {
   SpendingDate,
@@ -54,11 +64,14 @@ function MonthlySwitch({
 interface ExpenseSheetProps {
   /** Left out for a new one. */
   expense?: Expense;
+  /** The initial state of a new expense's repeat switch. */
+  monthly?: boolean;
   onClose: () => void;
 }
 
 export function ExpenseSheet({
   expense,
+  monthly = false,
   onClose,
 }: ExpenseSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +88,13 @@ export function ExpenseSheet({
             params: { shopId },
             body,
           }),
-    closing(t('expenses.saved'), onClose),
+    {
+      // The toast names the date, which may be outside the period on screen.
+      onSuccess({ date }) {
+        toast.success(t('expenses.saved', { date: formatDate(date) }));
+        onClose();
+      },
+    },
   );
   const remove = useApiMutation(
     'DELETE /shops/:shopId/expenses/:expenseId',
@@ -85,11 +104,12 @@ export function ExpenseSheet({
     {
       category: expense?.category ?? '',
       date: expense?.date ?? today,
-      monthly: false,
+      monthly,
     },
     save.fieldError,
     expense,
   );
+  const openScreen = createSheetNavigator(onClose);
   return (
     <FormSheet
       title={t(expense ? 'expenses.edit' : 'expenses.add')}
@@ -100,7 +120,18 @@ export function ExpenseSheet({
       onSubmit={() => form.submit(save.mutate)}
     >
       {expense?.repeatId && (
-        <Banner icon="repeat" message={t('expenses.monthly.onlyThis')} />
+        <Banner
+          icon="repeat"
+          message={t('expenses.monthly.onlyThis')}
+          action={
+            form.sheet.dirty
+              ? undefined
+              : {
+                  label: t('expenses.monthly.editUpcoming'),
+                  onPress: () => openScreen('Expenses', { tab: 'monthly' }),
+                }
+          }
+        />
       )}
       <SpendingFields
         form={form}
@@ -114,6 +145,16 @@ export function ExpenseSheet({
         }
       >
         <CategoryField form={form} />
+        {!expense && isBarberPayCategory(form.draft.category) && (
+          <Banner
+            tone="warning"
+            message={t('expenses.barberPay.message')}
+            action={{
+              label: t('expenses.barberPay.action'),
+              onPress: () => openScreen('Commissions'),
+            }}
+          />
+        )}
       </SpendingFields>
       {expense && (
         <RemoveButton

@@ -33,7 +33,7 @@ function CategoryRows({
   period: DayRange;
 }): ReactElement {
   const { t } = useTranslation();
-  const whole = sumOf(totals, 'amountCents');
+  const totalCents = sumOf(totals, 'amountCents');
   return (
     <RowGroup>
       {totals.map(({ category, amountCents }) => (
@@ -41,8 +41,8 @@ function CategoryRows({
           key={category}
           title={category}
           details={[
-            t('expenses.share', {
-              percent: formatPercent((100 * amountCents) / whole, 1),
+            t('reports.share', {
+              percent: formatPercent((100 * amountCents) / totalCents, 1),
             }),
           ]}
           cents={amountCents}
@@ -61,7 +61,7 @@ export function ExpensesScreen({
   const { t } = useTranslation();
   const params = { shopId: useWorkplace().shopId };
   const [period, setPeriod] = usePeriod(route.params, 'month');
-  const [tab, setTab] = useState<(typeof TABS)[number]>('list');
+  const tab = TABS.find((name) => name === route.params?.tab) ?? 'list';
   const [adding, setAdding] = useState(false);
   const totals = useApiQuery(
     'GET /shops/:shopId/expense-totals',
@@ -78,7 +78,7 @@ export function ExpensesScreen({
           label: t(`expenses.tabs.${value}`),
         }))}
         value={tab}
-        onChange={setTab}
+        onChange={(name) => nav.setParams<'Expenses'>({ tab: name })}
       />
       {tab !== 'monthly' && spentCents > 0 && (
         <Card>
@@ -135,7 +135,12 @@ export function ExpensesScreen({
         </QueryView>
       )}
       {tab === 'monthly' && <MonthlyExpenses />}
-      {adding && <ExpenseSheet onClose={() => setAdding(false)} />}
+      {adding && (
+        <ExpenseSheet
+          monthly={tab === 'monthly'}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </MoneyScreen>
   );
 }

@@ -1,7 +1,11 @@
 import type { ExpenseRepeat } from '@aprumo/domain/api/expenses';
 import { formatDate } from '@aprumo/domain/format/days';
+import { formatMoney } from '@aprumo/domain/format/numbers';
+import { sumOf } from '@aprumo/domain/money/sum';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ValueRow } from '../../../components/detail-rows';
+import { Stack } from '../../../components/layout';
 import { RowGroup } from '../../../components/list-row';
 import { QueryView } from '../../../components/query-view';
 import { Empty } from '../../../components/states';
@@ -124,6 +128,13 @@ export function MonthlyExpenses(): ReactElement {
                   onPress={() => setOpen(repeat)}
                 />
               ))}
+              <Stack padding="md">
+                <ValueRow
+                  label={t('expenses.monthly.total')}
+                  value={formatMoney(sumOf(items, 'amountCents'))}
+                  strong
+                />
+              </Stack>
             </RowGroup>
           )
         }

@@ -31,6 +31,7 @@ export interface FormPart<Values> {
 
 interface SpendingForm<More> extends FormPart<More> {
   shared: FormPart<TypedSpending>;
+  isNew: boolean;
   /** The props that its `FormSheet` takes. */
   sheet: { dirty: boolean; fields: string[] };
   submit: (send: (body: Spending & More) => void) => void;
@@ -54,6 +55,7 @@ export function useSpendingForm<More extends object>(
     ...own,
     errorOf,
     shared: { ...shared, errorOf },
+    isNew: !saved,
     sheet: { dirty: own.dirty || shared.dirty, fields: Object.keys(typed) },
     submit(send) {
       submit(
@@ -87,7 +89,7 @@ export function SpendingDate({
 }
 
 interface SpendingFieldsProps {
-  form: { shared: FormPart<TypedSpending> };
+  form: Pick<SpendingForm<object>, 'shared' | 'isNew'>;
   /** The field that says when. */
   when: ReactNode;
   /** Goes between the amount and `when`. */
@@ -105,6 +107,7 @@ export function SpendingFields({
     <>
       <MoneyField
         label={t('expenses.amount')}
+        autoFocus={form.isNew}
         value={draft.amountCents}
         error={errorOf('amountCents')}
         onChangeText={(amountCents) => change({ amountCents })}

@@ -97,7 +97,8 @@ export function BalanceCard({ finance }: { finance: Finance }): ReactElement {
   const { from, to, previous } = finance;
   return (
     <LinearGradient
-      colors={gradients.shop}
+      // Green would read as a gain.
+      colors={finance.balanceCents < 0 ? gradients.navy : gradients.shop}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={styles.card}

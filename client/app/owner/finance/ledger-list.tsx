@@ -1,23 +1,20 @@
+import type { Expense } from '@aprumo/domain/api/expenses';
 import type { LedgerEntry } from '@aprumo/domain/api/finance';
 import type { Sent } from '@aprumo/domain/api/types';
-import { formatRelativeDay } from '@aprumo/domain/format/days';
-import { capitalize, firstName } from '@aprumo/domain/format/text';
+import { firstName } from '@aprumo/domain/format/text';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Stack } from '../../../components/layout';
-import { Text } from '../../../components/text';
+import { DayGroupItem } from '../../../components/day-group-item';
 import { usePagedQuery } from '../../../hooks/use-api-query';
 import { useMoneyRead } from '../../../hooks/use-money-read';
 import { useWorkplace } from '../../../hooks/use-workplace';
-import { space } from '../../../theme/tokens';
 import { AmountCard } from '../../money/amount-row';
 import { MoneyList } from '../../money/money-list';
 import { dotted } from '../../money/wording';
 import { nav } from '../../navigation/nav';
+import { useVisitSheet } from '../../visit/use-visit-sheet';
 import { personOf, serviceNames } from '../../visit/visit-look';
 import { VisitRow } from '../../visit/visit-row';
-import { VisitSheet } from '../../visit/visit-sheet';
 import { ExpenseSheet } from '../expenses/expense-sheet';
 
 interface EntryProps {
@@ -79,16 +76,16 @@ export function LedgerList({ query, ...list }: LedgerListProps): ReactElement {
     { params: { shopId }, query },
     useMoneyRead(),
   );
-  const [open, setOpen] = useState<LedgerEntry | null>(null);
-  const onClose = (): void => setOpen(null);
+  const { openVisit, visitSheet } = useVisitSheet();
+  const [editedExpense, setEditedExpense] = useState<Expense | null>(null);
 
   function openEntry(entry: LedgerEntry): void {
-    if (entry.type === 'visit') return setOpen(entry);
+    if (entry.type === 'visit') return openVisit(entry.visit);
     const { payoutId, barberId } = entry.expense;
     if (payoutId) nav.go('Payout', { payoutId });
     else if (barberId)
       nav.go('Statement', { barberId, from: query.from, to: query.to });
-    else setOpen(entry);
+    else setEditedExpense(entry.expense);
   }
 
   return (
@@ -97,30 +94,22 @@ export function LedgerList({ query, ...list }: LedgerListProps): ReactElement {
         {...list}
         query={entries}
         renderItem={(entry, index) => (
-          <Stack gap="sm">
-            {entry.date !== entries.data?.[index - 1]?.date && (
-              <Text
-                variant="label"
-                color="secondary"
-                role="heading"
-                aria-level={2}
-                style={styles.day}
-              >
-                {capitalize(formatRelativeDay(entry.date, today))}
-              </Text>
-            )}
+          <DayGroupItem
+            date={entry.date}
+            previousDate={entries.data?.[index - 1]?.date}
+            today={today}
+          >
             <EntryCard entry={entry} onPress={() => openEntry(entry)} />
-          </Stack>
+          </DayGroupItem>
         )}
       />
-      {open?.type === 'visit' && (
-        <VisitSheet visitId={open.id} visit={open.visit} onClose={onClose} />
-      )}
-      {open?.type === 'expense' && (
-        <ExpenseSheet expense={open.expense} onClose={onClose} />
+      {visitSheet}
+      {editedExpense && (
+        <ExpenseSheet
+          expense={editedExpense}
+          onClose={() => setEditedExpense(null)}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ day: { paddingTop: space.sm } });

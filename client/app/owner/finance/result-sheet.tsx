@@ -10,8 +10,8 @@ import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { AmountRow } from '../../money/amount-row';
-import { countVisits } from '../../money/wording';
-import { nav } from '../../navigation/nav';
+import { createSheetNavigator } from '../../money/form-sheet';
+import { formatVisitCount } from '../../money/wording';
 
 interface ResultSheetProps {
   finance: Finance;
@@ -25,36 +25,32 @@ export function ResultSheet({
 }: ResultSheetProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkplace();
-  const { from, to, resultCents } = finance;
-  const go: typeof nav.go = (...destination) => {
-    onClose();
-    nav.go(...destination);
-  };
+  const { from, to, balanceCents, resultCents } = finance;
+  const openScreen = createSheetNavigator(onClose);
   return (
     <Sheet
       title={t('finance.result')}
       subtitle={periodTitle(finance, today)}
       onClose={onClose}
     >
-      <Text>{t('finance.workings.hint')}</Text>
       <RowGroup>
         <AmountRow
           title={t('finance.revenue')}
-          details={[countVisits(finance.visits)]}
+          details={[formatVisitCount(finance.visits)]}
           cents={finance.revenueCents}
-          onPress={() => go('Ledger', { from, to, show: 'revenue' })}
+          onPress={() => openScreen('Ledger', { from, to, show: 'revenue' })}
         />
         <AmountRow
           title={t('commissions.title')}
           details={[t('finance.workings.commissionHint')]}
           cents={-finance.commissionCents}
-          onPress={() => go('Commissions', { from, to })}
+          onPress={() => openScreen('Commissions', { from, to })}
         />
         <AmountRow
           title={t('finance.workings.costs')}
           details={[t('finance.workings.costsHint')]}
           cents={-finance.costsCents}
-          onPress={() => go('Ledger', { from, to, show: 'costs' })}
+          onPress={() => openScreen('Ledger', { from, to, show: 'costs' })}
         />
         <Stack padding="md">
           <ValueRow
@@ -65,6 +61,14 @@ export function ResultSheet({
           />
         </Stack>
       </RowGroup>
+      <Text>
+        {balanceCents === resultCents
+          ? t('finance.workings.sameAsBalance')
+          : t('finance.workings.versusBalance', {
+              balance: formatMoney(balanceCents),
+              paid: formatMoney(finance.expensesCents - finance.costsCents),
+            })}
+      </Text>
     </Sheet>
   );
 }

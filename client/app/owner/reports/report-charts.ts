@@ -9,13 +9,8 @@ import { formatCount, formatMoney } from '@aprumo/domain/format/numbers';
 import { averageTicket } from '@aprumo/domain/report';
 import { t } from 'i18next';
 import type { Chart, ChartPoint } from '../../../components/charts/chart';
-import {
-  counted,
-  moneyOrDash,
-  rateOrDash,
-  shareOf,
-  stepName,
-} from './report-words';
+import { formatCountOf } from '../../money/wording';
+import { moneyOrDash, rateOrDash, shareOf, stepName } from './report-words';
 
 /** Axes count whole reais. */
 const money = (cents: number): Pick<ChartPoint, 'value' | 'valueText'> => ({
@@ -42,7 +37,7 @@ export const timelineChart = (report: Report): Chart => ({
     label: stepName(report, date),
     tick: tickOf(report, date),
     ...money(revenueCents),
-    detail: counted('visit', visits),
+    detail: formatCountOf('visit', visits),
   })),
 });
 
@@ -54,7 +49,7 @@ export const servicesChart = (report: Report): Chart => ({
     key: serviceId,
     label: name,
     ...money(revenueCents),
-    detail: `${counted('visit', visits)} · ${ofTotal(revenueCents, report.revenueCents)}`,
+    detail: `${formatCountOf('visit', visits)} · ${ofTotal(revenueCents, report.revenueCents)}`,
   })),
 });
 
@@ -66,7 +61,7 @@ export const barbersChart = ({ barbers }: Report): Chart => ({
     key: barber.barberId,
     label: barber.name,
     ...money(barber.revenueCents),
-    detail: `${counted('visit', barber.visits)} · ${t('reports.ticketOf', { amount: moneyOrDash(averageTicket(barber)) })}`,
+    detail: `${formatCountOf('visit', barber.visits)} · ${t('reports.ticketOf', { amount: moneyOrDash(averageTicket(barber)) })}`,
   })),
 });
 
@@ -80,7 +75,7 @@ export const noShowsChart = ({ barbers }: Report): Chart => ({
       label: name,
       value: noShowPct ?? 0,
       valueText: rateOrDash(noShowPct),
-      detail: `${counted('noShow', noShows)} · ${counted('visit', visits)}`,
+      detail: `${formatCountOf('noShow', noShows)} · ${formatCountOf('visit', visits)}`,
     }))
     .sort((a, b) => b.value - a.value),
 });
@@ -94,7 +89,7 @@ export const hoursChart = (report: Report): Chart => ({
     label: t('reports.hours.label', { hour, next: hour + 1 }),
     tick: t('reports.hours.tick', { hour }),
     value: visits,
-    valueText: counted('visit', visits),
+    valueText: formatCountOf('visit', visits),
     detail: ofTotal(visits, report.visits),
   })),
 });

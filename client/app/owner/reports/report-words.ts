@@ -1,20 +1,12 @@
 import type { Report } from '@aprumo/domain/api/reports';
 import { formatMonth, formatShortDay } from '@aprumo/domain/format/days';
-import {
-  formatCount,
-  formatMoney,
-  formatPercent,
-} from '@aprumo/domain/format/numbers';
+import { formatMoney, formatPercent } from '@aprumo/domain/format/numbers';
 import { capitalize } from '@aprumo/domain/format/text';
 import { t } from 'i18next';
 import type { Figure } from '../../../print/page';
+import { formatCountOf } from '../../money/wording';
 
 // The screen and the printed summary word a report with these.
-
-export const counted = (
-  what: 'visit' | 'noShow' | 'client',
-  count: number,
-): string => t(`reports.${what}Count`, { count, total: formatCount(count) });
 
 export const rateOrDash = (percent: number | null): string =>
   percent === null ? t('reports.none') : formatPercent(percent, 1);
@@ -35,7 +27,10 @@ export function mainFigures(
     revenue: {
       label: t('reports.revenue'),
       value: formatMoney(report.revenueCents),
-      hint: counted('client', report.clients.new + report.clients.returning),
+      hint: formatCountOf(
+        'client',
+        report.clients.new + report.clients.returning,
+      ),
     },
     ticket: {
       label: t('reports.averageTicket'),
@@ -45,7 +40,7 @@ export function mainFigures(
     noShows: {
       label: t('reports.noShowRate'),
       value: rateOrDash(report.noShowPct),
-      hint: counted('noShow', report.noShows),
+      hint: formatCountOf('noShow', report.noShows),
     },
   };
 }

@@ -1,3 +1,4 @@
+import type { Commission } from '@aprumo/domain/api/commissions';
 import type { Finance } from '@aprumo/domain/api/finance';
 import type { Report } from '@aprumo/domain/api/reports';
 import type { Day } from '@aprumo/domain/days';
@@ -12,9 +13,10 @@ import { hasValues, hoursChart, timelineChart } from './report-charts';
 import { mainFigures } from './report-words';
 import {
   barbersTable,
+  buildCommissionsTable,
   clientsTable,
   expensesTable,
-  methodsTable,
+  buildMethodsTable,
   servicesTable,
   timelineTable,
 } from './summary-tables';
@@ -22,6 +24,7 @@ import {
 interface Summary {
   report: Report;
   finance: Finance;
+  commissions: Commission[];
   shopName: string;
   today: Day;
 }
@@ -49,9 +52,9 @@ function openVisits({ open }: Finance): Html[] {
 const drawn = (chart: Chart): Html[] =>
   hasValues(chart) ? [printedColumns(chart)] : [];
 
-/** The A4 summary of a period: Finance's sums, and then every report. */
-export function summaryPage(summary: Summary): string {
-  const { report, finance, shopName, today } = summary;
+/** The A4 summary of a period: Finance's totals, commissions and every report. */
+export function buildSummaryPage(summary: Summary): string {
+  const { report, finance, commissions, shopName, today } = summary;
   return printedPage({
     title: t('reports.summary.title'),
     shopName,
@@ -62,9 +65,10 @@ export function summaryPage(summary: Summary): string {
       ...openVisits(finance),
       ...drawn(timelineChart(report)),
       table(barbersTable(report)),
+      table(buildCommissionsTable(commissions)),
       table(servicesTable(report)),
       table(expensesTable(report)),
-      table(methodsTable(finance)),
+      table(buildMethodsTable(finance)),
       table(clientsTable(report)),
       ...drawn(hoursChart(report)),
       table(timelineTable(report)),

@@ -1,6 +1,8 @@
+import type { Commission } from '@aprumo/domain/api/commissions';
 import type { Finance } from '@aprumo/domain/api/finance';
 import type { Report } from '@aprumo/domain/api/reports';
 import { formatCount, formatMoney } from '@aprumo/domain/format/numbers';
+import { sumOf } from '@aprumo/domain/money/sum';
 import { averageTicket, type Takings } from '@aprumo/domain/report';
 import { t } from 'i18next';
 import type { Table } from '../../../print/page';
@@ -39,6 +41,37 @@ export function barbersTable(report: Report): Table {
   };
 }
 
+const COMMISSION_COLUMNS = [
+  { field: 'earnedCents', label: 'payouts.receipt.commission' },
+  { field: 'roundingCents', label: 'commissions.rounding' },
+  { field: 'paidCents', label: 'commissions.paid' },
+  { field: 'deductedCents', label: 'commissions.deducted' },
+  { field: 'owedCents', label: 'commissions.owed.owner' },
+] as const;
+
+export function buildCommissionsTable(commissions: Commission[]): Table {
+  const earners = commissions.filter(({ earnedCents }) => earnedCents > 0);
+  const hasRounding = earners.some(({ roundingCents }) => roundingCents !== 0);
+  const columns = COMMISSION_COLUMNS.filter(
+    ({ field }) => field !== 'roundingCents' || hasRounding,
+  );
+  return {
+    title: t('commissions.title'),
+    columns: [
+      t('reports.barbers.point'),
+      ...columns.map(({ label }) => t(label)),
+    ],
+    rows: earners.map((commission) => [
+      commission.barberName,
+      ...columns.map(({ field }) => formatMoney(commission[field])),
+    ]),
+    total: [
+      t('reports.total'),
+      ...columns.map(({ field }) => formatMoney(sumOf(earners, field))),
+    ],
+  };
+}
+
 export const servicesTable = (report: Report): Table => ({
   title: t('reports.services.title'),
   columns: [
@@ -71,7 +104,7 @@ export const expensesTable = ({ expenses, expensesCents }: Report): Table => ({
   total: [t('reports.total'), '', formatMoney(expensesCents)],
 });
 
-export const methodsTable = (finance: Finance): Table => ({
+export const buildMethodsTable = (finance: Finance): Table => ({
   title: t('reports.summary.methods'),
   columns: [
     t('reports.summary.method'),
@@ -81,11 +114,7 @@ export const methodsTable = (finance: Finance): Table => ({
   rows: finance.byMethod
     .filter(({ inCents, outCents }) => inCents + outCents > 0)
     .map(({ method, inCents, outCents }) => [
-      t(
-        method === 'none'
-          ? 'reports.summary.noMethod'
-          : `visit.payment.${method}`,
-      ),
+      t(`finance.methods.${method}`),
       formatMoney(inCents),
       formatMoney(outCents),
     ]),

@@ -1,97 +1,16 @@
-import type {
-  Commission,
-  CommissionLine,
-  Deduction,
-} from '@aprumo/domain/api/commissions';
+import type { CommissionLine, Deduction } from '@aprumo/domain/api/commissions';
 import type { Payout } from '@aprumo/domain/api/payouts';
-import type { Day } from '@aprumo/domain/days';
 import { formatDate, formatShortDate } from '@aprumo/domain/format/days';
 import { formatMoney, formatPercent } from '@aprumo/domain/format/numbers';
 import { formatList } from '@aprumo/domain/format/text';
-import { stretchedBack } from '@aprumo/domain/periods';
+import { getCoveredPeriod } from '@aprumo/domain/money/commission';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/banner';
-import { ValueRow } from '../../components/detail-rows';
-import { Divider, Stack } from '../../components/layout';
-import { Text } from '../../components/text';
+import { Empty } from '../../components/states';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { nav } from '../navigation/nav';
 import { AmountCard, AmountRow } from './amount-row';
-import type { PeriodChoice } from './money-screen';
 import { dotted, reasonFor, shortPeriod } from './wording';
-
-/** How a period's commission comes down to what is owed. */
-export function CommissionSum({
-  commission,
-}: {
-  commission: Commission;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { role } = useWorkplace();
-  const { roundingCents, carriedCents } = commission;
-  return (
-    <Stack gap="sm">
-      <ValueRow
-        label={t('commissions.earned')}
-        value={formatMoney(commission.earnedCents)}
-      />
-      {roundingCents !== 0 && (
-        <ValueRow
-          label={t('commissions.rounding')}
-          value={formatMoney(roundingCents)}
-        />
-      )}
-      <ValueRow
-        label={t('commissions.paid')}
-        value={formatMoney(-commission.paidCents)}
-      />
-      <ValueRow
-        label={t('commissions.deducted')}
-        value={formatMoney(-commission.deductedCents)}
-      />
-      <Divider />
-      <ValueRow
-        label={t(`commissions.owed.${role}`)}
-        value={formatMoney(commission.owedCents)}
-        color="money"
-        strong
-      />
-      <CarriedNote cents={carriedCents} />
-    </Stack>
-  );
-}
-
-export function CarriedNote({ cents }: { cents: number }): ReactElement | null {
-  const { t } = useTranslation();
-  if (cents === 0) return null;
-  return (
-    <Text variant="caption" color="warning">
-      {t('commissions.carried', { amount: formatMoney(cents) })}
-    </Text>
-  );
-}
-
-/** Offers to stretch the period back to the first day that is still unpaid. */
-export function EarlierUnpaid({
-  since,
-  period,
-  setPeriod,
-}: PeriodChoice & { since: Day | null }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!since) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="clock"
-      message={t('commissions.earlier.message', { date: formatDate(since) })}
-      action={{
-        label: t('commissions.earlier.action'),
-        onPress: () => setPeriod(stretchedBack(period, since)),
-      }}
-    />
-  );
-}
 
 /** One visit, with its price and rate. */
 export function LineCard({ line }: { line: CommissionLine }): ReactElement {
@@ -158,12 +77,7 @@ export function PayoutCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { role, today } = useWorkplace();
-  const {
-    id: payoutId,
-    periodStart: from,
-    periodEnd: to,
-    paymentMethod,
-  } = payout;
+  const { id: payoutId, paymentMethod } = payout;
   const undone = payout.undoneOn !== null;
   const paidOn = t('payouts.paidOn', { date: formatDate(payout.paidOn) });
   return (
@@ -171,7 +85,7 @@ export function PayoutCard({
       title={named ? payout.barberName : paidOn}
       details={[
         named ? paidOn : null,
-        `${t('payouts.receipt.period')}: ${shortPeriod({ from, to }, today)}`,
+        `${t('payouts.receipt.period')}: ${shortPeriod(getCoveredPeriod(payout), today)}`,
       ]}
       cents={payout.amountCents}
       struck={undone}
@@ -184,6 +98,17 @@ export function PayoutCard({
       onPress={() =>
         nav.go(role === 'owner' ? 'Payout' : 'BarberPayout', { payoutId })
       }
+    />
+  );
+}
+
+export function NoPayouts(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Empty
+      icon="file-text"
+      title={t('payouts.empty')}
+      message={t('payouts.emptyMessage')}
     />
   );
 }
