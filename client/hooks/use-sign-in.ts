@@ -6,20 +6,19 @@ import { beginSession } from '../services/session';
 import { useApi } from './use-api';
 import { useWrite, type Write } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
+import { useDraft, type Draft } from './use-draft';
 import { useSetMe } from './use-me';
 
 type NewSession = Reply<'POST /auth/sessions'>;
-type Typed = Record<'identifier' | 'name' | 'phone', string>;
+type SignInFields = Record<'identifier' | 'name' | 'phone', string>;
 
-export interface SignInFlow {
+export interface SignInFlow extends Omit<Draft<SignInFields>, 'dirty'> {
   emailOnly: boolean;
-  typed: Typed;
-  type: (change: Partial<Typed>) => void;
-  /** Where the code went, once one has. */
-  sent: SentCode | null;
-  startOver: () => void;
-  /** What a proved account has yet to tell. */
-  lacks: { name: boolean; phone: boolean } | null;
+  /** The code's channel and recipient. Null until a code is sent. */
+  sentCode: SentCode | null;
+  editIdentifier: () => void;
+  /** Null until the code is verified. */
+  missingFields: { name: boolean; phone: boolean } | null;
   sendCode: Write<SentCode, string>;
   checkCode: Write<NewSession, string>;
   saveProfile: Write<void, void>;
@@ -29,62 +28,70 @@ export interface SignInFlow {
 export const useEmailOnly = (): boolean =>
   useApiQuery('GET /auth/channels', {}).data?.sms === false;
 
-const isWhole = ({ user }: NewSession): boolean =>
-  user.name !== null && user.phone !== null;
-
 /**
- * Identifier, code and, for a new account, its name. The app takes the session
- * only at the end, so that no screen meets an account without a name.
+ * Steps through identifier, code and, for a new account, profile. The session
+ * begins after the last step, so no screen reads an account without a name.
  */
 export function useSignIn(onDone?: () => void): SignInFlow {
   const api = useApi();
-  const queries = useQueryClient();
+  const queryClient = useQueryClient();
   const setMe = useSetMe();
   const emailOnly = useEmailOnly();
-  const [typed, setTyped] = useState({ identifier: '', name: '', phone: '' });
-  const [sent, setSent] = useState<SentCode | null>(null);
-  const [proved, setProved] = useState<NewSession | null>(null);
-  const identifier = sent?.sentTo ?? '';
+  const { draft, change } = useDraft({ identifier: '', name: '', phone: '' });
+  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const [pendingSession, setPendingSession] = useState<NewSession | null>(null);
+  const identifier = sentCode?.sentTo ?? '';
 
-  function finish({ token, user }: NewSession): void {
+  function completeSignIn({ token, user }: NewSession): void {
     beginSession(token);
     setMe(user);
-    void queries.invalidateQueries();
+    void queryClient.invalidateQueries();
     onDone?.();
   }
 
   const sendCode = useWrite(
-    (to: string) => api.call('POST /auth/codes', { body: { identifier: to } }),
-    { refresh: [], onSuccess: setSent },
+    (recipient: string) =>
+      api.call('POST /auth/codes', { body: { identifier: recipient } }),
+    { refresh: [], onSuccess: setSentCode },
   );
   const checkCode = useWrite(
     (code: string) =>
       api.call('POST /auth/sessions', { body: { identifier, code } }),
     {
       refresh: [],
-      onSuccess: (session) => (isWhole(session) ? finish : setProved)(session),
+      onSuccess(session) {
+        if (session.user.name && session.user.phone) completeSignIn(session);
+        else setPendingSession(session);
+      },
     },
   );
   const saveProfile = useWrite(
     async () => {
-      if (!proved) return;
-      const { token, user } = proved;
+      if (!pendingSession) return;
+      const { token, user } = pendingSession;
       const body = {
-        name: user.name ?? typed.name,
-        phone: user.phone ? undefined : typed.phone,
+        name: user.name ?? draft.name,
+        phone: user.phone ? undefined : draft.phone,
       };
-      finish({ token, user: await api.call('PATCH /me', { body }, { token }) });
+      const savedUser = await api.call('PATCH /me', { body }, { token });
+      completeSignIn({ token, user: savedUser });
     },
     { refresh: [] },
   );
 
   return {
     emailOnly,
-    typed,
-    type: (change) => setTyped((before) => ({ ...before, ...change })),
-    sent,
-    startOver: () => setSent(null),
-    lacks: proved && { name: !proved.user.name, phone: !proved.user.phone },
+    draft,
+    change,
+    sentCode,
+    editIdentifier() {
+      checkCode.reset();
+      setSentCode(null);
+    },
+    missingFields: pendingSession && {
+      name: !pendingSession.user.name,
+      phone: !pendingSession.user.phone,
+    },
     sendCode,
     checkCode,
     saveProfile,

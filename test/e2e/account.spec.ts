@@ -8,6 +8,7 @@ import {
 } from '../support/builders';
 import { at } from '../support/time';
 import { enterCode, expect, press, test } from './support/fixtures';
+import { agree, button, option, shown } from './support/locators';
 
 const LONG_NAME = 'Maria Auxiliadora '.repeat(5).slice(0, 80);
 
@@ -28,13 +29,11 @@ test('acceptance 12: a deleted customer is signed out, and unnamed in the histor
   await press(page, 'Excluir meus dados');
   const confirmation = page.getByLabel('Digite EXCLUIR para confirmar');
   await confirmation.fill('EXCLU');
-  await expect(
-    page.getByRole('button', { name: 'Excluir meus dados' }),
-  ).toBeDisabled();
+  await expect(button(page, 'Excluir meus dados')).toBeDisabled();
   await confirmation.fill('excluir');
   await inspect(page, 'account-delete');
   await press(page, 'Excluir meus dados');
-  await expect(page.getByRole('button', { name: 'Sou cliente' })).toBeVisible();
+  await expect(button(page, /^Sou cliente/)).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp(`Ana Lima|${customer.token}`));
@@ -48,13 +47,12 @@ test('acceptance 12: a deleted customer is signed out, and unnamed in the histor
   await expect(agenda.getByText('Ana Lima')).toBeHidden();
 });
 
-test('an owner edits their account, switches role and signs out', async ({
+test('the profile sheet rejects an invalid phone and keeps the name', async ({
   server,
   open,
   inspect,
 }) => {
   const { owner } = await openShop(server, { premium: true });
-  server.clock.hold(at('08:00'));
   const page = await open('/loja/mais', { as: owner });
   await expect(page.getByText('Premium')).toBeVisible();
   await inspect(page, 'more');
@@ -68,57 +66,82 @@ test('an owner edits their account, switches role and signs out', async ({
   await inspect(page, 'account-profile');
   await page.getByLabel('Telefone de contato').fill('92991002030');
   await press(page, 'Salvar');
-  await expect(page.getByText(LONG_NAME).last()).toBeVisible();
+  await expect(shown(page, LONG_NAME)).toBeVisible();
   await inspect(page, 'account-owner');
+});
 
-  // The sign-in is an hour old, so the account is proved again first.
+test('adding an e-mail an hour after sign-in verifies the account first', async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const customer = await signUp(server);
+  server.clock.hold(at('08:00'));
+  const page = await open('/conta', { as: customer });
   await press(page, /^E-mail/);
   await page
     .getByRole('textbox', { name: 'E-mail' })
-    .fill('otavio@example.com');
+    .fill('carlos@example.com');
   await inspect(page, 'account-email');
   await press(page, 'Enviar código');
-  await expect(
-    page.getByText('Confirme que é você', { exact: true }),
-  ).toBeVisible();
+  await expect(button(page, 'Receber código por SMS')).toBeVisible();
   await inspect(page, 'account-recheck');
   await press(page, 'Receber código por SMS');
-  await enterCode(page, server, owner.identifier);
+  await enterCode(page, server, customer.identifier);
   await expect(page.getByText('Enviamos um e-mail')).toBeVisible();
-  await enterCode(page, server, 'otavio@example.com');
-  await expect(
-    page.getByRole('button', { name: 'otavio@example.com' }),
-  ).toBeVisible();
+  await enterCode(page, server, 'carlos@example.com');
+  await expect(button(page, 'E-mail carlos@example.com')).toBeVisible();
+});
 
-  await press(page, /^Notificações/);
-  await page.getByRole('switch', { name: /^E-mail/ }).click();
+test('a notification switch saves only its own setting', async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const customer = await signUp(server, 'Ana Lima', 'ana@example.com');
+  const page = await open('/conta/notificacoes', { as: customer });
+  const emailSwitch = page.getByRole('switch', { name: /^E-mail/ });
+  await emailSwitch.click();
   await expect
-    .poll(() => server.sql('select notification_settings saved from users'))
-    .toMatchObject([{ saved: { email: false, reminders: true } }]);
-  await expect(page.getByRole('switch', { name: /^E-mail/ })).not.toBeChecked();
+    .poll(() => customer.must.get('/me/notification-settings'))
+    .toEqual({ reminders: true, agenda: true, email: false, sms: true });
+  await expect(emailSwitch).not.toBeChecked();
   await inspect(page, 'account-notices');
-  await press(page, 'Voltar');
+});
 
+test('"Baixar meus dados" downloads the account as JSON', async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const page = await open('/conta', { as: await signUp(server, 'Ana Lima') });
   const download = page.waitForEvent('download');
   await press(page, 'Baixar meus dados');
-  const copy = JSON.parse(
-    await readFile(await (await download).path(), 'utf8'),
-  );
-  expect(copy.account.email).toBe('otavio@example.com');
-  await inspect(page, 'account-privacy');
+  const json = await readFile(await (await download).path(), 'utf8');
+  expect(JSON.parse(json).account.name).toBe('Ana Lima');
+  await button(page, 'Sair da conta').scrollIntoViewIfNeeded();
+  await inspect(page, 'account-end');
+});
 
-  await page.getByRole('radio', { name: 'Barbeiro' }).click();
+test('a selected role persists across a restart, until sign-out', async ({
+  server,
+  open,
+}) => {
+  const { owner } = await openShop(server, { premium: true });
+  const page = await open('/conta', { as: owner });
+  await option(page, 'Barbeiro').click();
   await expect(page.getByRole('tab', { name: 'Comissões' })).toBeVisible();
   await page.goto('/');
   await page.getByRole('tab', { name: 'Conta' }).click();
   await expect(page).toHaveURL('/barbeiro/conta');
+
   await press(page, 'Sair da conta');
-  await press(page.getByRole('alertdialog'), 'Sair');
-  await expect(page.getByRole('button', { name: 'Sou cliente' })).toBeVisible();
+  await agree(page, 'Sair');
+  await expect(button(page, /^Sou cliente/)).toBeVisible();
   await expect.poll(() => server.sql('select from sessions')).toEqual([]);
 });
 
-test('an owner hands the shop over to be deleted, and its new owner closes it', async ({
+test('an owner transfers the shop before deleting their account, and the new owner closes it', async ({
   server,
   open,
   inspect,
@@ -135,26 +158,30 @@ test('an owner hands the shop over to be deleted, and its new owner closes it', 
   await expect(page.getByText(`Aguardando ${barber.name}`)).toBeVisible();
   await inspect(page, 'transfer-waiting');
 
-  const heir = await open('/barbeiro/conta', { as: barber });
-  await expect(heir.getByText('Quer assumir a barbearia?')).toBeVisible();
-  await inspect(heir, 'transfer-offer');
-  await press(heir, 'Aceitar');
-  await heir.getByRole('tab', { name: 'Mais' }).click();
+  const newOwnerPage = await open('/barbeiro/conta', { as: barber });
+  await expect(
+    newOwnerPage.getByText('Quer assumir a barbearia?'),
+  ).toBeVisible();
+  await inspect(newOwnerPage, 'transfer-offer');
+  await press(newOwnerPage, 'Aceitar');
+  await newOwnerPage.getByRole('tab', { name: 'Mais' }).click();
 
   await page.clock.fastForward(5000);
   await page.getByLabel('Digite EXCLUIR para confirmar').fill('EXCLUIR');
   await expect(page.getByText('Cancelar no Google Play')).toBeVisible();
   await press(page, 'Excluir meus dados');
-  await expect(page.getByRole('button', { name: 'Sou cliente' })).toBeVisible();
+  await expect(button(page, /^Sou cliente/)).toBeVisible();
 
-  await press(heir, 'Transferir ou encerrar');
-  await expect(heir.getByText('Não há outro barbeiro ativo')).toBeVisible();
-  await inspect(heir, 'ownership');
-  await press(heir, 'Encerrar barbearia');
-  await expect(heir.getByRole('alertdialog')).toContainText(
+  await press(newOwnerPage, 'Transferir ou encerrar');
+  await expect(
+    newOwnerPage.getByText('Não há outro barbeiro ativo'),
+  ).toBeVisible();
+  await inspect(newOwnerPage, 'ownership');
+  await press(newOwnerPage, 'Encerrar barbearia');
+  await expect(newOwnerPage.getByRole('alertdialog')).toContainText(
     '1 agendamento será cancelado',
   );
-  await inspect(heir, 'ownership-close');
-  await press(heir, 'Encerrar de vez');
-  await expect(heir).toHaveURL('/descobrir');
+  await inspect(newOwnerPage, 'ownership-close');
+  await press(newOwnerPage, 'Encerrar de vez');
+  await expect(newOwnerPage).toHaveURL('/descobrir');
 });

@@ -1,5 +1,6 @@
-import { hireBarber, openShop } from '../support/builders';
+import { hireBarber, newPhone, openShop, signUp } from '../support/builders';
 import { enterCode, expect, signIn, taps, test } from './support/fixtures';
+import { button } from './support/locators';
 
 test('a new account signs in by e-mail, and gives its name and phone once', async ({
   server,
@@ -9,21 +10,19 @@ test('a new account signs in by e-mail, and gives its name and phone once', asyn
   const page = await open('/');
   await expect(page.getByText('Tenho uma barbearia')).toBeInViewport();
   await inspect(page, 'welcome');
-  await page.getByRole('button', { name: 'Entrar' }).click();
+  await button(page, 'Entrar').click();
 
-  const send = page.getByRole('button', { name: 'Enviar código' });
+  const sendButton = button(page, 'Enviar código');
   await page.getByLabel('Celular ou e-mail').fill('99100-2030');
-  await send.click();
+  await sendButton.click();
   await expect(page.getByRole('alert')).toContainText('Falta o DDD');
   await inspect(page, 'sign-in');
 
   await page.getByLabel('Celular ou e-mail').fill(' Ana@Example.com ');
-  await send.click();
-  await expect(
-    page.getByRole('button', { name: /Reenviar em/ }),
-  ).toBeDisabled();
+  await sendButton.click();
+  await expect(button(page, /Reenviar em/)).toBeDisabled();
   await page.clock.fastForward(31_000);
-  await page.getByRole('button', { name: 'Reenviar código' }).click();
+  await button(page, 'Reenviar código').click();
   await expect(page.getByRole('status')).toContainText('novo código');
   await page.clock.fastForward(5000);
   await page.getByLabel('Código').fill('000 000');
@@ -34,21 +33,40 @@ test('a new account signs in by e-mail, and gives its name and phone once', asyn
   await page.getByLabel('Seu nome').fill('Ana Lima');
   await page.getByLabel('Celular').fill('092 99100.2030');
   await inspect(page, 'sign-in-name');
-  await page.getByRole('button', { name: 'Continuar' }).click();
+  await button(page, 'Continuar').click();
   await expect(page.getByRole('tab', { name: 'Descobrir' })).toBeVisible();
   expect(await server.sql('select name, phone, email from users')).toEqual([
     { name: 'Ana Lima', phone: '+5592991002030', email: 'ana@example.com' },
   ]);
+});
 
-  const again = await open('/agendamentos');
-  await expect(again.getByText('Entre na sua conta')).toBeVisible();
-  await inspect(again, 'guest-tab');
-  await again.getByRole('button', { name: 'Entrar' }).click();
-  await inspect(again, 'sign-in-sheet');
-  await signIn(again, server, 'ana@example.com');
-  await expect(again.getByText('Entre na sua conta')).toBeHidden();
-  await expect(again.getByRole('dialog')).toBeHidden();
-  expect(await taps(again)).toBe(2);
+test('an existing account signs in from a guest tab in 2 taps', async ({
+  server,
+  open,
+  inspect,
+}) => {
+  await signUp(server, 'Ana Lima', 'ana@example.com');
+  const page = await open('/agendamentos');
+  await expect(page.getByText('Entre na sua conta')).toBeVisible();
+  await inspect(page, 'guest-tab');
+  await button(page, 'Entrar ou criar conta').click();
+  await inspect(page, 'sign-in-sheet');
+  await signIn(page, server, 'ana@example.com');
+  await expect(page.getByText('Entre na sua conta')).toBeHidden();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await taps(page)).toBe(2);
+});
+
+test('going back from the code step returns to the typed identifier', async ({
+  open,
+}) => {
+  const phone = newPhone();
+  const page = await open('/entrar');
+  await page.getByLabel('Celular ou e-mail').fill(phone);
+  await button(page, 'Enviar código').click();
+  await expect(page.getByText('Digite o código')).toBeVisible();
+  await button(page, 'Voltar').click();
+  await expect(page.getByLabel('Celular ou e-mail')).toHaveValue(phone);
 });
 
 test('a link and a lapsed sign-in both carry on where they were', async ({
@@ -81,7 +99,7 @@ test('a link and a lapsed sign-in both carry on where they were', async ({
   await expect(selected).toHaveAccessibleName('Mais');
 });
 
-test('a server without SMS offers e-mail alone, and says so', async ({
+test('without an SMS adapter, sign-in accepts only an e-mail', async ({
   server,
   open,
   inspect,
@@ -93,7 +111,7 @@ test('a server without SMS offers e-mail alone, and says so', async ({
     const page = await open('/entrar');
     await expect(page.getByText('somente por e-mail')).toBeVisible();
     await page.getByLabel('E-mail', { exact: true }).fill('92 99100-2030');
-    await page.getByRole('button', { name: 'Enviar código' }).click();
+    await button(page, 'Enviar código').click();
     await expect(page.getByRole('alert')).toContainText('Use um e-mail');
     await inspect(page, 'sign-in-email-only');
   } finally {

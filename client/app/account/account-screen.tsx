@@ -22,17 +22,23 @@ function Account({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
   const { membership, ownedShop } = me;
   const employed = membership?.active && membership.shop.id !== ownedShop?.id;
+  // Without a second role this section only advertises the others, so it goes last.
+  const canSwitchRole = Boolean(ownedShop ?? membership);
+  const rolesSection = (
+    <Section title={t('account.roles.title')}>
+      <RoleSwitch me={me} />
+    </Section>
+  );
   return (
     <>
       <ProfileCard me={me} />
       {employed && <TransferOffer shop={membership.shop} />}
-      <Section title={t('account.roles.title')}>
-        <RoleSwitch me={me} />
-      </Section>
+      {canSwitchRole && rolesSection}
       <AccessRows me={me} />
       <Section title={t('account.settings')}>
         <SettingsRows />
       </Section>
+      {!canSwitchRole && rolesSection}
       {employed && <LeaveTeamRow shop={membership.shop} />}
       <SignOutButton />
     </>

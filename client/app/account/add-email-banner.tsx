@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/banner';
 import { IdentifierSheet } from './identifier-sheet';
 
-/** For an account with no e-mail, which nothing reaches at once while the app is closed. */
+/** Asks for an e-mail, the only channel that delivers every notice while the app is closed. */
 export function AddEmailBanner({ me }: { me: Me }): ReactElement {
   const { t } = useTranslation();
-  const [adding, setAdding] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Banner
@@ -15,14 +15,14 @@ export function AddEmailBanner({ me }: { me: Me }): ReactElement {
         message={t('account.notices.noEmail')}
         action={{
           label: t('account.access.email.add'),
-          onPress: () => setAdding(true),
+          onPress: () => setIsSheetOpen(true),
         }}
       />
-      {adding && (
+      {isSheetOpen && (
         <IdentifierSheet
           me={me}
           channel="email"
-          onClose={() => setAdding(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -30,7 +30,7 @@ function Steps({
   const { t } = useTranslation();
   const title = t('account.deletion.title');
   const shop = me.ownedShop;
-  // Remembered, because the note matters most once the shop is gone.
+  // Read once: the note must outlast `me.ownedShop`, which closing or transferring clears.
   const [subscribed] = useState(Boolean(shop?.premiumUntil));
   const [confirmation, setConfirmation] = useState('');
   const remove = useApiMutation('POST /me/deletion', {
@@ -54,6 +54,7 @@ function Steps({
   return (
     <Screen
       title={title}
+      subtitle={me.name ?? undefined}
       footer={
         <>
           <WriteError write={remove} />

@@ -19,7 +19,7 @@ interface IdentifierSheetProps {
   onClose: () => void;
 }
 
-/** Proves a phone or an e-mail, which from then on signs the account in. */
+/** Verifies a phone or an e-mail by code, making it a sign-in identifier. */
 export function IdentifierSheet({
   me,
   channel,
@@ -28,9 +28,12 @@ export function IdentifierSheet({
   const { t } = useTranslation();
   const api = useApi();
   const { recheck, recheckSheet } = useRecheck(me);
-  const current = channel === 'sms' ? me.provedPhone : me.email;
-  const unproved = channel === 'sms' && me.phone !== current && me.phone;
-  const [typed, setTyped] = useState(unproved ? formatPhone(unproved) : '');
+  const currentIdentifier = channel === 'sms' ? me.provedPhone : me.email;
+  const unverifiedPhone =
+    channel === 'sms' && me.phone !== currentIdentifier && me.phone;
+  const [inputText, setInputText] = useState(
+    unverifiedPhone ? formatPhone(unverifiedPhone) : '',
+  );
   const [sent, setSent] = useState<SentCode | null>(null);
 
   const send: Write<SentCode, string> = useWrite(
@@ -57,27 +60,35 @@ export function IdentifierSheet({
   );
 
   if (recheckSheet) return recheckSheet;
-  const title = t(`account.access.${channel}.${current ? 'change' : 'add'}`);
+  const title = t(
+    `account.access.${channel}.${currentIdentifier ? 'change' : 'add'}`,
+  );
   if (sent) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={title} dirty onClose={onClose}>
         <CodeEntry
           sent={sent}
           send={send}
           check={check}
-          onChangeAddress={() => setSent(null)}
+          onChangeAddress={() => {
+            check.reset();
+            setSent(null);
+          }}
         />
       </Sheet>
     );
   }
 
-  const sendCode = (): unknown => send.isPending || send.mutate(typed);
+  function sendCode(): void {
+    if (!send.isPending) send.mutate(inputText);
+  }
+
   const field = {
     label: t(`account.access.${channel}.label`),
     hint: t('account.access.hint'),
     error: send.fieldError('identifier'),
-    value: typed,
-    onChangeText: setTyped,
+    value: inputText,
+    onChangeText: setInputText,
     onSubmitEditing: sendCode,
     autoFocus: true,
   };
@@ -101,6 +112,7 @@ export function IdentifierSheet({
           icon="mail"
           autoCapitalize="none"
           autoComplete="email"
+          autoCorrect={false}
           inputMode="email"
         />
       )}

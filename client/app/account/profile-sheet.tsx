@@ -1,5 +1,6 @@
 import type { Me } from '@aprumo/domain/api/auth';
 import { formatPhone } from '@aprumo/domain/format/phone';
+import { limits } from '@aprumo/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
@@ -28,7 +29,7 @@ export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
       onClose();
     },
   });
-  const submit = (): void => save.mutate({ body: draft });
+  const saveProfile = (): void => save.mutate({ body: draft });
 
   return (
     <Sheet
@@ -39,7 +40,7 @@ export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
         <Button
           label={t('common.save')}
           busy={save.isPending}
-          onPress={submit}
+          onPress={saveProfile}
         />
       }
     >
@@ -49,6 +50,7 @@ export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
         error={save.fieldError('name')}
         value={draft.name}
         onChangeText={(name) => change({ name })}
+        maxLength={limits.nameLength}
         autoCapitalize="words"
         autoComplete="name"
       />
@@ -59,7 +61,11 @@ export function ProfileSheet({ me, onClose }: ProfileSheetProps): ReactElement {
         value={draft.phone}
         onChangeText={(phone) => change({ phone })}
       />
-      <WriteError write={save} fields={['name', 'phone']} onRetry={submit} />
+      <WriteError
+        write={save}
+        fields={['name', 'phone']}
+        onRetry={saveProfile}
+      />
     </Sheet>
   );
 }

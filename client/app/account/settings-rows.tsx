@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import { ListRow, RowGroup } from '../../components/list-row';
 import { toast } from '../../components/toast';
 import { useApi } from '../../hooks/use-api';
@@ -29,14 +30,18 @@ export function SettingsRows(): ReactElement {
         title={t('account.notices.title')}
         onPress={() => nav.go('NoticeSettings')}
       />
-
       <ListRow
         icon="download"
         title={t('account.download')}
+        right={
+          download.isPending && (
+            <ActivityIndicator aria-label={t('common.loading')} />
+          )
+        }
+        chevron={false}
         disabled={download.isPending}
         onPress={() => download.mutate()}
       />
-
       <ListRow
         icon="trash-2"
         tone="danger"

@@ -35,7 +35,7 @@ interface CodeEntryProps<Proof> {
   onChangeAddress?: () => void;
 }
 
-/** Takes a code and checks it by itself on the last digit. */
+/** The code field. It submits `check` on the last digit. */
 export function CodeEntry<Proof>({
   sent: { channel, sentTo },
   send,
@@ -47,7 +47,7 @@ export function CodeEntry<Proof>({
   const seconds = useSecondsUntil(
     send.isError ? 0 : send.submittedAt + RESEND_AFTER_MS,
   );
-  const wrong = check.error?.refused;
+  const isCodeRejected = check.error?.refused;
 
   function onChangeText(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, limits.codeDigits);
@@ -57,7 +57,7 @@ export function CodeEntry<Proof>({
     check.mutate(digits, { onError: ({ refused }) => refused && setCode('') });
   }
 
-  function resend(): void {
+  function resendCode(): void {
     check.reset();
     setCode('');
     send.mutate(sentTo, {
@@ -75,7 +75,7 @@ export function CodeEntry<Proof>({
       <TextField
         label={t('auth.code.label')}
         hint={t('auth.code.hint')}
-        error={wrong ? check.errorText : null}
+        error={isCodeRejected ? check.errorText : null}
         value={code}
         onChangeText={onChangeText}
         placeholder={'•'.repeat(limits.codeDigits)}
@@ -92,7 +92,7 @@ export function CodeEntry<Proof>({
           )
         }
       />
-      {!wrong && <WriteError write={check} />}
+      {!isCodeRejected && <WriteError write={check} />}
       <WriteError write={send} />
       <Row justify="space-between" gap="none" wrap>
         <Button
@@ -105,17 +105,14 @@ export function CodeEntry<Proof>({
           small
           disabled={seconds > 0}
           busy={send.isPending}
-          onPress={resend}
+          onPress={resendCode}
         />
         {onChangeAddress && (
           <Button
             label={t(`auth.code.change.${channel}`)}
             variant="plain"
             small
-            onPress={() => {
-              check.reset();
-              onChangeAddress();
-            }}
+            onPress={onChangeAddress}
           />
         )}
       </Row>

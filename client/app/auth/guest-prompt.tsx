@@ -4,7 +4,7 @@ import { Empty } from '../../components/states';
 import { useSession } from '../../services/session';
 import { useSignInFirst } from './use-sign-in-first';
 
-/** What a guest finds on a tab that is about their account. */
+/** The signed-out state of a tab that needs an account. */
 export function GuestPrompt(): ReactElement {
   const { t } = useTranslation();
   const lapsed = useSession((session) => session.lapsed);
@@ -17,7 +17,10 @@ export function GuestPrompt(): ReactElement {
         message={t(
           lapsed ? 'common.errors.signed_out' : 'navigation.guest.message',
         )}
-        action={{ label: t('auth.signIn'), onPress: () => signInFirst() }}
+        action={{
+          label: t('auth.signInOrSignUp'),
+          onPress: () => signInFirst(),
+        }}
       />
       {signInSheet}
     </>

@@ -1,7 +1,9 @@
+import { limits } from '@aprumo/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
+import { Stack } from '../../components/layout';
 import { LegalLinks } from '../../components/legal-links';
 import { Text } from '../../components/text';
 import { TextField } from '../../components/text-field';
@@ -13,14 +15,17 @@ import { CodeEntry } from './code-entry';
 
 function IdentifierStep({
   emailOnly,
-  typed,
-  type,
+  draft,
+  change,
   sendCode,
 }: SignInFlow): ReactElement {
   const { t } = useTranslation();
   const lapsed = useSession((session) => session.lapsed);
-  const send = (): unknown =>
-    sendCode.isPending || sendCode.mutate(typed.identifier);
+
+  function submitIdentifier(): void {
+    if (!sendCode.isPending) sendCode.mutate(draft.identifier);
+  }
+
   return (
     <>
       {lapsed ? (
@@ -35,12 +40,12 @@ function IdentifierStep({
         )}
         hint={emailOnly ? t('auth.identify.emailOnly') : undefined}
         icon={
-          emailOnly || /[a-z@]/i.test(typed.identifier) ? 'mail' : 'smartphone'
+          emailOnly || /[a-z@]/i.test(draft.identifier) ? 'mail' : 'smartphone'
         }
         error={sendCode.fieldError('identifier')}
-        value={typed.identifier}
-        onChangeText={(identifier) => type({ identifier })}
-        onSubmitEditing={send}
+        value={draft.identifier}
+        onChangeText={(identifier) => change({ identifier })}
+        onSubmitEditing={submitIdentifier}
         autoFocus
         autoCapitalize="none"
         autoComplete={emailOnly ? 'email' : 'username'}
@@ -48,42 +53,53 @@ function IdentifierStep({
         inputMode="email"
         enterKeyHint="send"
       />
-      <WriteError write={sendCode} fields={['identifier']} onRetry={send} />
-      <LegalLinks />
+      <WriteError
+        write={sendCode}
+        fields={['identifier']}
+        onRetry={submitIdentifier}
+      />
+      <Stack gap="none">
+        <Text variant="caption" align="center">
+          {t('auth.identify.consent')}
+        </Text>
+        <LegalLinks />
+      </Stack>
     </>
   );
 }
 
 function ProfileStep({
-  lacks,
-  typed,
-  type,
+  missingFields,
+  draft,
+  change,
   saveProfile,
 }: SignInFlow): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <Text color="secondary">{t('auth.profile.hint')}</Text>
-      {lacks?.name && (
+      {missingFields?.name && (
         <TextField
           label={t('auth.profile.name')}
           icon="user"
           error={saveProfile.fieldError('name')}
-          value={typed.name}
-          onChangeText={(name) => type({ name })}
-          onSubmitEditing={() => !lacks.phone && saveProfile.mutate()}
+          value={draft.name}
+          onChangeText={(name) => change({ name })}
+          onSubmitEditing={() => !missingFields.phone && saveProfile.mutate()}
+          maxLength={limits.nameLength}
           autoFocus
           autoCapitalize="words"
           autoComplete="name"
         />
       )}
-      {lacks?.phone && (
+      {missingFields?.phone && (
         <PhoneField
           label={t('auth.profile.phone')}
           hint={t('auth.profile.phoneHint')}
           error={saveProfile.fieldError('phone')}
-          value={typed.phone}
-          onChangeText={(phone) => type({ phone })}
+          value={draft.phone}
+          onChangeText={(phone) => change({ phone })}
+          onSubmitEditing={() => saveProfile.mutate()}
         />
       )}
       <WriteError write={saveProfile} fields={['name', 'phone']} />
@@ -95,15 +111,16 @@ interface SignInStep {
   title: string;
   body: ReactElement;
   button?: ReactElement;
-  /** A code has gone out, which leaving would waste. */
-  begun: boolean;
+  isCodeSent: boolean;
+  /** Returns to the previous step, where there is one. */
+  onBack?: () => void;
 }
 
 interface SignInFormProps {
-  /** The first step's title, where it can say what the sign-in is for. */
+  /** Overrides the first step's title. */
   title?: string;
   onDone?: () => void;
-  /** Puts the current step in a screen or a sheet. */
+  /** Renders the current step in a screen or a sheet. */
   children: (step: SignInStep) => ReactElement;
 }
 
@@ -116,7 +133,7 @@ export function SignInForm({
   const flow = useSignIn(onDone);
   const { sendCode, checkCode, saveProfile } = flow;
 
-  if (flow.lacks) {
+  if (flow.missingFields) {
     return children({
       title: t('auth.profile.title'),
       body: <ProfileStep {...flow} />,
@@ -127,21 +144,22 @@ export function SignInForm({
           onPress={() => saveProfile.mutate()}
         />
       ),
-      begun: true,
+      isCodeSent: true,
     });
   }
-  if (flow.sent) {
+  if (flow.sentCode) {
     return children({
       title: t('auth.code.title'),
       body: (
         <CodeEntry
-          sent={flow.sent}
+          sent={flow.sentCode}
           send={sendCode}
           check={checkCode}
-          onChangeAddress={flow.startOver}
+          onChangeAddress={flow.editIdentifier}
         />
       ),
-      begun: true,
+      isCodeSent: true,
+      onBack: flow.editIdentifier,
     });
   }
   return children({
@@ -151,9 +169,9 @@ export function SignInForm({
       <Button
         label={t('auth.identify.send')}
         busy={sendCode.isPending}
-        onPress={() => sendCode.mutate(flow.typed.identifier)}
+        onPress={() => sendCode.mutate(flow.draft.identifier)}
       />
     ),
-    begun: false,
+    isCodeSent: false,
   });
 }

@@ -13,7 +13,7 @@ import { wordError } from '../../locales/wording';
 import type { ScreenProps } from '../navigation/routes';
 import { NoticeCard } from './notice-card';
 import { kindsOfNotice } from './notice-kinds';
-import { useReachHints } from './use-reach-hints';
+import { useDeliveryBanners } from './use-delivery-banners';
 
 export function NoticesScreen({
   route,
@@ -21,9 +21,9 @@ export function NoticesScreen({
   const { t } = useTranslation();
   const inbox = usePagedQuery('GET /notices', {}, { saved: true });
   const markRead = useMarkRead();
-  const hints = useReachHints();
+  const deliveryBanners = useDeliveryBanners();
 
-  function open(notice: Notice): void {
+  function openNotice(notice: Notice): void {
     if (!notice.read) markRead.mutate({ body: { ids: [notice.id] } });
     kindsOfNotice[notice.kind].open(notice);
   }
@@ -47,9 +47,9 @@ export function NoticesScreen({
         <PagedList
           items={notices}
           {...inbox.paging}
-          header={hints}
+          header={deliveryBanners}
           renderItem={(notice) => (
-            <NoticeCard notice={notice} onPress={() => open(notice)} />
+            <NoticeCard notice={notice} onPress={() => openNotice(notice)} />
           )}
           empty={
             <Empty

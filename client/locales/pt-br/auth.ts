@@ -2,6 +2,7 @@ import type { authErrors } from '@aprumo/domain/api/auth';
 
 export const auth = {
   signIn: 'Entrar',
+  signInOrSignUp: 'Entrar ou criar conta',
   identify: {
     title: 'Entre ou crie sua conta',
     hint: 'Sem senha: enviamos um código de 6 dígitos. Na primeira vez, sua conta é criada na hora.',
@@ -11,6 +12,7 @@ export const auth = {
     emailPlaceholder: 'nome@email.com',
     emailOnly: 'No momento, enviamos o código somente por e-mail.',
     send: 'Enviar código',
+    consent: 'Ao continuar, você aceita os termos do Aprumo.',
   },
   code: {
     title: 'Digite o código',

@@ -3,8 +3,8 @@ import { useMe } from '../../hooks/use-me';
 import { AddEmailBanner } from '../account/add-email-banner';
 import { usePermissionBanner } from './use-permission-banner';
 
-/** A banner for each thing that keeps notices from reaching this person. */
-export function useReachHints(): ReactElement | null {
+/** A banner for each unavailable channel: phone notifications and, for staff, e-mail. */
+export function useDeliveryBanners(): ReactElement | null {
   const { data: me } = useMe();
   const permissionBanner = usePermissionBanner();
   const isStaff = me?.ownedShop ?? me?.membership?.active;
