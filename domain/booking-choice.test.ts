@@ -3,7 +3,7 @@ import {
   byDayPart,
   dayToShow,
   nextFreeDay,
-  whyTimeIsLost,
+  getLostTimeReason,
 } from './booking-choice';
 
 const daysOf = (...states) =>
@@ -41,10 +41,10 @@ test.each([
   ['08:00', true, 'no_longer_fits'],
 ])(
   '10:00 gone at %s, with other services %s, is %s',
-  (time, wishChanged, why) => {
+  (time, filterChanged, why) => {
     const now = new Date(`2027-03-01T${time}-04:00`);
     expect(
-      whyTimeIsLost(daysOf('open')[0], '10:00', { now, wishChanged }),
+      getLostTimeReason(daysOf('open')[0], '10:00', { now, filterChanged }),
     ).toBe(why);
   },
 );

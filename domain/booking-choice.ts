@@ -6,7 +6,7 @@ import { customerWindow } from './schedule/slots';
 
 export type BookableDay = Availability['days'][number];
 
-export const takesBookings = ({ services, barbers }: ShopProfile): boolean =>
+export const acceptsBookings = ({ services, barbers }: ShopProfile): boolean =>
   services.length > 0 && barbers.length > 0;
 
 /** The day asked for; failing that the first with room, or else one worth waiting for. */
@@ -64,13 +64,13 @@ export function whyNoRoom(
 
 export type LostTime = 'too_soon' | 'slot_taken' | 'no_longer_fits';
 
-/** Why a time that was picked is no longer on offer. */
-export function whyTimeIsLost(
+/** Why the selected `time` is unavailable. `filterChanged`: the services or barber changed since. */
+export function getLostTimeReason(
   day: BookableDay,
   time: string,
-  { now, wishChanged }: { now: Date; wishChanged: boolean },
+  { now, filterChanged }: { now: Date; filterChanged: boolean },
 ): LostTime {
   const earliest = customerWindow(now, day.utcOffsetMin).start;
   if (wallMinuteAt(day.date, time) <= earliest) return 'too_soon';
-  return wishChanged ? 'no_longer_fits' : 'slot_taken';
+  return filterChanged ? 'no_longer_fits' : 'slot_taken';
 }

@@ -1,4 +1,4 @@
-import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { addDays, weekdayOf } from '@aprumo/domain/days';
 import {
@@ -9,77 +9,35 @@ import {
   setPlan,
   signUp,
 } from '../support/builders';
-import { loopbackCertificate } from '../support/certificates';
-import { startSmpp, startSmtp } from '../support/message-servers';
-import { buildProduction, startProduction } from '../support/production';
 import { TODAY } from '../support/time';
-import { exportSite } from './support/export-app';
-import { test as base, expect, press, signIn, taps } from './support/fixtures';
-
-const test = base.extend({
-  build: [
-    async ({}, use) => {
-      const build = await buildProduction();
-      const { cert, key } = loopbackCertificate();
-      await writeFile(join(build, 'tls.pem'), cert + key);
-      await cp(exportSite(), join(build, 'site'), { recursive: true });
-      await use(build);
-      await rm(build, { recursive: true });
-    },
-    { scope: 'worker', timeout: 300_000 },
-  ],
-
-  /** The production server over TLS, on the database that `server` fills. */
-  async site({ build, server, open }, use) {
-    server.clock.hold(null);
-    const [smtp, smpp] = await Promise.all([startSmtp(), startSmpp()]);
-    const production = await startProduction(build, {
-      DATABASE_URL: server.databaseUrl,
-      TLS_PROXY: '',
-      TLS_CERT_FILE: 'tls.pem',
-      TLS_KEY_FILE: 'tls.pem',
-      SMTP_URL: smtp.url,
-      SMPP_URL: smpp.url,
-      SMS_FROM: 'Aprumo',
-    });
-    await use({
-      open: (path) => open(production.url + path, { ignoreHTTPSErrors: true }),
-      outbox: {
-        read: (phone) =>
-          smpp.received
-            .filter((pdu) => `+${pdu.destination_addr}` === phone)
-            .map((pdu) => ({ text: pdu.short_message.message }))
-            .reverse(),
-      },
-    });
-    await production.stop();
-    smtp.stop();
-    smpp.stop();
-  },
-});
+import { service } from './support/booking';
+import {
+  countFilledFields,
+  expect,
+  press,
+  signIn,
+  taps,
+} from './support/fixtures';
+import { option } from './support/locators';
+import { test } from './support/site-fixtures';
 
 // In one worker, so that the site is exported once.
 test.describe.configure({ mode: 'default' });
 
-async function chooseCut(page, time) {
-  await page.getByRole('checkbox', { name: /Corte/ }).click();
-  await page.getByRole('radio', { name: time }).click();
-}
-
-async function bookAsNewCustomer(page, codes) {
-  await chooseCut(page, '10:00');
+async function bookAsNewCustomer(page, server) {
+  await service(page, 'Corte').click();
+  await option(page, '10:00').click();
   await press(page, 'Confirmar');
-  await signIn(page, codes, newPhone(), 'Ana Lima');
+  await signIn(page, server, newPhone(), 'Ana Lima');
   await expect(page.getByText('Horário confirmado!')).toBeVisible();
 }
 
-const agendaOf = async (shop, date) =>
+const listShopVisits = async (shop, date) =>
   (await shop.owner.must.get(`${shop.path}/appointments`, { date })).items;
 
 test("acceptance 9: in the app, a premium shop's link opens its Booking directly", async ({
   server,
   open,
-  inspect,
 }) => {
   const shop = await openShop(server, { premium: true });
   const { url } = await shop.owner.must.get(`${shop.path}/link`);
@@ -89,13 +47,22 @@ test("acceptance 9: in the app, a premium shop's link opens its Booking directly
   ).toBeVisible();
   await expect(page.getByText(shop.name)).toBeVisible();
   await bookAsNewCustomer(page, server);
-  expect(await agendaOf(shop, TODAY)).toMatchObject([
+  expect(await listShopVisits(shop, TODAY)).toMatchObject([
     { time: '10:00', source: 'link' },
   ]);
+});
 
-  // The plan lapses while the link is open.
-  await page.goto(url);
-  await chooseCut(page, '11:00');
+test('a plan that lapses while the link is open blocks Confirm', async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const shop = await openShop(server, { premium: true });
+  const page = await open(`/b/${shop.slug}?date=${TODAY}&time=11:00`, {
+    as: await signUp(server),
+  });
+  await service(page, 'Corte').click();
+  await expect(option(page, '11:00')).toBeChecked();
   await setPlan(server, shop, 'lapsed');
   await press(page, 'Confirmar');
   await expect(page.getByText('Agendamento somente pelo app')).toBeVisible();
@@ -104,7 +71,7 @@ test("acceptance 9: in the app, a premium shop's link opens its Booking directly
   await expect(page).toHaveURL(`/barbearias/${shop.id}`);
 });
 
-test('acceptance 9: on the production site a new customer books in 5 taps, and later moves and cancels', async ({
+test('acceptance 9: on the production site a new customer books in 5 taps and 3 fields, then reschedules and cancels', async ({
   server,
   site,
   inspect,
@@ -127,8 +94,9 @@ test('acceptance 9: on the production site a new customer books in 5 taps, and l
   await inspect(page, 'site-booking');
   await bookAsNewCustomer(page, site);
   expect(await taps(page)).toBe(5);
+  expect(await countFilledFields(page)).toBe(3);
   await inspect(page, 'site-confirmation');
-  expect(await agendaOf(shop, day)).toMatchObject([
+  expect(await listShopVisits(shop, day)).toMatchObject([
     { customerName: 'Ana Lima', time: '10:00', source: 'link' },
   ]);
 
@@ -138,16 +106,36 @@ test('acceptance 9: on the production site a new customer books in 5 taps, and l
   await inspect(page, 'site-lapsed');
   await press(page, 'Meus horários');
   await press(page, 'Remarcar');
-  await page.getByRole('radio', { name: '11:00' }).click();
+  await option(page, '11:00').click();
   await press(page, 'Confirmar');
   await expect(page.getByText(/^Remarcado para .* 11:00$/)).toBeVisible();
   await inspect(page, 'site-visits');
+  await press(page, shop.name);
+  await expect(page.getByText('11:00 às 11:30')).toBeVisible();
+  await inspect(page, 'site-visit');
   await press(page, 'Cancelar');
   await press(page, 'Cancelar agendamento');
-  await expect(page.getByText('Nenhum agendamento ainda')).toBeVisible();
+  await expect(page.getByText('Cancelado por você')).toBeVisible();
   expect(
     await server.sql('select status, start_minute from appointments'),
   ).toEqual([{ status: 'cancelled', start_minute: 11 * 60 }]);
+});
+
+test("the site's booking page keeps its selection across a reload", async ({
+  server,
+  site,
+}) => {
+  const shop = await openShop(server, { premium: true });
+  const page = await site.open(`/b/${shop.slug}`);
+  await service(page, 'Barba').click();
+  await option(page, 'Otávio Dono').click();
+  await option(page, 'amanhã').click();
+  await option(page, '10:00').click();
+
+  await page.reload();
+  await expect(service(page, 'Barba')).toBeChecked();
+  await expect(option(page, 'Otávio Dono')).toBeChecked();
+  await expect(option(page, '10:00')).toBeChecked();
 });
 
 test('the booking page loads at most 300 kB of JavaScript, and shows before any font arrives', async ({
@@ -160,15 +148,15 @@ test('the booking page loads at most 300 kB of JavaScript, and shows before any 
   page.on('request', (request) => {
     if (request.resourceType() === 'script') scripts.push(request.sizes());
   });
-  let sendFonts;
-  const held = new Promise((resolve) => (sendFonts = resolve));
+  let releaseFonts;
+  const fontsReleased = new Promise((resolve) => (releaseFonts = resolve));
   await page.route(/\.(woff2|ttf)$/, (route) =>
-    held.then(() => route.continue()),
+    fontsReleased.then(() => route.continue()),
   );
 
   await page.goto(`/b/${shop.slug}`, { waitUntil: 'domcontentloaded' });
-  await expect(page.getByRole('checkbox', { name: /Corte/ })).toBeVisible();
-  sendFonts();
+  await expect(service(page, 'Corte')).toBeVisible();
+  releaseFonts();
   const bytes = (await Promise.all(scripts)).map(
     (size) => size.responseBodySize,
   );
@@ -208,15 +196,16 @@ test('the site shows an invite and the legal pages, and deletes an account', asy
   const customer = await signUp(server);
 
   const page = await site.open('/health');
-  for (const [name, path, words] of [
+  for (const [name, path, expectedText] of [
     ['invite', `/convite/${code}`, `${code.slice(0, 4)}-${code.slice(4)}`],
     ['no-invite', '/convite/22222222', 'Convite não encontrado'],
     ['no-shop', '/b/nenhuma', 'peça um novo link'],
     ['privacy', '/privacidade', 'Seus direitos'],
+    ['terms', '/termos', 'Atualizado em'],
     ['home', '/', 'Para barbearias'],
   ]) {
     await page.goto(path);
-    await expect(page.getByText(words)).toBeVisible();
+    await expect(page.getByText(expectedText)).toBeVisible();
     await inspect(page, `site-${name}`);
   }
 

@@ -2,13 +2,14 @@ import { movedBy } from '@aprumo/domain/geo';
 import type { Page } from '@playwright/test';
 import { everyDay, openShop } from '../support/builders';
 import { expect, test } from './support/fixtures';
+import { button } from './support/locators';
 
-const HERE = { lat: -3.11, lng: -60.02 };
+const USER_POSITION = { lat: -3.11, lng: -60.02 };
 const SAO_PAULO = 3550308;
-const away = (eastKm, northKm) => movedBy(HERE, { eastKm, northKm });
+const offsetPoint = (eastKm, northKm) =>
+  movedBy(USER_POSITION, { eastKm, northKm });
 
-const button = (page: Page, name) => page.getByRole('button', { name });
-const cards = (page: Page) => button(page, /A partir de/);
+const getShopCards = (page: Page) => button(page, /A partir de/);
 
 test('acceptance 10: with location denied, entering a city lists the shops near it', async ({
   server,
@@ -28,7 +29,7 @@ test('acceptance 10: with location denied, entering a city lists the shops near 
   await expect(button(page, 'Manaus – AM')).toBeVisible();
   await inspect(page, 'discover-denied');
   await button(page, 'Manaus – AM').click();
-  await expect(cards(page)).toHaveText([/Navalha São Jorge/]);
+  await expect(getShopCards(page)).toHaveText([/Navalha São Jorge/]);
 
   await page.reload();
   await expect(page.getByText('Em Manaus e arredores')).toBeVisible();
@@ -53,20 +54,20 @@ test('nearby shops show by distance, in the list and on the map', async ({
   await openShop(server, {
     name: longName,
     district: 'Ponta Negra',
-    ...away(-3, 4),
+    ...offsetPoint(-3, 4),
   });
   await openShop(server, {
     hours: everyDay('06:00', '20:00'),
-    ...away(0.35, 0),
+    ...offsetPoint(0.35, 0),
   });
-  await openShop(server, { name: 'Longe Demais', ...away(11, 0) });
+  await openShop(server, { name: 'Longe Demais', ...offsetPoint(11, 0) });
   await openShop(server, { name: 'Dom Bigode' });
   await openShop(server, { name: 'Dom Pente' });
   const page = await open('/descobrir', {
     permissions: ['geolocation'],
-    geolocation: { latitude: HERE.lat, longitude: HERE.lng },
+    geolocation: { latitude: USER_POSITION.lat, longitude: USER_POSITION.lng },
   });
-  await expect(cards(page)).toHaveText([
+  await expect(getShopCards(page)).toHaveText([
     /Navalha São Jorge350\sm · CentroAberto · até 20:00A partir de R\$\s30,00/,
     /Dom \D+CentroFechado · abre às 09:00/,
     /Dom /,
@@ -78,18 +79,18 @@ test('nearby shops show by distance, in the list and on the map', async ({
   const map = page.getByRole('group', { name: 'Mapa de barbearias' });
   await map.getByRole('button', { name: /^Dom/ }).last().click();
   await expect(page.getByText('Local aproximado')).toBeVisible();
-  await expect(cards(page)).toHaveText([/Dom /, /Dom /]);
+  await expect(getShopCards(page)).toHaveText([/Dom /, /Dom /]);
   await inspect(page, 'discover-map-shared-pin');
 
   await map.click({ position: { x: 20, y: 20 } });
-  await expect(cards(page)).toHaveCount(0);
+  await expect(getShopCards(page)).toHaveCount(0);
   await button(page, 'Lista').click();
   await button(page, 'Mapa').click();
   await map.getByRole('button', { name: longName }).click();
-  await expect(cards(page)).toHaveCount(1);
+  await expect(getShopCards(page)).toHaveCount(1);
   await inspect(page, 'discover-map');
 
-  await cards(page).click();
+  await getShopCards(page).click();
   await expect(page.getByRole('heading', { name: longName })).toBeVisible();
   await inspect(page, 'shop-profile-no-photos');
 });
@@ -115,13 +116,15 @@ test('a name is searched as it is typed, and a failed search can be retried', as
     { times: 1 },
   );
   await search.fill('sao jorje');
+  await expect(page.getByText('Não foi possível carregar')).toBeVisible();
+  await inspect(page, 'discover-error');
   await button(page, 'Tentar novamente').click();
-  await expect(cards(page)).toHaveText([
+  await expect(getShopCards(page)).toHaveText([
     /Navalha São JorgeCentro · Manaus – AM/,
   ]);
   await inspect(page, 'discover-search');
 
   await button(page, 'Limpar').click();
   await expect(page.getByLabel('Cidade')).toBeVisible();
-  await expect(cards(page)).toHaveCount(0);
+  await expect(getShopCards(page)).toHaveCount(0);
 });

@@ -1,8 +1,10 @@
 import sharp from 'sharp';
 import { everyDay, hireBarber, openShop } from '../support/builders';
+import { service } from './support/booking';
 import { expect, test } from './support/fixtures';
+import { button, option } from './support/locators';
 
-const picture = (background) =>
+const createPhoto = (background) =>
   sharp({ create: { width: 1200, height: 800, channels: 3, background } })
     .jpeg()
     .toBuffer();
@@ -23,7 +25,7 @@ test('a guest reads a whole profile and starts booking from it', async ({
   });
   await hireBarber(server, shop);
   for (const color of ['#7C4A21', '#1F5F5B', '#8C2F39']) {
-    await shop.owner.must.post(`${shop.path}/photos`, await picture(color));
+    await shop.owner.must.post(`${shop.path}/photos`, await createPhoto(color));
   }
   await shop.owner.must.post(`${shop.path}/closures`, {
     from: '2027-03-25',
@@ -34,13 +36,12 @@ test('a guest reads a whole profile and starts booking from it', async ({
   const page = await open(`/barbearias/${shop.id}`, {
     timezoneId: 'Asia/Tokyo',
   });
-  const button = (name) => page.getByRole('button', { name });
   await expect(page.getByText('Fechado · abre às 09:00')).toBeVisible();
   await expect(page.getByText('(92) 3232-1000')).toBeVisible();
-  await expect(button('WhatsApp')).toBeVisible();
+  await expect(button(page, 'WhatsApp')).toBeVisible();
   await inspect(page, 'shop-profile');
 
-  await button(/Agendar com Bruno/).scrollIntoViewIfNeeded();
+  await button(page, /Agendar com Bruno/).scrollIntoViewIfNeeded();
   await inspect(page, 'shop-profile-services');
 
   await expect(page.getByText(/horário de Manaus/)).toBeVisible();
@@ -54,7 +55,7 @@ test('a guest reads a whole profile and starts booking from it', async ({
   await page.getByRole('img', { name: shop.name }).scrollIntoViewIfNeeded();
   await inspect(page, 'shop-profile-hours');
 
-  await button('Foto 2 de 3').click();
+  await button(page, 'Foto 2 de 3').click();
   const viewer = page.getByRole('dialog');
   await expect(viewer.getByAltText('Foto 2 de 3')).toBeInViewport({
     ratio: 0.9,
@@ -65,35 +66,42 @@ test('a guest reads a whole profile and starts booking from it', async ({
   await expect(viewer.getByAltText('Foto 3 de 3')).toBeInViewport({
     ratio: 0.99,
   });
-  await expect(button('Próxima foto')).toBeDisabled();
-  await button('Foto anterior').click();
+  await expect(button(page, 'Próxima foto')).toBeDisabled();
+  await button(page, 'Foto anterior').click();
   await expect(viewer.getByText('Foto 2 de 3')).toBeVisible();
-  await button('Fechar').click();
+  await button(page, 'Fechar').click();
 
-  await button(/^Barba\s/).click();
-  await expect(page.getByRole('checkbox', { name: /Barba/ })).toBeChecked();
-  await button('Voltar').click();
-  await button(/Agendar com Bruno/).click();
-  await expect(page.getByRole('radio', { name: /Bruno/ })).toBeChecked();
+  await button(page, /^Barba\s/).click();
+  await expect(service(page, 'Barba')).toBeChecked();
+  await button(page, 'Voltar').click();
+  await button(page, /Agendar com Bruno/).click();
+  await expect(option(page, 'Bruno')).toBeChecked();
 });
 
-test('a shop with no barbers offers no booking, and one that is gone says so', async ({
+test('a shop with no barbers offers its contacts instead of Booking', async ({
   server,
   open,
 }) => {
   const shop = await openShop(server, { ownerIsBarber: false });
   const page = await open(`/barbearias/${shop.id}`);
   await expect(page.getByText(/ainda não tem horários pelo app/)).toBeVisible();
-  await expect(page.getByRole('button', { name: /Agendar|Corte/ })).toHaveCount(
-    0,
-  );
+  await expect(button(page, /Agendar|Corte/)).toHaveCount(0);
 
   await page.goto(`/agendar/${shop.id}`);
   await expect(page.getByText('Agenda fechada por enquanto')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'WhatsApp' })).toBeVisible();
+  await expect(button(page, 'WhatsApp')).toBeVisible();
+});
 
+test("a closed shop's profile leads to Discover", async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const shop = await openShop(server);
   await server.sql('update shops set published = false');
-  await page.goto(`/barbearias/${shop.id}`);
-  await page.getByRole('button', { name: 'Ver outras barbearias' }).click();
+  const page = await open(`/barbearias/${shop.id}`);
+  await expect(page.getByText('Barbearia não encontrada')).toBeVisible();
+  await inspect(page, 'shop-profile-not-found');
+  await button(page, 'Ver outras barbearias').click();
   await expect(page.getByRole('searchbox')).toBeVisible();
 });

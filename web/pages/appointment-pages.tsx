@@ -10,7 +10,8 @@ import type { ReactElement } from 'react';
 import { Route, Switch, useSearchParams } from 'wouter';
 import { navigate } from 'wouter/use-browser-location';
 import { MissingPage } from './link-page';
-import { useWaysOut } from './use-ways-out';
+import { buildSelectionUrl } from './selection-url';
+import { useSiteActions } from './use-site-actions';
 import { WithSignOut } from './with-sign-out';
 
 function Pages({
@@ -21,30 +22,34 @@ function Pages({
   shopId: string;
 }): ReactElement {
   const [query] = useSearchParams();
-  const list = `/agendamentos/${slug}` as const;
-  const book = (): void => navigate(`/b/${slug}`);
+  const listPath = `/agendamentos/${slug}`;
+  const bookingPath = `/b/${slug}`;
+  const openBooking = (): void => navigate(bookingPath);
   const showInList = (id: string): void =>
-    navigate(`${list}?destaque=${id}`, { replace: true });
+    navigate(`${listPath}?destaque=${id}`, { replace: true });
   const actions = {
     onReschedule: ({ id }: { id: string }): void =>
-      navigate(`${list}/${id}/remarcar`),
+      navigate(`${listPath}/${id}/remarcar`),
     onRepeat: ({ id }: { id: string }): void =>
-      navigate(`/b/${slug}?repetir=${id}`),
+      navigate(`${bookingPath}?repetir=${id}`),
   };
 
-  if (!useSignedIn()) return <SignInScreen onBack={book} />;
+  if (!useSignedIn()) return <SignInScreen onBack={openBooking} />;
   return (
     // Up, not back: a page may have been opened straight from a link.
-    <BackContext value={() => navigate(list)}>
+    <BackContext value={() => navigate(listPath)}>
       <Switch>
         <Route path="/agendamentos/:slug">
-          <BackContext value={book}>
+          <BackContext value={openBooking}>
             <WithSignOut>
               <AppointmentList
                 shopId={shopId}
                 highlightId={query.get('destaque') ?? undefined}
-                onOpen={({ id }) => navigate(`${list}/${id}`)}
-                onBook={book}
+                onOpen={({ id }) => navigate(`${listPath}/${id}`)}
+                onBook={openBooking}
+                onOpenBooking={(_shopId, selection) =>
+                  navigate(buildSelectionUrl(bookingPath, selection))
+                }
                 {...actions}
               />
             </WithSignOut>
@@ -76,7 +81,7 @@ function Pages({
 /** A customer's visits to one shop. The app does not claim these addresses. */
 export function AppointmentPages({ slug }: { slug: string }): ReactElement {
   return (
-    <LinkedShop slug={slug} wayOut={useWaysOut().goHome}>
+    <LinkedShop slug={slug} fallbackAction={useSiteActions().goHome}>
       {(shop) => <Pages slug={slug} shopId={shop.id} />}
     </LinkedShop>
   );

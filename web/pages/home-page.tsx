@@ -16,7 +16,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { navigate } from 'wouter/use-browser-location';
-import { useWaysOut } from './use-ways-out';
+import { useSiteActions } from './use-site-actions';
 
 export default function HomePage(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export default function HomePage(): ReactElement {
             subtitle={t('navigation.welcome.ownerHint')}
           />
         </RowGroup>
-        <Button {...useWaysOut().getApp} />
+        <Button {...useSiteActions().getApp} />
         <Stack gap="none">
           <LegalLinks />
           <Button

@@ -13,13 +13,13 @@ import type { Invitation } from '@aprumo/domain/api/invites';
 import { formatInviteCode } from '@aprumo/domain/typed/invite-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWaysOut } from './use-ways-out';
+import { useSiteActions } from './use-site-actions';
 
 function OpenInvite({ code, shop }: Invitation): ReactElement {
   const { t } = useTranslation();
   const footer = (
     <>
-      <Button {...useWaysOut().getApp} />
+      <Button {...useSiteActions().getApp} />
       <Button
         label={t('site.invite.openApp')}
         variant="outline"

@@ -10,36 +10,41 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
 import { navigate } from 'wouter/use-browser-location';
-import { useWaysOut } from './use-ways-out';
+import { parseSelection, saveSelectionInUrl } from './selection-url';
+import { useSiteActions } from './use-site-actions';
 
 export function LinkPage({ slug }: { slug: string }): ReactElement {
   const { t } = useTranslation();
-  const { getApp, goHome } = useWaysOut();
+  const { getApp, goHome } = useSiteActions();
   const [query] = useSearchParams();
-  const visits = `/agendamentos/${slug}`;
-  const myVisits = (
+  const visitsPath = `/agendamentos/${slug}`;
+  const myVisitsButton = (
     <Button
       label={t('site.myVisits')}
       icon="calendar"
       variant="plain"
       small
-      onPress={() => navigate(visits)}
+      onPress={() => navigate(visitsPath)}
     />
   );
   return (
-    <LinkedShop slug={slug} wayOut={goHome}>
+    <LinkedShop slug={slug} fallbackAction={goHome}>
       {(shop) => (
         // Also on a lapsed link: earlier visits can still be cancelled or moved.
-        <BarActionContext value={myVisits}>
+        <BarActionContext value={myVisitsButton}>
           {shop.tier === 'premium' ? (
             <Booking
               shopId={shop.id}
               source="link"
               repeatId={query.get('repetir') ?? undefined}
-              onBooked={({ id }) => navigate(`${visits}/${id}/confirmacao`)}
+              {...parseSelection(query)}
+              onSelectionChange={saveSelectionInUrl}
+              onBooked={({ id }) =>
+                navigate(`${visitsPath}/${id}/confirmacao`, { replace: true })
+              }
             />
           ) : (
-            <AppOnly shop={shop} wayOut={getApp} />
+            <AppOnly shop={shop} fallbackAction={getApp} />
           )}
         </BarActionContext>
       )}
@@ -48,5 +53,5 @@ export function LinkPage({ slug }: { slug: string }): ReactElement {
 }
 
 export function MissingPage(): ReactElement {
-  return <UnknownLink wayOut={useWaysOut().goHome} />;
+  return <UnknownLink fallbackAction={useSiteActions().goHome} />;
 }

@@ -15,7 +15,7 @@ import { Loading } from '../../components/states';
 import { LIVE_MS, useAgenda } from '../../hooks/use-agenda';
 import { useWorkplace } from '../../hooks/use-workplace';
 import { shadows, space } from '../../theme/tokens';
-import { otherZoneName } from '../customer/appointments/visit-words';
+import { getZoneNameIfDifferent } from '../customer/appointments/visit-words';
 import type { RouteParams, ScreenProps } from '../navigation/routes';
 import { NoticeBell } from '../notices/notice-bell';
 import type { Slot } from '../visit/use-slot-draft';
@@ -44,7 +44,7 @@ export function AgendaScreen({
   });
   const day = agenda.isPlaceholderData ? undefined : agenda.data;
 
-  const zoneName = otherZoneName(shop.utcOffsetMin);
+  const zoneName = getZoneNameIfDifferent(shop.utcOffsetMin);
   const shopName = role === 'barber' ? shop.name : undefined;
   const defaultSlot = useDefaultSlot(day);
   const slot = selectedSlot ?? (params?.walkIn ? defaultSlot : null);

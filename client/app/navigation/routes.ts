@@ -3,6 +3,7 @@ import type { Day } from '@aprumo/domain/days';
 import type { Areas } from '../../locales/i18n';
 import type { Portal } from '../../services/session';
 import type { Accent } from '../../theme/accent';
+import type { BookingSelection } from '../customer/booking/booking-form';
 
 type AgendaParams =
   { date?: Day; appointmentId?: string; walkIn?: true } | undefined;
@@ -20,18 +21,14 @@ export type RouteParams = {
   CustomerNotices: undefined;
   CustomerAccount: undefined;
   ShopProfile: { shopId: string };
-  Booking: {
+  Booking: BookingSelection & {
     shopId: string;
-    serviceIds?: string[];
-    barberId?: string;
-    date?: Day;
-    time?: string;
     /** The visit that is being moved. */
     rescheduleId?: string;
     /** The earlier visit that is being booked again. */
     repeatId?: string;
   };
-  BookingLink: { slug: string };
+  BookingLink: BookingSelection & { slug: string };
   Confirmation: { appointmentId: string };
   Appointment: { appointmentId: string };
 

@@ -7,6 +7,7 @@ type Code = keyof typeof appointmentErrors | keyof typeof waitingListErrors;
 export const booking = {
   title: 'Agendar horário',
   dayAndTime: '{{day}} · {{time}}',
+  zone: 'No horário de {{name}}',
   withZone: '{{text}} (horário de {{name}})',
   none: {
     title: 'Agenda fechada por enquanto',
@@ -93,6 +94,7 @@ export const booking = {
   reschedule: {
     title: 'Remarcar horário',
     kept: 'Continua seu até você confirmar outro.',
+    notAllowed: 'Não dá mais para remarcar',
     done: 'Remarcado para {{day}}, às {{time}}',
   },
   confirmation: {

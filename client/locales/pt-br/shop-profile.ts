@@ -29,7 +29,6 @@ export const shopProfile = {
   team: { title: 'Equipe', bookWith: 'Agendar com {{name}}' },
   hours: {
     title: 'Funcionamento',
-    zone: 'No horário de {{name}}',
     closures: 'Não abre nestes dias',
   },
   location: {

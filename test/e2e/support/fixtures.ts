@@ -115,8 +115,8 @@ export const press = (within: Pick<Page, 'getByRole'>, name: string) =>
 export const taps = (page: Page): Promise<number> =>
   page.evaluate(() => window['taps']);
 
-/** Fields typed in since the page was loaded. */
-export const fieldsFilled = (page: Page): Promise<number> =>
+/** The number of fields that received input since the page loaded. */
+export const countFilledFields = (page: Page): Promise<number> =>
   page.evaluate(() => window['fields'].size);
 
 /** Goes through the open sign-in form. A new account also takes a name. */

@@ -8,11 +8,15 @@ import { Tap } from '../../../components/tap';
 import { Text } from '../../../components/text';
 import { usePalette } from '../../../theme/accent';
 import { AppointmentActions, type VisitLinks } from './appointment-actions';
+import { DateRow } from './date-row';
 import { ShopHeading } from './shop-heading';
 import { StatusBadge } from './status-badge';
 import { useIsUpcoming } from './use-is-upcoming';
-import { servicesWithBarber, useDayAndTime, withZone } from './visit-words';
-import { WhenRow } from './when-row';
+import {
+  getZoneNameIfDifferent,
+  servicesWithBarber,
+  useDayAndTime,
+} from './visit-words';
 
 export interface CardLinks extends VisitLinks {
   onOpen: (visit: AppointmentWithShop) => void;
@@ -48,9 +52,9 @@ export function AppointmentCard({
             </Row>
           </ShopHeading>
           <Stack gap="xs">
-            <WhenRow>
-              {withZone(useDayAndTime(visit), shop.utcOffsetMin)}
-            </WhenRow>
+            <DateRow zoneName={getZoneNameIfDifferent(shop.utcOffsetMin)}>
+              {useDayAndTime(visit)}
+            </DateRow>
             {upcoming && <IconRow icon="map-pin">{shop.address}</IconRow>}
           </Stack>
         </Stack>

@@ -1,10 +1,12 @@
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { Icon } from '../../../components/icon';
+import { Row, Stack } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
+import { Tap } from '../../../components/tap';
 import { useMyVisit } from '../../../hooks/use-my-visits';
 import { AppointmentActions, type VisitLinks } from './appointment-actions';
 import { BeforeTheVisit } from './before-the-visit';
@@ -21,9 +23,9 @@ interface DetailsProps {
 }
 
 function Details({ visit, onOpenShop }: DetailsProps): ReactElement {
-  const { t } = useTranslation();
   const upcoming = useIsUpcoming(visit);
   const { shop } = visit;
+  const shopHeading = <ShopHeading shop={shop} subtitle={shop.address} />;
   return (
     <>
       <VisitSummary
@@ -36,16 +38,17 @@ function Details({ visit, onOpenShop }: DetailsProps): ReactElement {
         }
       />
       <Card>
-        <ShopHeading shop={shop} subtitle={shop.address} />
-        <ShopContact phone={shop.phone} />
-        {onOpenShop && shop.bookable && (
-          <Button
-            label={t('appointments.openShop')}
-            variant="soft"
-            small
-            onPress={() => onOpenShop(shop.id)}
-          />
+        {onOpenShop && shop.bookable ? (
+          <Tap onPress={() => onOpenShop(shop.id)}>
+            <Row gap="sm">
+              <Stack grow>{shopHeading}</Stack>
+              <Icon name="chevron-right" color="faint" />
+            </Row>
+          </Tap>
+        ) : (
+          shopHeading
         )}
+        <ShopContact phone={shop.phone} />
       </Card>
       {upcoming && <BeforeTheVisit visit={visit} />}
     </>

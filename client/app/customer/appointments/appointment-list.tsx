@@ -13,11 +13,12 @@ import { Text } from '../../../components/text';
 import { useMyVisits, type VisitsTab } from '../../../hooks/use-my-visits';
 import { useWaitingEntries } from '../../../hooks/use-waiting-list';
 import { AppointmentCard, type CardLinks } from './appointment-card';
-import { WaitingCard } from './waiting-card';
+import { WaitingCard, type WaitingCardProps } from './waiting-card';
 
 const TABS: VisitsTab[] = ['upcoming', 'past'];
 
-interface AppointmentListProps extends CardLinks {
+interface AppointmentListProps
+  extends CardLinks, Pick<WaitingCardProps, 'onOpenBooking'> {
   /** Lists one shop's visits alone. */
   shopId?: string;
   /** The visit just booked, which comes first so that it is in view. */
@@ -29,23 +30,24 @@ export function AppointmentList({
   shopId,
   highlightId,
   onBook,
+  onOpenBooking,
   ...links
 }: AppointmentListProps): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<VisitsTab>('upcoming');
   const list = useMyVisits(tab, { shopId });
-  const waiting = useWaitingEntries(shopId);
+  const waitingEntries = useWaitingEntries(shopId);
   const Frame = use(BackContext) ? Screen : TabScreen;
 
   const visits = list.data ?? [];
-  const fresh =
+  const highlightedVisit =
     tab === 'upcoming' && visits.find(({ id }) => id === highlightId);
   const items: (AppointmentWithShop | WaitingEntry)[] = [
-    ...(fresh ? [fresh] : []),
-    ...visits.filter((visit) => visit !== fresh),
-    ...(tab === 'upcoming' ? waiting : []),
+    ...(highlightedVisit ? [highlightedVisit] : []),
+    ...visits.filter((visit) => visit !== highlightedVisit),
+    ...(tab === 'upcoming' ? waitingEntries : []),
   ];
-  const captions = fresh
+  const captions = highlightedVisit
     ? [t('appointments.justBooked'), t('appointments.others')]
     : [];
 
@@ -80,11 +82,11 @@ export function AppointmentList({
                 {'status' in item ? (
                   <AppointmentCard
                     visit={item}
-                    highlighted={item === fresh}
+                    highlighted={item === highlightedVisit}
                     {...links}
                   />
                 ) : (
-                  <WaitingCard entry={item} />
+                  <WaitingCard entry={item} onOpenBooking={onOpenBooking} />
                 )}
               </Stack>
             )}

@@ -9,7 +9,7 @@ export function AppointmentsScreen({
   route,
 }: ScreenProps<'Appointments'>): ReactElement {
   const highlightId = route.params?.highlightId;
-  // Once the customer has looked away, the new visit takes its place by date.
+  // The highlight ends on blur, and the visit is then sorted by date.
   const [seenId, setSeenId] = useState<string>();
   useFocusEffect(
     useCallback(() => () => setSeenId(highlightId), [highlightId]),
@@ -19,6 +19,9 @@ export function AppointmentsScreen({
       key={highlightId}
       highlightId={highlightId === seenId ? undefined : highlightId}
       onBook={() => nav.go('Discover')}
+      onOpenBooking={(shopId, selection) =>
+        nav.go('Booking', { shopId, ...selection })
+      }
       {...visitLinks}
     />
   );

@@ -10,7 +10,11 @@ import { useMyVisits } from '../../../hooks/use-my-visits';
 import { useNow } from '../../../hooks/use-now';
 import { HeroCard } from './hero-card';
 import { visitLinks } from './visit-links';
-import { servicesWithBarber, useDayAndTime, withZone } from './visit-words';
+import {
+  servicesWithBarber,
+  useDayAndTime,
+  appendZoneName,
+} from './visit-words';
 
 function Words(props: {
   label: string;
@@ -40,7 +44,7 @@ function NextVisit({ visit }: { visit: AppointmentWithShop }): ReactElement {
       <HeroCard>
         <Row>
           <Words
-            label={withZone(t('appointments.next'), utcOffsetMin)}
+            label={appendZoneName(t('appointments.next'), utcOffsetMin)}
             title={useDayAndTime(visit)}
             detail={name}
           />

@@ -1,21 +1,27 @@
 import { formatPhone } from '@aprumo/domain/format/phone';
 import type { ReactElement } from 'react';
-import { Row } from '../../../components/layout';
-import { Text } from '../../../components/text';
-import { ContactButtons } from '../../visit/contact-buttons';
+import { Button } from '../../../components/button';
+import { IconRow } from '../../../components/detail-rows';
+import { Row, Stack } from '../../../components/layout';
+import { useContactActions } from '../../visit/contact-buttons';
 
 export function ShopContact({
   phone,
 }: {
   phone: string | null;
 }): ReactElement | null {
+  const actions = useContactActions(phone ?? '');
   if (!phone) return null;
   return (
-    <Row>
-      <Text variant="card" weight="medium" selectable grow>
+    <Stack>
+      <IconRow icon="phone" iconColor="accent">
         {formatPhone(phone)}
-      </Text>
-      <ContactButtons phone={phone} />
-    </Row>
+      </IconRow>
+      <Row gap="sm" wrap>
+        {actions.map((action) => (
+          <Button key={action.icon} variant="outline" small grow {...action} />
+        ))}
+      </Row>
+    </Stack>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '../../../components/layout';
 import { Text } from '../../../components/text';
-import { useVisitDay, withZone, type VisitDay } from './visit-words';
+import { useVisitDay, appendZoneName, type VisitDay } from './visit-words';
 
 interface VisitTimeProps {
   visit: VisitDay & Pick<Appointment, 'time' | 'endTime'>;
@@ -22,7 +22,7 @@ export function VisitTime({ visit, hero }: VisitTimeProps): ReactElement {
         {capitalize(useVisitDay(visit))}
       </Text>
       <Text variant="lead" {...look}>
-        {withZone(span, visit.shop.utcOffsetMin)}
+        {appendZoneName(span, visit.shop.utcOffsetMin)}
       </Text>
     </Stack>
   );

@@ -8,15 +8,18 @@ import { useShopClock } from '../../../hooks/use-now';
 import { serverNow } from '../../../services/clock';
 import { serviceNames } from '../../visit/visit-look';
 
-/** The name of the shop's zone, where the phone keeps another time. */
-export function otherZoneName(utcOffsetMin: number): string | undefined {
+/** The name of the zone at `utcOffsetMin`, unless the device has that offset. */
+export function getZoneNameIfDifferent(
+  utcOffsetMin: number,
+): string | undefined {
   if (utcOffsetMin === -serverNow().getTimezoneOffset()) return undefined;
-  return brazilianClocks.find((one) => one.utcOffsetMin === utcOffsetMin)?.name;
+  return brazilianClocks.find((zone) => zone.utcOffsetMin === utcOffsetMin)
+    ?.name;
 }
 
-/** Adds "(horário de Manaus)" where it is needed. */
-export function withZone(text: string, utcOffsetMin: number): string {
-  const name = otherZoneName(utcOffsetMin);
+/** Appends "(horário de Manaus)" to `text` when the device is in another zone. */
+export function appendZoneName(text: string, utcOffsetMin: number): string {
+  const name = getZoneNameIfDifferent(utcOffsetMin);
   return name ? t('booking.withZone', { text, name }) : text;
 }
 

@@ -6,12 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/badge';
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
+import { Row } from '../../../components/layout';
 import { useLeaveWaitingList } from '../../../hooks/use-waiting-list';
+import type { BookingSelection } from '../booking/booking-form';
+import { DateRow } from './date-row';
 import { ShopHeading } from './shop-heading';
-import { WhenRow } from './when-row';
 
-export function WaitingCard({ entry }: { entry: WaitingEntry }): ReactElement {
+export interface WaitingCardProps {
+  entry: WaitingEntry;
+  onOpenBooking: (shopId: string, selection: BookingSelection) => void;
+}
+
+export function WaitingCard({
+  entry,
+  onOpenBooking,
+}: WaitingCardProps): ReactElement {
   const { t } = useTranslation();
+  const leaveAction = useLeaveWaitingList(entry);
+  const selection = {
+    serviceIds: entry.serviceIds,
+    barberId: entry.barberId ?? undefined,
+    date: entry.date,
+  };
   return (
     <Card>
       <ShopHeading
@@ -27,13 +43,17 @@ export function WaitingCard({ entry }: { entry: WaitingEntry }): ReactElement {
       >
         <Badge label={t('appointments.waiting')} tone="warning" icon="bell" />
       </ShopHeading>
-      <WhenRow>{capitalize(formatLongDay(entry.date))}</WhenRow>
-      <Button
-        variant="outline"
-        tone="neutral"
-        small
-        {...useLeaveWaitingList(entry)}
-      />
+      <DateRow>{capitalize(formatLongDay(entry.date))}</DateRow>
+      <Row gap="sm" wrap>
+        <Button variant="outline" tone="neutral" small grow {...leaveAction} />
+        <Button
+          label={t('booking.confirm.seeTimes')}
+          variant="soft"
+          small
+          grow
+          onPress={() => onOpenBooking(entry.shopId, selection)}
+        />
+      </Row>
     </Card>
   );
 }

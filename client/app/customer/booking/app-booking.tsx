@@ -8,7 +8,7 @@ function LeaveGuard({ dirty }: { dirty: boolean }): null {
   return null;
 }
 
-/** Booking within the app's navigation. The public site has its own. */
+/** Connects `Booking` to React Navigation, which the public site does not load. */
 export function AppBooking(
   props: Omit<BookingProps, 'onBooked'>,
 ): ReactElement {

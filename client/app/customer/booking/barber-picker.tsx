@@ -67,13 +67,13 @@ function BarberOption({
 interface BarberPickerProps {
   team: ShopBarber[];
   choice: BookingChoice;
-  earlier?: AppointmentWithShop;
+  originalVisit?: AppointmentWithShop;
 }
 
 export function BarberPicker({
   team,
   choice,
-  earlier,
+  originalVisit,
 }: BarberPickerProps): ReactElement {
   const { t } = useTranslation();
   const { ableBarbers, barber, droppedBarberId } = choice;
@@ -85,8 +85,8 @@ export function BarberPicker({
     const unable = team.find(({ id }) => id === droppedBarberId);
     if (unable) return t('booking.barber.unable', { name: unable.displayName });
     const name =
-      earlier?.barberId === droppedBarberId
-        ? earlier.barberName
+      originalVisit?.barberId === droppedBarberId
+        ? originalVisit.barberName
         : t('booking.barber.chosen');
     return t('booking.barber.gone', { name });
   }

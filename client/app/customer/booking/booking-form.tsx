@@ -1,7 +1,12 @@
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
 import { useCreate } from '../../../hooks/use-create';
@@ -19,63 +24,95 @@ import { useOnSaved } from './use-on-saved';
 import { useVisitDetails } from './use-visit-details';
 import { WaitingOffer } from './waiting-offer';
 
-export interface BookingOptions extends Preset {
+export interface BookingSelection extends Preset {
   serviceIds?: string[];
+}
+
+export interface BookingOptions extends BookingSelection {
   source?: 'app' | 'link';
   onBooked: (visit: AppointmentWithShop) => void;
-  /** Asks before the page is left with text that was never sent. */
+  /** Must be a stable function: it is a dependency of an effect. */
+  onSelectionChange?: (selection: BookingSelection) => void;
+  /** Asks for confirmation before navigating away while `dirty`. */
   LeaveGuard?: ComponentType<{ dirty: boolean }>;
 }
 
 interface BookingFormProps extends BookingOptions {
   shop: ShopProfile;
-  earlier?: AppointmentWithShop;
+  originalVisit?: AppointmentWithShop;
 }
 
-function firstServiceIds({
+function getInitialServiceIds({
   shop,
-  earlier,
+  originalVisit,
   serviceIds,
 }: BookingFormProps): string[] {
-  if (earlier) return earlier.services.map(({ serviceId }) => serviceId);
+  if (originalVisit)
+    return originalVisit.services.map(({ serviceId }) => serviceId);
   if (serviceIds) return serviceIds;
   return shop.services.length === 1 ? shop.services.map(({ id }) => id) : [];
 }
 
 export function BookingForm(props: BookingFormProps): ReactElement {
-  const { shop, earlier, source, onBooked, date, time, LeaveGuard } = props;
+  const { shop, originalVisit, source, date, time } = props;
+  const { onBooked, onSelectionChange, LeaveGuard } = props;
   const { t } = useTranslation();
-  const queries = useQueryClient();
-  const [wantedIds, setWantedIds] = useState(() => firstServiceIds(props));
-  const services = wantedIds.flatMap((id) =>
+  const queryClient = useQueryClient();
+  const [requestedIds, setRequestedIds] = useState(() =>
+    getInitialServiceIds(props),
+  );
+  const services = requestedIds.flatMap((id) =>
     shop.services.filter((service) => service.id === id),
   );
   const serviceIds = services.map(({ id }) => id);
 
-  const details = useVisitDetails(earlier?.guestName);
+  const details = useVisitDetails(originalVisit?.guestName);
   const book = useCreate('POST /appointments', {
     onSuccess: useOnSaved(onBooked),
-    // Whoever gives up on a lost reply must still find the visit, if it was saved.
-    onError: ({ refused }) =>
-      refused ||
-      void queries.invalidateQueries({ queryKey: ['GET /appointments'] }),
+    onError({ refused }) {
+      if (refused) return;
+      // A request without a response may still have saved the visit.
+      void queryClient.invalidateQueries({ queryKey: ['GET /appointments'] });
+    },
   });
   const choice = useBookingChoice({
     shop,
     serviceIds,
-    preset: { date, time, barberId: earlier?.barberId ?? props.barberId },
+    preset: { date, time, barberId: originalVisit?.barberId ?? props.barberId },
     write: book,
   });
-  const wish = { shopId: shop.id, serviceIds, barberId: choice.barber?.id };
+  const bookingFields = {
+    shopId: shop.id,
+    serviceIds,
+    barberId: choice.barber?.id,
+  };
+
+  const { requested } = choice;
+  useEffect(() => {
+    onSelectionChange?.({
+      serviceIds: requestedIds,
+      barberId: requested.barberId,
+      date: requested.date,
+      time: requested.time,
+    });
+  }, [
+    onSelectionChange,
+    requestedIds,
+    requested.barberId,
+    requested.date,
+    requested.time,
+  ]);
 
   function chooseServices(ids: string[]): void {
     if (book.error) book.reset();
-    setWantedIds(ids);
+    setRequestedIds(ids);
   }
 
-  function inputFor({ start }: ChosenSlot): typeof book.variables {
-    const typed = details.submit();
-    return typed ? { body: { ...wish, ...typed, start, source } } : undefined;
+  function buildInput({ start }: ChosenSlot): typeof book.variables {
+    const detailFields = details.validateFields();
+    return detailFields
+      ? { body: { ...bookingFields, ...detailFields, start, source } }
+      : undefined;
   }
 
   return (
@@ -84,10 +121,10 @@ export function BookingForm(props: BookingFormProps): ReactElement {
       shop={shop}
       services={services}
       choice={choice}
-      earlier={earlier}
+      originalVisit={originalVisit}
       write={book}
-      inputFor={inputFor}
-      opening={
+      buildInput={buildInput}
+      header={
         <>
           {LeaveGuard && (
             <LeaveGuard
@@ -103,15 +140,15 @@ export function BookingForm(props: BookingFormProps): ReactElement {
             />
           </Card>
           <ServicePicker
-            offered={shop.services}
-            wantedIds={wantedIds}
-            earlier={earlier}
+            shop={shop}
+            requestedIds={requestedIds}
+            originalVisit={originalVisit}
             onChange={chooseServices}
           />
         </>
       }
       fullDayOffer={
-        choice.day && <WaitingOffer {...wish} date={choice.day.date} />
+        choice.day && <WaitingOffer {...bookingFields} date={choice.day.date} />
       }
     >
       <DetailsFields details={details} fieldError={book.fieldError} />
@@ -121,6 +158,7 @@ export function BookingForm(props: BookingFormProps): ReactElement {
           services={services}
           barber={choice.barber}
           slot={choice.slot}
+          guestName={details.forGuest ? details.guestName.trim() : undefined}
         />
       )}
     </BookingPage>

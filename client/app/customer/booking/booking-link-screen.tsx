@@ -9,21 +9,26 @@ export function BookingLinkScreen({
   route: { params },
 }: ScreenProps<'BookingLink'>): ReactElement {
   const { t } = useTranslation();
+  const { slug, serviceIds, barberId, date, time } = params;
   return (
     <LinkedShop
-      slug={params.slug}
-      wayOut={{
+      slug={slug}
+      fallbackAction={{
         label: t('link.unknown.discover'),
         onPress: () => nav.go('Discover'),
       }}
     >
       {(shop) =>
         shop.tier === 'premium' ? (
-          <AppBooking shopId={shop.id} source="link" />
+          <AppBooking
+            shopId={shop.id}
+            source="link"
+            {...{ serviceIds, barberId, date, time }}
+          />
         ) : (
           <AppOnly
             shop={shop}
-            wayOut={{
+            fallbackAction={{
               label: t('appointments.openShop'),
               onPress: () => nav.replace('ShopProfile', { shopId: shop.id }),
             }}

@@ -19,16 +19,16 @@ interface BookingPageProps<Input> {
   services: Omit<VisitService, 'serviceId'>[];
   choice: BookingChoice;
   /** The visit that is being repeated or moved. */
-  earlier?: AppointmentWithShop;
+  originalVisit?: AppointmentWithShop;
   write: Write<AppointmentWithShop, Input>;
-  /** What Confirm sends; nothing while a field among `children` is missing. */
-  inputFor: (slot: ChosenSlot) => NoInfer<Input> | undefined;
-  /** Comes before the barbers. */
-  opening: ReactNode;
+  /** The request for `slot`, or undefined while a field in `children` is invalid. */
+  buildInput: (slot: ChosenSlot) => NoInfer<Input> | undefined;
+  /** Rendered above the barbers. */
+  header: ReactNode;
   fullDayOffer?: ReactNode;
-  /** The customer's own start, which there is no point in choosing. */
+  /** The current start of the visit being moved. Its tile is disabled. */
   heldStart?: string;
-  /** Comes after the times. */
+  /** Rendered below the times. */
   children?: ReactNode;
 }
 
@@ -38,39 +38,37 @@ export function BookingPage<Input>({
   shop,
   services,
   choice,
-  earlier,
+  originalVisit,
   write,
-  inputFor,
-  opening,
+  buildInput,
+  header,
   fullDayOffer,
   heldStart,
   children,
 }: BookingPageProps<Input>): ReactElement {
   const { t } = useTranslation();
   const { attach, measure, scrollTo } = useAnchors();
-  const { signInFirst, signInSheet } = useSignInFirst(
+  const { mutateSignedIn, signInSheet } = useSignInFirst(
     t('booking.confirm.signIn'),
   );
   const hasServices = services.length > 0;
 
-  const taken = choice.lost?.why === 'slot_taken';
+  const isSlotTaken = choice.lost?.why === 'slot_taken';
   useEffect(() => {
-    if (taken) scrollTo('when');
-  }, [taken, scrollTo]);
+    if (isSlotTaken) scrollTo('when');
+  }, [isSlotTaken, scrollTo]);
 
-  /** A sign-in that turns out to have lapsed is asked for again, in place. */
-  function send(input: Input): void {
-    signInFirst(() =>
-      write.mutate(input, {
-        onError: ({ status }) => status === 401 && send(input),
-      }),
-    );
-  }
+  // Naming another person in the details resolves this error.
+  const overlapsOwnVisit = write.error?.code === 'customer_overlap';
+  const hasDetails = Boolean(children);
+  useEffect(() => {
+    if (overlapsOwnVisit && hasDetails) scrollTo('details');
+  }, [overlapsOwnVisit, hasDetails, scrollTo]);
 
-  function confirm(): void {
+  function submitBooking(): void {
     if (!choice.slot) return scrollTo('when');
-    const input = inputFor(choice.slot);
-    if (input) send(input);
+    const input = buildInput(choice.slot);
+    if (input) mutateSignedIn(write, input);
     else scrollTo('details');
   }
 
@@ -80,20 +78,25 @@ export function BookingPage<Input>({
       scrollRef={attach}
       footer={
         <>
-          <ConfirmProblem write={write} lost={choice.lost} onRetry={confirm} />
+          <ConfirmProblem write={write} lost={choice.lost} />
           <ConfirmBar
             total={hasServices ? totals(services) : undefined}
             slot={choice.slot}
             utcOffsetMin={shop.utcOffsetMin}
             busy={write.isPending}
-            onConfirm={confirm}
+            timedOut={write.error?.code === 'timeout'}
+            onConfirm={submitBooking}
           />
         </>
       }
     >
       <Stack gap="xl" onLayout={measure('what')}>
-        {opening}
-        <BarberPicker team={shop.barbers} choice={choice} earlier={earlier} />
+        {header}
+        <BarberPicker
+          team={shop.barbers}
+          choice={choice}
+          originalVisit={originalVisit}
+        />
       </Stack>
       <Stack onLayout={measure('when')}>
         <WhenPicker
@@ -104,7 +107,7 @@ export function BookingPage<Input>({
           fullDayOffer={fullDayOffer}
         />
       </Stack>
-      {children && choice.day?.state === 'open' ? (
+      {hasDetails && choice.day?.state === 'open' ? (
         <Stack gap="xl">{children}</Stack>
       ) : null}
       {signInSheet}

@@ -14,6 +14,7 @@ interface BookingSummaryProps {
   services: Service[];
   barber: ShopBarber | undefined;
   slot: ChosenSlot;
+  guestName: string | undefined;
 }
 
 export function BookingSummary({
@@ -21,6 +22,7 @@ export function BookingSummary({
   services,
   barber,
   slot,
+  guestName,
 }: BookingSummaryProps): ReactElement {
   const { t } = useTranslation();
   const endTime = timeOf(minutesOf(slot.time) + totals(services).durationMin);
@@ -30,6 +32,7 @@ export function BookingSummary({
         heading={<VisitTime visit={{ ...slot, shop, endTime }} />}
         visit={{
           services,
+          guestName,
           status: 'booked',
           barberName: barber?.displayName ?? t('booking.barber.any'),
         }}

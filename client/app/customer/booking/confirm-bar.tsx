@@ -17,21 +17,19 @@ import type { BookingChoice, ChosenSlot } from './use-booking-choice';
 interface ConfirmProblemProps<Result, Input> {
   write: Write<Result, Input>;
   lost: BookingChoice['lost'];
-  onRetry: () => void;
 }
 
-/** Why Confirm failed, or why the time that was picked is picked no more. */
+/** Why `write` failed, or why the selected time became unavailable. */
 export function ConfirmProblem<Result, Input>({
   write,
   lost,
-  onRetry,
 }: ConfirmProblemProps<Result, Input>): ReactElement | null {
   const { t } = useTranslation();
   // The sign-in sheet that opens after a 401 already shows the message.
   if (write.error?.status === 401) return null;
   if (write.error?.code === 'timeout') {
-    const errorText = `${write.errorText} ${t('booking.confirm.mayBeSaved')}`;
-    return <WriteError write={{ ...write, errorText }} onRetry={onRetry} />;
+    const message = `${write.errorText} ${t('booking.confirm.mayBeSaved')}`;
+    return <Banner tone="danger" message={message} />;
   }
   if (write.isError || !lost) return <WriteError write={write} />;
   return lost.why === 'no_longer_fits' ? (
@@ -60,6 +58,7 @@ interface ConfirmBarProps {
   slot: ChosenSlot | undefined;
   utcOffsetMin: number;
   busy: boolean;
+  timedOut: boolean;
   onConfirm: () => void;
 }
 
@@ -68,15 +67,19 @@ export function ConfirmBar({
   slot,
   utcOffsetMin,
   busy,
+  timedOut,
   onConfirm,
 }: ConfirmBarProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useShopClock(utcOffsetMin);
-  const missing = t(`booking.confirm.${total ? 'needsTime' : 'needsService'}`);
+  const nextStepHint = t(
+    `booking.confirm.${total ? 'needsTime' : 'needsService'}`,
+  );
+  const submitLabel = t(timedOut ? 'common.retry' : 'common.confirm');
   return (
     <>
       <Row wrap justify="space-between">
-        <Stack gap="none" aria-live="polite" style={styles.words}>
+        <Stack gap="none" aria-live="polite" style={styles.summary}>
           {total && (
             <Row gap="sm" align="baseline">
               <Text variant="section" tabular>
@@ -91,13 +94,11 @@ export function ConfirmBar({
                   day: capitalize(formatNearDay(slot.date, today)),
                   time: slot.time,
                 })
-              : missing}
+              : nextStepHint}
           </Text>
         </Stack>
         <Button
-          label={t(
-            total && !slot ? 'booking.confirm.seeTimes' : 'common.confirm',
-          )}
+          label={total && !slot ? t('booking.confirm.seeTimes') : submitLabel}
           disabled={!total}
           variant={slot ? 'solid' : 'soft'}
           busy={busy}
@@ -111,6 +112,6 @@ export function ConfirmBar({
 }
 
 const styles = StyleSheet.create({
-  // The button keeps its size as the words beside it change.
-  words: { minWidth: '50%' },
+  // The button keeps its size as the summary beside it changes.
+  summary: { minWidth: '50%' },
 });

@@ -2,6 +2,7 @@ import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/button';
+import { Card } from '../../../components/card';
 import { IconCircle } from '../../../components/icon';
 import { Stack } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
@@ -18,7 +19,7 @@ import { VisitTime } from '../appointments/visit-time';
 
 function Confirmed({ visit }: { visit: AppointmentWithShop }): ReactElement {
   const { t } = useTranslation();
-  // The page can be opened again long after, from a browser's history.
+  // Browser history can reopen this page after the visit was cancelled or ended.
   const upcoming = useIsUpcoming(visit);
   return (
     <>
@@ -39,15 +40,18 @@ function Confirmed({ visit }: { visit: AppointmentWithShop }): ReactElement {
           </Stack>
         </HeroCard>
       ) : (
-        <StatusBadge visit={visit} />
+        <Card>
+          <StatusBadge visit={visit} />
+          <VisitTime visit={visit} />
+        </Card>
       )}
+      {upcoming && <BeforeTheVisit visit={visit} />}
       <VisitSummary
         visit={visit}
         heading={
           <ShopHeading shop={visit.shop} subtitle={visit.shop.address} />
         }
       />
-      {upcoming && <BeforeTheVisit visit={visit} />}
     </>
   );
 }

@@ -7,7 +7,11 @@ import { Screen } from '../../../components/screen';
 import { Empty } from '../../../components/states';
 import { useLinkedShop } from '../../../hooks/use-linked-shop';
 
-export function UnknownLink({ wayOut }: { wayOut: Action }): ReactElement {
+export function UnknownLink({
+  fallbackAction,
+}: {
+  fallbackAction: Action;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('navigation.appName')}>
@@ -15,7 +19,7 @@ export function UnknownLink({ wayOut }: { wayOut: Action }): ReactElement {
         icon="link-2"
         title={t('link.unknown.title')}
         message={t('link.unknown.message')}
-        action={wayOut}
+        action={fallbackAction}
       />
     </Screen>
   );
@@ -24,19 +28,20 @@ export function UnknownLink({ wayOut }: { wayOut: Action }): ReactElement {
 interface LinkedShopProps {
   slug: string;
   /** Offered when the link leads to no shop. */
-  wayOut: Action;
+  fallbackAction: Action;
   children: (shop: ShopProfile) => ReactElement;
 }
 
 /** Finds the shop behind a booking link, in the app and on the public site. */
 export function LinkedShop({
   slug,
-  wayOut,
+  fallbackAction,
   children,
 }: LinkedShopProps): ReactElement {
   const { t } = useTranslation();
   const shop = useLinkedShop(slug);
-  if (shop.error?.status === 404) return <UnknownLink wayOut={wayOut} />;
+  if (shop.error?.status === 404)
+    return <UnknownLink fallbackAction={fallbackAction} />;
   if (shop.data) return children(shop.data);
   return (
     <Screen title={t('navigation.appName')}>
@@ -47,11 +52,11 @@ export function LinkedShop({
 
 interface AppOnlyProps {
   shop: ShopProfile;
-  wayOut: Action;
+  fallbackAction: Action;
 }
 
 /** What a link shows while its shop has no Premium. */
-export function AppOnly({ shop, wayOut }: AppOnlyProps): ReactElement {
+export function AppOnly({ shop, fallbackAction }: AppOnlyProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={shop.name}>
@@ -60,7 +65,7 @@ export function AppOnly({ shop, wayOut }: AppOnlyProps): ReactElement {
         tone="accent"
         title={t('link.appOnly.title')}
         message={t('link.appOnly.message')}
-        action={wayOut}
+        action={fallbackAction}
       />
     </Screen>
   );

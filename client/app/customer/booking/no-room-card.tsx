@@ -12,6 +12,7 @@ import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
 import { Stack } from '../../../components/layout';
 import { Text } from '../../../components/text';
+import { ShopContact } from '../appointments/shop-contact';
 import type { BookingChoice } from './use-booking-choice';
 
 interface NoRoomCardProps {
@@ -22,7 +23,7 @@ interface NoRoomCardProps {
   children: ReactNode;
 }
 
-/** Why a day has no time, and the ways on from there. */
+/** Why `day` has no free time, with the alternatives. */
 export function NoRoomCard({
   shop,
   days,
@@ -31,20 +32,20 @@ export function NoRoomCard({
   children,
 }: NoRoomCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const why = whyNoRoom(shop, day);
-  if (!why) return null;
+  const reason = whyNoRoom(shop, day);
+  if (!reason) return null;
 
-  const next = nextFreeDay(days, day.date);
-  const remark = next
+  const nextDay = nextFreeDay(days, day.date);
+  const remark = nextDay
     ? shop.closures.find(({ date }) => date === day.date)?.reason
     : t('booking.when.noneFree', { days: limits.bookingHorizonDays });
   const othersMayBeFree =
-    why !== 'closed' && choice.barber && choice.ableBarbers.length > 1;
+    reason !== 'closed' && choice.barber && choice.ableBarbers.length > 1;
   return (
     <Card>
       <Stack gap="xxs">
         <Text variant="card" align="center">
-          {t(`booking.when.noRoom.${why}`)}
+          {t(`booking.when.noRoom.${reason}`)}
         </Text>
         {remark ? (
           <Text color="secondary" align="center">
@@ -53,15 +54,15 @@ export function NoRoomCard({
         ) : null}
       </Stack>
       <Stack gap="sm">
-        {next && (
+        {nextDay && (
           <Button
             label={t('booking.when.nextFree', {
-              day: formatShortDay(next.date),
+              day: formatShortDay(nextDay.date),
             })}
             icon="calendar"
             variant="soft"
             small
-            onPress={() => choice.chooseDay(next.date)}
+            onPress={() => choice.chooseDay(nextDay.date)}
           />
         )}
         {othersMayBeFree && (
@@ -75,6 +76,7 @@ export function NoRoomCard({
         )}
         {children}
       </Stack>
+      {!nextDay && <ShopContact phone={shop.phone} />}
     </Card>
   );
 }

@@ -8,9 +8,12 @@ import { Divider, Stack } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { toast } from '../../../components/toast';
 import { useApiMutation } from '../../../hooks/use-api-mutation';
+import { useSignedIn } from '../../../services/session';
+import { SignInScreen } from '../../auth/sign-in-screen';
 import { ShopHeading } from '../appointments/shop-heading';
 import { servicesWithBarber, useDayAndTime } from '../appointments/visit-words';
 import { BookingPage } from './booking-page';
+import { ContactShopScreen } from './contact-shop-screen';
 import { useBookingChoice } from './use-booking-choice';
 import { useOnSaved } from './use-on-saved';
 import { WithShop } from './with-shop';
@@ -51,6 +54,30 @@ function MoveForm({ shop, visit, onMoved }: MoveFormProps): ReactElement {
     moving: visit,
     write: move,
   });
+
+  // A visit's availability needs a session. `choice` keeps the selection meanwhile.
+  if (!useSignedIn()) return <SignInScreen />;
+
+  const error = move.error ?? choice.availability.error;
+  if (error?.code === 'cancel_deadline_passed') {
+    return (
+      <ContactShopScreen
+        shop={shop}
+        title={t('appointments.tooLate.title')}
+        message={t('appointments.tooLate.move')}
+      />
+    );
+  }
+  if (error?.code === 'status_not_allowed') {
+    return (
+      <ContactShopScreen
+        shop={shop}
+        title={t('booking.reschedule.notAllowed')}
+        message={t('booking.errors.status_not_allowed')}
+      />
+    );
+  }
+
   const barberId = choice.barber?.id ?? null;
   return (
     <BookingPage
@@ -58,14 +85,14 @@ function MoveForm({ shop, visit, onMoved }: MoveFormProps): ReactElement {
       shop={shop}
       services={visit.services}
       choice={choice}
-      earlier={visit}
+      originalVisit={visit}
       heldStart={barberId === visit.barberId ? visit.start : undefined}
       write={move}
-      inputFor={({ start }) => ({
+      buildInput={({ start }) => ({
         params: { appointmentId: visit.id },
         body: { start, barberId },
       })}
-      opening={<CurrentVisit visit={visit} />}
+      header={<CurrentVisit visit={visit} />}
     />
   );
 }

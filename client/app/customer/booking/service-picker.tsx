@@ -1,9 +1,10 @@
 import type { AppointmentWithShop } from '@aprumo/domain/api/appointments';
 import type { Service } from '@aprumo/domain/api/services';
+import type { ShopProfile } from '@aprumo/domain/api/shops';
 import { formatDuration, formatMoney } from '@aprumo/domain/format/numbers';
 import { formatList } from '@aprumo/domain/format/text';
 import { limits } from '@aprumo/domain/limits';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
@@ -14,16 +15,21 @@ import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
 import { Tile } from './tile';
 
-const SHOWN_AT_FIRST = 5;
+const INITIAL_ROW_COUNT = 5;
 
 interface ServiceTileProps {
   service: Service;
+  photo: ReactNode;
   chosen: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-function ServiceTile({ service, ...tile }: ServiceTileProps): ReactElement {
+function ServiceTile({
+  service,
+  photo,
+  ...tile
+}: ServiceTileProps): ReactElement {
   const onAccent = tile.chosen ? 'inverse' : undefined;
   return (
     <Tile role="checkbox" {...tile}>
@@ -32,7 +38,7 @@ function ServiceTile({ service, ...tile }: ServiceTileProps): ReactElement {
           name={tile.chosen ? 'check-square' : 'square'}
           color={onAccent ?? 'faint'}
         />
-        {service.photo && <Photo photo={service.photo} size={44} radius="sm" />}
+        {photo}
         <Stack gap="none" grow>
           <Text variant="card" color={onAccent} numberOfLines={3}>
             {service.name}
@@ -50,38 +56,43 @@ function ServiceTile({ service, ...tile }: ServiceTileProps): ReactElement {
 }
 
 interface ServicePickerProps {
-  offered: Service[];
+  shop: ShopProfile;
   /** May hold services that the shop no longer offers. */
-  wantedIds: string[];
-  earlier?: AppointmentWithShop;
+  requestedIds: string[];
+  originalVisit?: AppointmentWithShop;
   onChange: (ids: string[]) => void;
 }
 
 export function ServicePicker({
-  offered,
-  wantedIds,
-  earlier,
+  shop,
+  requestedIds,
+  originalVisit,
   onChange,
 }: ServicePickerProps): ReactElement {
   const { t } = useTranslation();
-  const chosenIds = wantedIds.filter((id) =>
+  const offered = shop.services;
+  // Every row gets a picture or none does, so that the names align.
+  const hasPhotos = offered.some(({ photo }) => photo);
+  const chosenIds = requestedIds.filter((id) =>
     offered.some((service) => service.id === id),
   );
-  const goneNames = (earlier?.services ?? [])
+  const archivedNames = (originalVisit?.services ?? [])
     .filter(({ serviceId }) => !chosenIds.includes(serviceId))
     .map(({ name }) => name);
 
-  // Whoever arrives with services chosen sees those alone, so the times are near.
-  const [arrivedWith] = useState(chosenIds);
+  // With preselected services the list starts collapsed, to bring the times into view.
+  const [preselectedIds] = useState(chosenIds);
   const [expanded, setExpanded] = useState(false);
-  const folded = arrivedWith.length > 0 && !expanded;
-  const shown = offered.filter(({ id }, index) =>
-    folded ? arrivedWith.includes(id) : expanded || index < SHOWN_AT_FIRST,
+  const collapsed = preselectedIds.length > 0 && !expanded;
+  const visibleServices = offered.filter(({ id }, index) =>
+    collapsed
+      ? preselectedIds.includes(id)
+      : expanded || index < INITIAL_ROW_COUNT,
   );
 
-  function toggle(id: string): void {
+  function toggleService(id: string): void {
     if (!chosenIds.includes(id)) return onChange([...chosenIds, id]);
-    if (folded) setExpanded(true);
+    if (collapsed) setExpanded(true);
     onChange(chosenIds.filter((other) => other !== id));
   }
 
@@ -90,14 +101,14 @@ export function ServicePicker({
     <Section
       title={t('booking.services.title')}
       hint={
-        !folded && offered.length > 1
+        !collapsed && offered.length > 1
           ? t('booking.services.hint', {
               limit: Math.min(limit, offered.length),
             })
           : undefined
       }
       action={
-        folded && shown.length < offered.length
+        collapsed && visibleServices.length < offered.length
           ? {
               label: t('booking.services.change'),
               onPress: () => setExpanded(true),
@@ -105,30 +116,40 @@ export function ServicePicker({
           : undefined
       }
     >
-      {chosenIds.length < wantedIds.length && (
+      {chosenIds.length < requestedIds.length && (
         <Banner
           tone="warning"
           message={
-            goneNames.length > 0
-              ? t('booking.services.gone', { names: formatList(goneNames) })
+            archivedNames.length > 0
+              ? t('booking.services.gone', { names: formatList(archivedNames) })
               : t('booking.services.oneGone')
           }
         />
       )}
       <Stack gap="sm">
-        {shown.map((service) => {
+        {visibleServices.map((service) => {
           const chosen = chosenIds.includes(service.id);
           return (
             <ServiceTile
               key={service.id}
               service={service}
+              photo={
+                hasPhotos && (
+                  <Photo
+                    photo={service.photo}
+                    seed={shop.id}
+                    size={44}
+                    radius="sm"
+                  />
+                )
+              }
               chosen={chosen}
               disabled={!chosen && chosenIds.length >= limit}
-              onPress={() => toggle(service.id)}
+              onPress={() => toggleService(service.id)}
             />
           );
         })}
-        {!folded && shown.length < offered.length && (
+        {!collapsed && visibleServices.length < offered.length && (
           <Button
             label={t('booking.services.seeAll', { count: offered.length })}
             icon="chevron-down"

@@ -3,7 +3,7 @@ import type { ShopProfile } from '@aprumo/domain/api/shops';
 import type { Availability } from '@aprumo/domain/api/slots';
 import {
   dayToShow,
-  whyTimeIsLost,
+  getLostTimeReason,
   type BookableDay,
   type LostTime,
 } from '@aprumo/domain/booking-choice';
@@ -38,6 +38,8 @@ export interface ChosenSlot {
 
 /** Who, which day and what time, checked against what the shop offers now. */
 export interface BookingChoice {
+  /** The selection before validation against `availability`. */
+  requested: Preset;
   availability: UseQueryResult<Availability>;
   ableBarbers: ShopBarber[];
   /** None: any barber. */
@@ -59,31 +61,34 @@ interface ChoiceOptions {
   /** The visit that is being moved, which never blocks its own move. */
   moving?: AppointmentWithShop;
   /** The write that Confirm sends. */
-  write: Pick<UseMutationResult, 'isIdle' | 'error' | 'reset'>;
+  write: Pick<UseMutationResult, 'isPending' | 'isSuccess' | 'error' | 'reset'>;
 }
 
 /**
- * Whether a write of this wish may have been saved unseen. Fresh times would
- * then show the customer's own visit as a time that someone else took.
+ * Whether the server may hold a visit sent for `filterKey`. A refetch would then
+ * report the customer's own slot as taken.
  */
-function useMayBeSaved(
-  { isIdle, error }: ChoiceOptions['write'],
-  wish: string,
+function useIsPossiblySaved(
+  { isPending, isSuccess, error }: ChoiceOptions['write'],
+  filterKey: string,
 ): boolean {
-  const [unanswered, setUnanswered] = useState<string>();
-  const latest = error ? (error.refused ? undefined : wish) : unanswered;
-  if (latest !== unanswered) setUnanswered(latest);
-  return latest === wish || !(isIdle || error);
+  // State, because editing the form resets `error`.
+  const [unansweredKey, setUnansweredKey] = useState<string>();
+  if (error) {
+    const nextKey = error.refused ? undefined : filterKey;
+    if (nextKey !== unansweredKey) setUnansweredKey(nextKey);
+  }
+  return isPending || isSuccess || unansweredKey === filterKey;
 }
 
 function useAvailability(
   { shop, serviceIds, moving }: ChoiceOptions,
   barberId: string | undefined,
-  frozen: boolean,
+  isPaused: boolean,
 ): UseQueryResult<Availability> {
   const api = useApi();
   const options = {
-    enabled: !frozen && serviceIds.length > 0,
+    enabled: !isPaused && serviceIds.length > 0,
     keepPrevious: serviceIds.length > 0,
     refetchInterval: REFRESH_EVERY_MS,
   };
@@ -112,20 +117,20 @@ export function useBookingChoice(options: ChoiceOptions): BookingChoice {
   const now = useNow();
   const [barberId, setBarberId] = useState(preset.barberId);
   const ableBarbers = shop.barbers.filter(
-    (one) => one.id === moving?.barberId || doesAll(one, serviceIds),
+    (member) => member.id === moving?.barberId || doesAll(member, serviceIds),
   );
   const barber = ableBarbers.find(({ id }) => id === barberId);
 
-  const wish = [...serviceIds, barber?.id].join();
-  const [picked, setPicked] = useState({
+  const filterKey = [...serviceIds, barber?.id].join();
+  const [selection, setSelection] = useState({
     date: preset.date,
     time: preset.time,
-    wish,
+    filterKey,
   });
-  const mayBeSaved = useMayBeSaved(write, wish);
-  const availability = useAvailability(options, barber?.id, mayBeSaved);
-  const day = dayToShow(availability.data?.days ?? [], picked.date);
-  const time = day?.date === picked.date ? picked.time : undefined;
+  const isPossiblySaved = useIsPossiblySaved(write, filterKey);
+  const availability = useAvailability(options, barber?.id, isPossiblySaved);
+  const day = dayToShow(availability.data?.days ?? [], selection.date);
+  const time = day?.date === selection.date ? selection.time : undefined;
 
   let slot: BookingChoice['slot'];
   let lost: BookingChoice['lost'];
@@ -136,16 +141,17 @@ export function useBookingChoice(options: ChoiceOptions): BookingChoice {
       start: startAt(day.date, time, day.utcOffsetMin),
     };
   } else if (day && time) {
-    const wishChanged = wish !== picked.wish;
-    lost = { time, why: whyTimeIsLost(day, time, { now, wishChanged }) };
+    const filterChanged = filterKey !== selection.filterKey;
+    lost = { time, why: getLostTimeReason(day, time, { now, filterChanged }) };
   }
 
-  function pick(date?: Day, newTime?: string): void {
+  function selectSlot(date?: Day, newTime?: string): void {
     if (write.error) write.reset();
-    setPicked({ date, time: newTime, wish });
+    setSelection({ date, time: newTime, filterKey });
   }
 
   return {
+    requested: { barberId, date: selection.date, time: selection.time },
     availability,
     ableBarbers,
     barber,
@@ -157,7 +163,7 @@ export function useBookingChoice(options: ChoiceOptions): BookingChoice {
       if (write.error) write.reset();
       setBarberId(id);
     },
-    chooseDay: (date) => pick(date),
-    chooseTime: (newTime) => pick(day?.date, newTime),
+    chooseDay: (date) => selectSlot(date),
+    chooseTime: (newTime) => selectSlot(day?.date, newTime),
   };
 }

@@ -28,20 +28,22 @@ function Waiting({ entry }: { entry: WaitingEntry }): ReactElement {
 
 /** Joins the waiting list for a full day, or says that the customer is on it. */
 export function WaitingOffer(
-  wish: Sent<'POST /waiting-list', 'body'>,
+  body: Sent<'POST /waiting-list', 'body'>,
 ): ReactElement {
   const { t } = useTranslation();
-  const { signInFirst, signInSheet } = useSignInFirst(
+  const { mutateSignedIn, signInSheet } = useSignInFirst(
     t('booking.waiting.signIn'),
   );
   const join = useApiMutation('POST /waiting-list', {
-    onError: (error) => toast.error(wordError(error)),
+    onError(error) {
+      if (error.status !== 401) toast.error(wordError(error));
+    },
   });
-  const entry = useWaitingEntries(wish.shopId).find(
+  const entry = useWaitingEntries(body.shopId).find(
     ({ date, barberId, serviceIds }) =>
-      date === wish.date &&
-      barberId === (wish.barberId ?? null) &&
-      serviceIds.join() === wish.serviceIds.join(),
+      date === body.date &&
+      barberId === (body.barberId ?? null) &&
+      serviceIds.join() === body.serviceIds.join(),
   );
   if (entry) return <Waiting entry={entry} />;
   return (
@@ -52,7 +54,7 @@ export function WaitingOffer(
         variant="outline"
         small
         busy={join.isPending}
-        onPress={() => signInFirst(() => join.mutate({ body: wish }))}
+        onPress={() => mutateSignedIn(join, { body })}
       />
       {signInSheet}
     </>

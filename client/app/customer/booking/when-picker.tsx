@@ -9,7 +9,7 @@ import { Stack } from '../../../components/layout';
 import { QueryView } from '../../../components/query-view';
 import { Section } from '../../../components/section';
 import { wordError } from '../../../locales/wording';
-import { withZone } from '../appointments/visit-words';
+import { appendZoneName } from '../appointments/visit-words';
 import { DayStrip } from './day-strip';
 import { NoRoomCard } from './no-room-card';
 import { TimeGrid } from './time-grid';
@@ -40,7 +40,7 @@ export function WhenPicker({
       title={t('booking.when.title')}
       hint={
         day &&
-        withZone(
+        appendZoneName(
           capitalize(formatRelativeDay(day.date, shop.today)),
           day.utcOffsetMin,
         )

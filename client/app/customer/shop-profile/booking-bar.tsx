@@ -1,5 +1,5 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
-import { takesBookings } from '@aprumo/domain/booking-choice';
+import { acceptsBookings } from '@aprumo/domain/booking-choice';
 import { formatMoney } from '@aprumo/domain/format/numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { nav } from '../../navigation/nav';
 
 export function BookingBar({ shop }: { shop: ShopProfile }): ReactElement {
   const { t } = useTranslation();
-  if (!takesBookings(shop)) {
+  if (!acceptsBookings(shop)) {
     return <Banner tone="neutral" message={t('booking.none.message')} />;
   }
   const prices = shop.services.map(({ priceCents }) => priceCents);

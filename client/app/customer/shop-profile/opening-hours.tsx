@@ -18,14 +18,14 @@ import { Row } from '../../../components/layout';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
 import { useShopClock } from '../../../hooks/use-now';
-import { otherZoneName } from '../appointments/visit-words';
+import { getZoneNameIfDifferent } from '../appointments/visit-words';
 
 const MOST_CLOSURES = 6;
 
 export function OpeningHours({ shop }: { shop: ShopProfile }): ReactElement {
   const { t } = useTranslation();
   const { today } = useShopClock(shop.utcOffsetMin);
-  const zone = otherZoneName(shop.utcOffsetMin);
+  const zoneName = getZoneNameIfDifferent(shop.utcOffsetMin);
   const closures = closedPeriods(
     shop.closures.filter(({ date }) => date >= today),
   );
@@ -40,7 +40,7 @@ export function OpeningHours({ shop }: { shop: ShopProfile }): ReactElement {
   return (
     <Section
       title={t('shopProfile.hours.title')}
-      hint={zone && t('shopProfile.hours.zone', { name: zone })}
+      hint={zoneName && t('booking.zone', { name: zoneName })}
     >
       <Card>
         {wholeWeek(shop.hours).map((day) => {

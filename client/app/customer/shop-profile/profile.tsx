@@ -1,7 +1,6 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
 import { formatAddress } from '@aprumo/domain/format/text';
 import { useState, type ReactElement } from 'react';
-import { Card } from '../../../components/card';
 import { IconRow } from '../../../components/detail-rows';
 import { Stack } from '../../../components/layout';
 import { Text } from '../../../components/text';
@@ -54,12 +53,8 @@ function Introduction({ shop }: { shop: ShopProfile }): ReactElement {
         <IconRow icon="clock" iconColor="accent">
           <OpenNow state={shop.openNow} />
         </IconRow>
+        <ShopContact phone={shop.phone} />
       </Stack>
-      {shop.phone !== null && (
-        <Card padding="md">
-          <ShopContact phone={shop.phone} />
-        </Card>
-      )}
     </Stack>
   );
 }

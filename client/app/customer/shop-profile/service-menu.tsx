@@ -1,5 +1,5 @@
 import type { ShopProfile } from '@aprumo/domain/api/shops';
-import { takesBookings } from '@aprumo/domain/booking-choice';
+import { acceptsBookings } from '@aprumo/domain/booking-choice';
 import { formatDuration, formatMoney } from '@aprumo/domain/format/numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export function ServiceMenu({ shop }: { shop: ShopProfile }): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const total = shop.services.length;
-  const bookable = takesBookings(shop);
+  const bookable = acceptsBookings(shop);
   const book = (serviceId: string): void =>
     nav.go('Booking', { shopId: shop.id, serviceIds: [serviceId] });
 

@@ -2,7 +2,7 @@ import type { Action } from '@aprumo/client/components/button';
 import { useTranslation } from 'react-i18next';
 import { navigate } from 'wouter/use-browser-location';
 
-export function useWaysOut(): Record<'getApp' | 'goHome', Action> {
+export function useSiteActions(): Record<'getApp' | 'goHome', Action> {
   const { t } = useTranslation();
   return {
     // The server knows the stores' addresses, and picks the phone's own.
