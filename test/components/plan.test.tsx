@@ -96,11 +96,11 @@ test('a shop that got Premium on another phone is not charged again', async () =
 
 test('a second plan is not sold while the receipt of the first is unsent', async () => {
   const { server, billing } = await openPlan(FREE);
-  server.storeDown = true;
+  server.isStoreUnreachable = true;
   await pressButton('Assinar Premium');
   await screen.findByText(/A loja de aplicativos não respondeu/);
 
-  server.storeDown = false;
+  server.isStoreUnreachable = false;
   fireEvent.press(screen.getByRole('radio', { name: /por ano/ }));
   await pressButton('Assinar Premium');
   await screen.findByText('Renova em 31/03/2099');
