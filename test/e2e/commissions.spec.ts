@@ -106,6 +106,23 @@ test("a barber's Pix key gives the owner a code for the exact amount", async ({
   await inspect(page, 'pay');
 });
 
+test('a cached Pix code cannot be copied offline', async ({ server, open }) => {
+  const books = await openBooks(server);
+  await books.serve(5000);
+  await books.barber.must.put(`${books.path}/pix-key`, {
+    pixKey: 'bruno@exemplo.com',
+  });
+  const page = await open(`/loja/comissoes/${books.barberId}`, {
+    as: books.owner,
+  });
+  await button(page, /^Pagar/).waitFor();
+
+  await page.route(/\/api\/|\/health/, (route) => route.abort());
+  await button(page, /^Pagar/).click();
+  await page.getByText('Sem conexão').first().waitFor({ state: 'attached' });
+  await expect(button(page, 'Copiar código Pix')).toBeDisabled();
+});
+
 test('a payout whose amount changed is confirmed again at the new amount', async ({
   server,
   open,

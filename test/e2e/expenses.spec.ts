@@ -58,6 +58,7 @@ test('an expense is added as monthly, changed, exported and deleted', async ({
     { Data: '28/02/2027', 'Valor (R$)': '-19,90' },
   ]);
 
+  await button(page.getByRole('dialog'), 'Fechar').click();
   await button(page, /19,90/).click();
   await button(page, 'Excluir despesa').click();
   await agree(page, 'Excluir');

@@ -64,7 +64,8 @@ export const reports = {
     balance: 'Saldo',
     balanceHint: 'receita menos despesas',
     result: 'Resultado do período',
-    resultHint: 'após custos e {{commission}} de comissões',
+    resultHint:
+      'receita menos {{commission}} de comissões e {{costs}} de outras despesas',
     share: 'Parte do total',
     methods: 'Formas de pagamento',
     method: 'Forma',

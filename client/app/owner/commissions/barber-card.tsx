@@ -15,7 +15,7 @@ import { CommissionSum } from '../../money/commission-sum';
 import { dotted, formatVisitCount } from '../../money/wording';
 import { nav } from '../../navigation/nav';
 import type { CommissionAction } from './action-sheet';
-import { PaymentButtons } from './payment-buttons';
+import { PaymentButtons, hasPaymentActions } from './payment-buttons';
 
 interface CardBodyProps {
   commission: Commission;
@@ -38,7 +38,9 @@ function CardBody({
       {(hasAmounts || !needsRate) && (
         <>
           <CommissionSum commission={commission} />
-          <PaymentButtons commission={commission} onAction={onAction} small />
+          {hasPaymentActions(commission) && (
+            <PaymentButtons commission={commission} onAction={onAction} small />
+          )}
         </>
       )}
       {unratedVisits > 0 && (

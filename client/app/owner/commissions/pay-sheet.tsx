@@ -1,15 +1,12 @@
 import type { Commission, Statement } from '@aprumo/domain/api/commissions';
 import { formatMoney } from '@aprumo/domain/format/numbers';
 import { periodTitle } from '@aprumo/domain/format/periods';
-import { firstName } from '@aprumo/domain/format/text';
 import type { DayRange } from '@aprumo/domain/periods';
 import type { PaymentMethod } from '@aprumo/domain/visit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
-import { Card } from '../../../components/card';
-import { copyText } from '../../../components/copy-text';
 import { ValueRow } from '../../../components/detail-rows';
 import { Divider, Stack } from '../../../components/layout';
 import { MethodField } from '../../../components/method-chips';
@@ -23,49 +20,9 @@ import { useWorkplace } from '../../../hooks/use-workplace';
 import { useService } from '../../../services/services';
 import { CarriedNote } from '../../money/commission-sum';
 import { useStatement } from '../../money/use-statement';
-import { formatVisitCount, dotted, namePixKey } from '../../money/wording';
+import { formatVisitCount, dotted } from '../../money/wording';
 import { nav } from '../../navigation/nav';
-
-function PixCode({
-  statement,
-  onCopied,
-}: {
-  statement: Statement;
-  onCopied: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { pixKey, pixCode, barberName } = statement;
-  if (!pixKey || !pixCode) {
-    return (
-      <Text variant="caption" weight="regular">
-        {t('commissions.pix.missing', { name: firstName(barberName) })}
-      </Text>
-    );
-  }
-  return (
-    <Card tone="accent" gap="sm" padding="md">
-      <Stack gap="xxs">
-        <Text variant="label">{t('commissions.pix.code')}</Text>
-        <Text>{namePixKey(pixKey)}</Text>
-        <Text variant="caption" color="body" weight="regular">
-          {t('commissions.pix.codeHint')}
-        </Text>
-      </Stack>
-      <Button
-        label={t('commissions.pix.copy')}
-        icon="copy"
-        variant="outline"
-        small
-        onPress={() =>
-          copyText(pixCode, t('commissions.pix.copied')).then(onCopied)
-        }
-      />
-      <Text variant="caption" color="body" weight="regular" numberOfLines={1}>
-        {pixCode}
-      </Text>
-    </Card>
-  );
-}
+import { PixCode } from './pix-code';
 
 interface PaySheetProps {
   /** What the screen showed when the owner chose to pay. */
@@ -182,6 +139,7 @@ export function PaySheet({
                 />
                 <PixCode
                   statement={statement}
+                  isStale={query.isFetching || query.isError}
                   onCopied={() => setPaymentMethod('pix')}
                 />
               </>

@@ -12,9 +12,14 @@ interface PaymentButtonsProps {
   onAction: (action: CommissionAction) => void;
 }
 
-/** The advance button, and the payout button while commission is unpaid. */
+export const hasPaymentActions = ({
+  active,
+  unpaidCents,
+}: Commission): boolean => active || unpaidCents > 0;
+
+/** The advance button for an active barber, and the payout button while commission is unpaid. */
 export function PaymentButtons({
-  commission: { barberName: name, owedCents, unpaidCents },
+  commission: { active, barberName: name, owedCents, unpaidCents },
   small,
   onAction,
 }: PaymentButtonsProps): ReactElement {
@@ -26,15 +31,17 @@ export function PaymentButtons({
       : t('payouts.pay', { amount: formatMoney(owedCents) });
   return (
     <Row gap="sm" align="stretch">
-      <Button
-        label={t(`commissions.advance.${isPayable ? 'action' : 'title'}`)}
-        aria-label={t('commissions.advance.giveTo', { name })}
-        icon="plus"
-        variant="outline"
-        small={small}
-        grow={!isPayable}
-        onPress={() => onAction('advance')}
-      />
+      {active && (
+        <Button
+          label={t(`commissions.advance.${isPayable ? 'action' : 'title'}`)}
+          aria-label={t('commissions.advance.giveTo', { name })}
+          icon="plus"
+          variant="outline"
+          small={small}
+          grow={!isPayable}
+          onPress={() => onAction('advance')}
+        />
+      )}
       {isPayable && (
         <Button
           label={payLabel}

@@ -9,7 +9,7 @@ import { useStatement } from '../../money/use-statement';
 import type { ScreenProps } from '../../navigation/routes';
 import { CommissionActionSheet, type CommissionAction } from './action-sheet';
 import { VoidAdvanceButton } from './advance-sheet';
-import { PaymentButtons } from './payment-buttons';
+import { PaymentButtons, hasPaymentActions } from './payment-buttons';
 
 export function StatementScreen({
   route: { params },
@@ -25,7 +25,8 @@ export function StatementScreen({
       subtitle={t('commissions.statement')}
       scroll={false}
       footer={
-        query.data && (
+        query.data &&
+        hasPaymentActions(query.data) && (
           <PaymentButtons commission={query.data} onAction={setAction} />
         )
       }

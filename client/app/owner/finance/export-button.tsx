@@ -24,13 +24,13 @@ const FILES: Spreadsheet[] = ['ledger', 'commissions', 'commission-visits'];
 
 function ExportSheet({
   onClose,
-  ...first
+  ...initialValues
 }: ExportProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const sharing = useService('sharing');
   const { shopId, today } = useWorkplace();
-  const { draft, change } = useDraft(first);
+  const { draft, change } = useDraft(initialValues);
   const share = useWrite(
     async ({ period, of }: ExportProps) => {
       const file = await api.call('GET /shops/:shopId/spreadsheet', {
@@ -39,7 +39,8 @@ function ExportSheet({
       });
       await sharing.shareFile({ ...file, mimeType: 'text/csv' });
     },
-    { refresh: [], onSuccess: onClose },
+    // The sheet stays open: unmounting a modal under iOS's share sheet freezes the app.
+    { refresh: [] },
   );
   return (
     <FormSheet

@@ -35,8 +35,13 @@ const cards = [
 
 function Charts({ report }: { report: Report }): ReactElement[] {
   const { t } = useTranslation();
-  return cards.map(([chartOf, Drawing, icon, tone]) => {
-    const chart = chartOf(report);
+  // A single day's timeline would be one column.
+  const visibleCards = cards.filter(
+    ([buildChart]) =>
+      buildChart !== timelineChart || report.timeline.length > 1,
+  );
+  return visibleCards.map(([buildChart, ChartComponent, icon, tone]) => {
+    const chart = buildChart(report);
     return (
       <Card key={icon} role="group" aria-label={chart.title}>
         <Row gap="sm">
@@ -46,7 +51,7 @@ function Charts({ report }: { report: Report }): ReactElement[] {
           </Text>
         </Row>
         {hasValues(chart) ? (
-          <Drawing chart={chart} tone={tone} />
+          <ChartComponent chart={chart} tone={tone} />
         ) : (
           <Text color="secondary">{t('print.nothing')}</Text>
         )}

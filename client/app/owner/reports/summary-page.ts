@@ -29,16 +29,17 @@ interface Summary {
   today: Day;
 }
 
-function headline({ report, finance }: Summary): Html {
+function renderHeadline({ report, finance }: Summary): Html {
   const { revenue, ticket, noShows } = mainFigures(report);
-  const sums = (['expenses', 'balance', 'result'] as const).map((name) => ({
+  const totals = (['expenses', 'balance', 'result'] as const).map((name) => ({
     label: t(`reports.summary.${name}`),
     value: formatMoney(finance[`${name}Cents`]),
     hint: t(`reports.summary.${name}Hint`, {
       commission: formatMoney(finance.commissionCents),
+      costs: formatMoney(finance.costsCents),
     }),
   }));
-  return figures([revenue, ...sums, ticket, noShows]);
+  return figures([revenue, ...totals, ticket, noShows]);
 }
 
 function openVisits({ open }: Finance): Html[] {
@@ -61,7 +62,7 @@ export function buildSummaryPage(summary: Summary): string {
     subtitle: formatPeriod(report.from, report.to),
     today,
     body: [
-      headline(summary),
+      renderHeadline(summary),
       ...openVisits(finance),
       ...drawn(timelineChart(report)),
       table(barbersTable(report)),
