@@ -4,8 +4,12 @@ import { once } from 'node:events';
 import { mkdir, mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { SERVER_DIRECTORY, bundleServer } from '@aprumo/server/scripts/bundle';
+import manifest from '../../package.json' with { type: 'json' };
 
 const SECRET = randomBytes(32).toString('hex');
+const NODE_FLAGS = manifest.scripts.start
+  .split(' ')
+  .filter((argument) => argument.startsWith('--'));
 
 /** Bundles the production server into a new folder, which the caller removes. */
 export async function buildProduction() {
@@ -16,9 +20,12 @@ export async function buildProduction() {
   return directory;
 }
 
-/** Runs a build with exactly these settings. `ended` gives its exit code. */
+/** Runs the build in `directory` as `npm start` would, with only `env`. `ended` resolves to its exit code. */
 export function runProduction(directory, env) {
-  const child = spawn(process.execPath, ['main.js'], { cwd: directory, env });
+  const child = spawn(process.execPath, [...NODE_FLAGS, 'main.js'], {
+    cwd: directory,
+    env,
+  });
   const chunks = [];
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', (chunk) => chunks.push(chunk));
