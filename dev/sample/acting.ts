@@ -4,8 +4,8 @@ import type { CallName, Params, Reply, Sent } from '@aprumo/domain/api/types';
 import type { Context, UserContext } from '@aprumo/server/context';
 import { found } from '@aprumo/server/database/rows';
 import { authorise } from '@aprumo/server/http/access';
+import { createHandler, type AnyRoute } from '@aprumo/server/http/dispatch';
 import { parseInput, type AnyInput } from '@aprumo/server/http/input';
-import type { AnyRoute } from '@aprumo/server/http/router';
 import { users } from '@aprumo/server/models/users';
 import { routes } from '@aprumo/server/routes/index';
 import type { SamplePerson } from './shops';
@@ -51,7 +51,6 @@ export async function act<Name extends CallName>(
     shopId: input.params.shopId,
     lock: true,
   });
-  const reply =
-    'first' in route ? (await route.first(ctx, input))(ctx) : route(ctx, input);
-  return reply as Promise<Reply<Name>>;
+  const handler = await createHandler(ctx, route, input);
+  return handler(ctx) as Promise<Reply<Name>>;
 }

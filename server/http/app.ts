@@ -5,7 +5,7 @@ import type { Runtime } from '../context';
 import { Refusal } from '../refusal';
 import { errorHandler } from './errors';
 import { servePhoto } from './photos';
-import { apiRouter } from './router';
+import { createApiRouter } from './router';
 
 /** Logs the call's declared name: paths and queries can hold codes and names. */
 function requestLog(log: Logger): RequestHandler {
@@ -39,7 +39,7 @@ export function createApp(
   before?.(app, runtime);
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
 
-  app.use('/api/v1', apiRouter(runtime));
+  app.use('/api/v1', createApiRouter(runtime));
   app.get('/photos/:name', servePhoto(runtime.adapters.files));
   app.get('/health', async (_request, response) => {
     await runtime.pool.query('select 1');

@@ -6,19 +6,21 @@ import { prepared } from '../database/prepared';
 import { idempotentReplies as replies } from '../models/requests';
 import { Refusal, invalidFields } from '../refusal';
 
-const KEY_LENGTH = 200;
+const MAX_KEY_LENGTH = 200;
 
-export interface Attempt {
+export interface IdempotencyKey {
   key: string;
   requestHash: string;
 }
 
-export function attemptOf(request: Request): Attempt | undefined {
+export function readIdempotencyKey(
+  request: Request,
+): IdempotencyKey | undefined {
   const key = request.get('Idempotency-Key');
   if (!key) return undefined;
-  if (key.length > KEY_LENGTH) {
+  if (key.length > MAX_KEY_LENGTH) {
     throw invalidFields({
-      'Idempotency-Key': { code: 'too_long', limit: KEY_LENGTH },
+      'Idempotency-Key': { code: 'too_long', limit: MAX_KEY_LENGTH },
     });
   }
   const body: unknown = request.body ?? {};
@@ -31,9 +33,9 @@ export function attemptOf(request: Request): Attempt | undefined {
 
 const userId = sql.placeholder('userId');
 const key = sql.placeholder('key');
-const ofAttempt = and(eq(replies.userId, userId), eq(replies.key, key));
+const matchesKey = and(eq(replies.userId, userId), eq(replies.key, key));
 
-const claim = prepared('claim_attempt', (db) =>
+const claimKey = prepared('claim_idempotency_key', (db) =>
   db
     .insert(replies)
     .values({
@@ -44,25 +46,25 @@ const claim = prepared('claim_attempt', (db) =>
     })
     .onConflictDoNothing(),
 );
-const keep = prepared('keep_reply', (db) =>
+const storeReply = prepared('store_reply', (db) =>
   db
     .update(replies)
     .set({ reply: sql`${sql.placeholder('reply')}` })
-    .where(ofAttempt),
+    .where(matchesKey),
 );
-const recall = prepared('recall_reply', (db) =>
-  db.select().from(replies).where(ofAttempt),
+const selectReply = prepared('select_reply', (db) =>
+  db.select().from(replies).where(matchesKey),
 );
 
-export async function earlierReply(
+export async function findStoredReply(
   ctx: UserContext,
-  attempt: Attempt,
+  idempotencyKey: IdempotencyKey,
 ): Promise<{ reply: unknown } | undefined> {
-  const [row] = await recall(ctx.db).execute({
-    ...attempt,
+  const [row] = await selectReply(ctx.db).execute({
+    ...idempotencyKey,
     userId: ctx.user.id,
   });
-  if (row && row.requestHash !== attempt.requestHash) {
+  if (row && row.requestHash !== idempotencyKey.requestHash) {
     throw new Refusal('idempotency_key_reused');
   }
   if (row?.erased) throw new Refusal('changed_meanwhile');
@@ -70,20 +72,21 @@ export async function earlierReply(
 }
 
 /**
- * Does a write once for its key. The claim shares the write's transaction: a
- * twin request waits on it, and a failed write leaves the key free.
+ * Calls `runWrite` at most once per key. The key is inserted in the transaction
+ * of `ctx`, so a concurrent duplicate blocks on it and a rollback releases it.
  */
-export async function once(
+export async function runWriteOnce(
   ctx: UserContext,
-  attempt: Attempt,
-  write: () => Promise<unknown>,
+  idempotencyKey: IdempotencyKey,
+  runWrite: (ctx: UserContext) => Promise<unknown>,
 ): Promise<unknown> {
-  const values = { ...attempt, userId: ctx.user.id, now: ctx.now };
-  const { rowCount } = await claim(ctx.db).execute(values);
-  if (rowCount === 0) return (await earlierReply(ctx, attempt))?.reply;
+  const values = { ...idempotencyKey, userId: ctx.user.id, now: ctx.now };
+  const { rowCount } = await claimKey(ctx.db).execute(values);
+  if (rowCount === 0)
+    return (await findStoredReply(ctx, idempotencyKey))?.reply;
 
-  const reply = await write();
-  await keep(ctx.db).execute({
+  const reply = await runWrite(ctx);
+  await storeReply(ctx.db).execute({
     ...values,
     reply: JSON.stringify(reply ?? null),
   });

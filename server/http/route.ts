@@ -33,14 +33,14 @@ type Answer<Name extends CallName> =
     : Reply<Name> | Promise<Reply<Name>>;
 
 /**
- * A call's handler, given checked input and an authorised context. A write runs
- * in one transaction. Work that must stay outside it (slow, or kept even when
- * the call is refused) goes in `first`, which returns the rest.
+ * A call's handler, given validated input and an authorised context. A write runs
+ * in one transaction. Work that is slow, or must survive a rollback, goes in
+ * `runBeforeTransaction`, which returns the transactional part.
  */
 export type Route<Name extends CallName> =
   | ((ctx: ContextFor<Name>, input: Input<Name>) => Answer<Name>)
   | {
-      first: (
+      runBeforeTransaction: (
         ctx: ContextFor<Name>,
         input: Input<Name>,
       ) => Promise<(ctx: ContextFor<Name>) => Answer<Name>>;

@@ -10,7 +10,7 @@ import {
 
 export const accountRoutes: Routes<typeof accountCalls> = {
   'POST /me/identifiers/codes': {
-    first: async (ctx, { body, address }) => {
+    runBeforeTransaction: async (ctx, { body, address }) => {
       requireRecentSignIn(ctx);
       const purpose = `prove:${ctx.user.id}` as const;
       const sent = await sendCode(ctx, { ...body, purpose, address });
@@ -18,7 +18,7 @@ export const accountRoutes: Routes<typeof accountCalls> = {
     },
   },
   'POST /me/identifiers': {
-    first: async (ctx, { body, address }) => {
+    runBeforeTransaction: async (ctx, { body, address }) => {
       requireRecentSignIn(ctx);
       const purpose = `prove:${ctx.user.id}` as const;
       await redeemCode(ctx, { ...body, purpose, address });

@@ -10,7 +10,7 @@ export const authRoutes: Routes<typeof authCalls> = {
     sms: adapters.sms !== null,
   }),
   'POST /auth/codes': {
-    first: async (ctx, { body, address }) => {
+    runBeforeTransaction: async (ctx, { body, address }) => {
       const sent = await sendCode(ctx, {
         ...body,
         purpose: 'sign-in',
@@ -20,7 +20,7 @@ export const authRoutes: Routes<typeof authCalls> = {
     },
   },
   'POST /auth/sessions': {
-    first: async (ctx, { body, address }) => {
+    runBeforeTransaction: async (ctx, { body, address }) => {
       await redeemCode(ctx, { ...body, purpose: 'sign-in', address });
       return (tx) => openSession(tx, body.identifier);
     },

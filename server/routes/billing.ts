@@ -8,19 +8,19 @@ const nothingMore = (): Promise<void> => Promise.resolve();
 export const billingRoutes: Routes<typeof billingCalls> = {
   'GET /shops/:shopId/plan': readPlan,
   'POST /shops/:shopId/receipts': {
-    first: async (ctx, { body }) => {
+    runBeforeTransaction: async (ctx, { body }) => {
       await takeReceipt(ctx, body);
       return readPlan;
     },
   },
   'POST /store-notifications/apple': {
-    first: async (ctx, { body }) => {
+    runBeforeTransaction: async (ctx, { body }) => {
       await takeNotification(ctx, 'apple', { payload: body.signedPayload });
       return nothingMore;
     },
   },
   'POST /store-notifications/google': {
-    first: async (ctx, { body, authorization }) => {
+    runBeforeTransaction: async (ctx, { body, authorization }) => {
       const payload = body.message.data;
       await takeNotification(ctx, 'google', { payload, authorization });
       return nothingMore;

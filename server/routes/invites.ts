@@ -18,7 +18,7 @@ export const inviteRoutes: Routes<typeof inviteCalls> = {
   'GET /invites/:code': (ctx, { params, address }) =>
     tryInviteCode(ctx, params.code, address),
   'POST /invites/:code/accept': {
-    first: async (ctx, { params, address }) => {
+    runBeforeTransaction: async (ctx, { params, address }) => {
       const invitation = await tryInviteCode(ctx, params.code, address);
       return (tx) => acceptInvite(tx, invitation);
     },

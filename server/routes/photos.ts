@@ -10,14 +10,15 @@ import { clearPhoto, setPhoto } from '../services/photos/single';
 
 export const photoRoutes: Routes<typeof photoCalls> = {
   'POST /shops/:shopId/photos': {
-    first: (ctx, { body }) => receivePhoto(ctx, body, addToGallery),
+    runBeforeTransaction: (ctx, { body }) =>
+      receivePhoto(ctx, body, addToGallery),
   },
   'PATCH /shops/:shopId/photos/:photoId': (ctx, { params, body }) =>
     moveInGallery(ctx, params.photoId, body.position),
   'DELETE /shops/:shopId/photos/:photoId': (ctx, { params }) =>
     removeFromGallery(ctx, params.photoId),
   'PUT /shops/:shopId/services/:serviceId/photo': {
-    first: (ctx, { params, body }) =>
+    runBeforeTransaction: (ctx, { params, body }) =>
       receivePhoto(ctx, body, (tx, fileId) =>
         setPhoto(tx, 'service', params.serviceId, fileId),
       ),
@@ -25,7 +26,7 @@ export const photoRoutes: Routes<typeof photoCalls> = {
   'DELETE /shops/:shopId/services/:serviceId/photo': (ctx, { params }) =>
     clearPhoto(ctx, 'service', params.serviceId),
   'PUT /shops/:shopId/barbers/:barberId/photo': {
-    first: (ctx, { params, body }) =>
+    runBeforeTransaction: (ctx, { params, body }) =>
       receivePhoto(ctx, body, (tx, fileId) =>
         setPhoto(tx, 'barber', params.barberId, fileId),
       ),
