@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useInk, usePalette, type Tone } from '../theme/accent';
 import { colors, radii, sizes, space } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './icon';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
@@ -67,7 +68,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={small ? 16 : 20} color={ink} />
       )}
-      <Text variant={small ? 'label' : 'card'} color={ink} align="center">
+      <Text
+        variant={small ? 'label' : 'card'}
+        color={ink}
+        align="center"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Tap>

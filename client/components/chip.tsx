@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../theme/accent';
 import { colors, radii, sizes, space } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './icon';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
@@ -38,7 +39,12 @@ export function Chip({
       {...rest}
     >
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text weight="medium" color={ink} numberOfLines={1}>
+      <Text
+        weight="medium"
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Tap>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Ink, Tone } from '../theme/accent';
 import { typography } from '../theme/typography';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Card } from './card';
 import { IconCircle, type IconName } from './icon';
 import { Row } from './layout';
@@ -34,7 +35,9 @@ export function FigureTile({
     <Card gap="xs" padding="md" onPress={onPress} style={styles.tile}>
       <Row gap="sm">
         {icon && <IconCircle name={icon} tone={tone} size={32} />}
-        <Text variant="caption">{label}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {label}
+        </Text>
       </Row>
       <Text
         variant={value.length > ROOMY_LENGTH ? 'card' : 'figure'}
@@ -47,7 +50,11 @@ export function FigureTile({
       >
         {value}
       </Text>
-      {hint ? <Text variant="caption">{hint}</Text> : null}
+      {hint ? (
+        <Text variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {hint}
+        </Text>
+      ) : null}
     </Card>
   );
 }

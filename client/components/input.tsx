@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme/accent';
 import { colors, radii, sizes, space } from '../theme/tokens';
-import { fonts, typography } from '../theme/typography';
+import { fonts, maxFontScales, typography } from '../theme/typography';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -66,7 +66,7 @@ export function Input({
         // Gives iOS's number pads the return key that they lack.
         inputAccessoryViewButtonLabel={t('common.done')}
         aria-invalid={invalid}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.lead}
         placeholderTextColor={colors.secondary}
         cursorColor={main}
         onFocus={(event) => {

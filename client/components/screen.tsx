@@ -1,5 +1,6 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './icon-button';
 import { Row, Stack } from './layout';
 import { BackContext, BarActionContext } from './screen-context';
@@ -26,7 +27,12 @@ export function TabScreen({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" color="accent" numberOfLines={1}>
+          <Text
+            variant="label"
+            color="accent"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Tap } from './tap';
@@ -36,7 +37,12 @@ export function Segmented<Value extends string>({
               style={[styles.face, selected && styles.selected]}
             >
               {option.icon && <Icon name={option.icon} size={16} color={ink} />}
-              <Text variant="label" color={ink} numberOfLines={1}>
+              <Text
+                variant="label"
+                color={ink}
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {option.label}
               </Text>
             </Row>

@@ -12,6 +12,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { FormScroll } from './form-scroll';
 import { IconButton } from './icon-button';
 import { CanFocusContext } from './input';
@@ -108,7 +109,11 @@ function Panel({
               {title}
             </Text>
             {subtitle ? (
-              <Text color="secondary" numberOfLines={2}>
+              <Text
+                color="secondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             ) : null}

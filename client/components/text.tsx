@@ -7,6 +7,7 @@ import {
 import { useInk, type Ink } from '../theme/accent';
 import {
   fonts,
+  maxFontScales,
   typography,
   type TextVariant,
   type Weight,
@@ -24,7 +25,7 @@ export interface TextProps extends NativeTextProps {
   struck?: boolean;
 }
 
-const usualInk: Partial<Record<TextVariant, Ink>> = {
+const defaultColors: Partial<Record<TextVariant, Ink>> = {
   lead: 'body',
   body: 'body',
   caption: 'secondary',
@@ -41,10 +42,10 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const ink = useInk(color ?? usualInk[variant] ?? 'heading');
+  const ink = useInk(color ?? defaultColors[variant] ?? 'heading');
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         styles.text,
         typography[variant],

@@ -44,3 +44,22 @@ export const typography = {
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
+
+/**
+ * The limit on the system's font scale for each variant. Larger text grows less,
+ * as in iOS's and Android's own scaling, so words fit a 360-point screen.
+ */
+export const maxFontScales: Record<TextVariant, number> = {
+  hero: 1.25,
+  title: 1.25,
+  figure: 1.4,
+  section: 1.4,
+  card: 1.5,
+  lead: 1.6,
+  label: 1.6,
+  body: 1.7,
+  caption: 1.7,
+};
+
+/** The limit in bars and side-by-side controls, which have no room to wrap. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;

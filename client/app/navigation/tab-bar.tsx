@@ -11,6 +11,7 @@ import { Tap } from '../../components/tap';
 import { Text } from '../../components/text';
 import { useKeyboardOpen } from '../../components/use-keyboard';
 import { space } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../../theme/typography';
 import { routes, type RouteName, type Tab } from './routes';
 
 const icons: Record<Tab, IconName> = {
@@ -71,7 +72,7 @@ export function TabBar({
                 variant="caption"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {label}
               </Text>

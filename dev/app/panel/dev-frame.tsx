@@ -31,7 +31,7 @@ export function DevFrame({ apiUrl, children }: FrameProps): ReactElement {
             onPress={() => setOpen(!open)}
             style={styles.strip}
           >
-            <Text variant="caption" color="inverse">
+            <Text variant="caption" color="inverse" allowFontScaling={false}>
               Logins de teste{code ? ` · último código: ${code}` : ''}
             </Text>
             <Icon
