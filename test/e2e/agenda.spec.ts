@@ -44,15 +44,19 @@ test('with 15 barbers the names and the hours stay in view', async ({
     });
   }
   const page = await open('/loja/agenda', { as: shop.owner });
-  const last = getVisitBlock(page, 'Wagner.*com Zeca');
-  await last.scrollIntoViewIfNeeded();
+  const lastBlock = getVisitBlock(page, 'Wagner.*com Zeca');
+  await lastBlock.scrollIntoViewIfNeeded();
   await expect(page.getByRole('heading', { name: 'Zeca' })).toBeInViewport();
   await expect(
     page.getByRole('heading', { name: 'Bruno' }),
   ).not.toBeInViewport();
   await expect(page.getByText('16:30', { exact: true })).toBeInViewport();
-  expect((await last.boundingBox()).width).toBeGreaterThan(78);
+  expect((await lastBlock.boundingBox()).width).toBeGreaterThan(78);
   await inspect(page, 'agenda-15-barbers');
+
+  await option(page, /^terça/).click();
+  await expect(lastBlock).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Zeca' })).toBeInViewport();
 
   await page.setViewportSize({ width: 1280, height: 800 });
   for (const name of ['Otávio', 'João Brito', 'Zeca']) {
@@ -93,6 +97,7 @@ test('acceptance 11: offline, the saved agenda shows and a new booking is refuse
   const page = await restartOffline('/loja', owner);
   await button(page, 'Próxima semana').click();
   await expect(button(page, 'Tentar novamente')).toBeVisible();
+  await inspect(page, 'agenda-error');
   await button(page, 'Hoje').click();
   await expect(
     page.getByText(/Sem conexão. Dados salvos/).filter({ visible: true }),

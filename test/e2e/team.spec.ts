@@ -173,6 +173,7 @@ test('deactivating a barber flags their visits, which the owner reassigns, moves
   await button(card('Enzo'), 'Cancelar').click();
   await agree(page, 'Cancelar atendimento');
   await expect(shown(page, 'Tudo resolvido')).toBeVisible();
+  await inspect(page, 'flagged-empty');
 
   await button(page, 'Voltar').click();
   await button(page, 'Reativar barbeiro').click();

@@ -1,12 +1,18 @@
 import type { Agenda } from '@aprumo/domain/api/agenda';
-import { startOfDay } from '@aprumo/domain/days';
+import { startOfDay, type Day } from '@aprumo/domain/days';
 import {
   HOUR_MIN,
   ROW_MIN,
   gridHours,
   gridRows,
 } from '@aprumo/domain/schedule/day-grid';
-import { memo, useRef, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   Animated,
   Platform,
@@ -29,19 +35,31 @@ interface DayGridProps extends GridTaps {
 
 const SCROLL_EVENT_CONFIG = { useNativeDriver: Platform.OS !== 'web' };
 
+/** Mounts the first `initialCount` children at once, and the others in a deferred render. */
+function DeferredColumns({
+  initialCount,
+  children,
+}: {
+  initialCount: number;
+  children: ReactElement[];
+}): ReactElement[] {
+  const mountedCount = useDeferredValue(children.length, initialCount);
+  return children.slice(0, mountedCount);
+}
+
 function MeasuredGrid({
   agenda: { date, columns, items },
   width,
   onRefresh,
   ...handlers
 }: DayGridProps & { width: number }): ReactElement {
-  const { now, today, role } = useWorkplace();
+  const { now, role } = useWorkplace();
   const { fontScale } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const [scrollX] = useState(() => new Animated.Value(0));
   const [scrollY] = useState(() => new Animated.Value(0));
   const scrollRef = useRef<ScrollView>(null);
-  const hasScrolled = useRef(false);
+  const scrolledDate = useRef<Day>(null);
 
   const visits = items.filter(({ status }) => status !== 'cancelled');
   const hours = gridHours(columns, visits);
@@ -49,9 +67,11 @@ function MeasuredGrid({
   const minute = now - startOfDay(date);
   const nowShown = hours.start <= minute && minute < hours.end;
 
-  function scrollToNow(): void {
-    if (hasScrolled.current || date !== today) return;
-    hasScrolled.current = true;
+  function resetScrollOnNewDate(): void {
+    if (scrolledDate.current === date) return;
+    scrolledDate.current = date;
+    scrollY.setValue(0);
+    if (!nowShown) return;
     const rowBefore = minute - (minute % ROW_MIN) - ROW_MIN;
     const { top } = scale.getBounds({ start: rowBefore, end: minute });
     scrollRef.current?.scrollTo({ y: top, animated: false });
@@ -81,6 +101,8 @@ function MeasuredGrid({
           </View>
         )}
         <Animated.ScrollView
+          // Only the vertical offset resets: the same barbers stay in view on the next date.
+          key={date}
           scrollEventThrottle={1}
           onScroll={Animated.event(
             [{ nativeEvent: { contentOffset: { y: scrollY } } }],
@@ -90,7 +112,7 @@ function MeasuredGrid({
           tabIndex={0}
           nestedScrollEnabled
           refreshControl={refreshControl}
-          onContentSizeChange={scrollToNow}
+          onContentSizeChange={resetScrollOnNewDate}
           style={styles.grid}
         >
           <View style={[styles.day, { height: scale.getBounds(hours).height }]}>
@@ -115,20 +137,24 @@ function MeasuredGrid({
             <Animated.View style={pinned}>
               <HourLabels scale={scale} now={nowShown ? minute : null} />
             </Animated.View>
-            {columns.map((column) => (
-              <BarberColumn
-                key={column.barberId}
-                column={column}
-                visits={visits.filter(
-                  ({ barberId }) => barberId === column.barberId,
-                )}
-                date={date}
-                now={now}
-                scale={scale}
-                scrollY={scrollY}
-                {...handlers}
-              />
-            ))}
+            <DeferredColumns
+              initialCount={Math.ceil(width / scale.columnWidth)}
+            >
+              {columns.map((column) => (
+                <BarberColumn
+                  key={column.barberId}
+                  column={column}
+                  visits={visits.filter(
+                    ({ barberId }) => barberId === column.barberId,
+                  )}
+                  date={date}
+                  now={now}
+                  scale={scale}
+                  scrollY={scrollY}
+                  {...handlers}
+                />
+              ))}
+            </DeferredColumns>
           </View>
         </Animated.ScrollView>
       </View>
@@ -143,9 +169,7 @@ export const DayGrid = memo(function DayGrid(
   const [width, onLayout] = useWidth();
   return (
     <View style={styles.grid} onLayout={onLayout}>
-      {width > 0 && (
-        <MeasuredGrid key={props.agenda.date} width={width} {...props} />
-      )}
+      {width > 0 && <MeasuredGrid width={width} {...props} />}
     </View>
   );
 });

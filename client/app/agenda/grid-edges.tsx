@@ -25,7 +25,17 @@ export function BarberNames({
 }): ReactElement[] {
   const { t } = useTranslation();
   const names = columns.map(({ name }) => name);
-  return columns.map(({ barberId, name, photo, active }) => (
+  function formatHeading(
+    name: string,
+    active: boolean,
+    isDayOff: boolean,
+  ): string {
+    const heading = shortName(name, names);
+    if (!active) return `${heading}\n${t('agenda.inactive')}`;
+    return isDayOff ? `${heading}\n${t('hours.barber.closed')}` : heading;
+  }
+
+  return columns.map(({ barberId, name, photo, active, open }) => (
     <Row
       key={barberId}
       gap="xs"
@@ -39,13 +49,11 @@ export function BarberNames({
         role="heading"
         aria-level={2}
         weight="semibold"
-        color={active ? 'heading' : 'secondary'}
+        color={active && open.length > 0 ? 'heading' : 'secondary'}
         align="center"
         numberOfLines={2}
       >
-        {active
-          ? shortName(name, names)
-          : `${shortName(name, names)}\n${t('agenda.inactive')}`}
+        {formatHeading(name, active, open.length === 0)}
       </GridText>
     </Row>
   ));

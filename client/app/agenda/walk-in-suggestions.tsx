@@ -13,7 +13,9 @@ interface WalkInSuggestionsProps {
   onPick: (person: PastWalkIn) => void;
 }
 
-const SHORTEST_SEARCH = 2;
+const MIN_QUERY_LENGTH = 2;
+/** More rows would push the services off a small screen. */
+const MAX_SUGGESTIONS = 3;
 
 export function WalkInSuggestions({
   typed,
@@ -22,7 +24,7 @@ export function WalkInSuggestions({
   const { t } = useTranslation();
   const { shopId } = useWorkplace();
   const q = useSettled(typed.trim());
-  const enabled = q.length >= SHORTEST_SEARCH;
+  const enabled = q.length >= MIN_QUERY_LENGTH;
   const { data } = useApiQuery(
     'GET /shops/:shopId/walk-ins',
     { params: { shopId }, query: { q } },
@@ -31,7 +33,7 @@ export function WalkInSuggestions({
   if (!enabled || !data?.items.length) return null;
   return (
     <RowGroup>
-      {data.items.map((person) => (
+      {data.items.slice(0, MAX_SUGGESTIONS).map((person) => (
         <ListRow
           key={`${person.name}${person.phone}`}
           icon="user"

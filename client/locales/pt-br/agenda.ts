@@ -44,7 +44,7 @@ export const agenda = {
     phone: 'Telefone',
     until: '{{duration}}, até {{endTime}}',
     book: 'Agendar',
-    booked: '{{name}} está na agenda: {{day}}, às {{time}}',
+    booked: '{{name}} na agenda: {{day}}, {{time}}',
     block: 'Bloquear',
   },
   history: {

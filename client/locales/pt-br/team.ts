@@ -84,7 +84,7 @@ export const team = {
   },
   timeOff: {
     section: 'Folgas e bloqueios',
-    none: 'Nada marcado. Bloqueie de uma hora a umas férias inteiras.',
+    none: 'Nada marcado. Bloqueie algumas horas, uma folga ou as férias.',
     title: 'Bloquear horário',
     hours: 'Algumas horas',
     days: 'Dias inteiros',

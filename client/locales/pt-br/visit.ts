@@ -16,7 +16,7 @@ export const visit = {
     manual: 'Agendado na barbearia',
   } satisfies Record<VisitSource, string>,
   flag: {
-    inactive: 'O barbeiro foi desativado',
+    inactive: 'O barbeiro não atende mais aqui',
     closure: 'A barbearia estará fechada',
     time_off: 'O barbeiro estará de folga',
     outside_hours: 'Ficou fora do expediente',

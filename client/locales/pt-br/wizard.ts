@@ -3,6 +3,7 @@ export const wizard = {
   step: 'Etapa {{number}} de {{total}}',
   next: 'Próximo',
   later: 'Terminar depois',
+  draftSaved: 'Rascunho salvo. Continue pela aba Conta.',
   name: {
     title: 'Como se chama a sua barbearia?',
     hint: 'É o nome que os clientes vão procurar.',

@@ -4,6 +4,7 @@ import { firstName } from '@aprumo/domain/format/text';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/card';
+import { DayGroupItem } from '../../../components/day-group-item';
 import { IconRow } from '../../../components/detail-rows';
 import { QueryView } from '../../../components/query-view';
 import { TabScreen } from '../../../components/screen';
@@ -39,14 +40,15 @@ function NextVisits({
         onPress: () => nav.go('Agenda', { date: today }),
       }}
     >
-      {home.next.map((visit) => (
-        <VisitRow
+      {home.next.map((visit, index) => (
+        <DayGroupItem
           key={visit.id}
-          visit={visit}
-          showBarber
-          showDate={visit.date !== today}
-          onPress={() => onOpen(visit)}
-        />
+          date={visit.date}
+          previousDate={home.next[index - 1]?.date ?? today}
+          today={today}
+        >
+          <VisitRow visit={visit} showBarber onPress={() => onOpen(visit)} />
+        </DayGroupItem>
       ))}
       {home.next.length === 0 && (
         <Card>

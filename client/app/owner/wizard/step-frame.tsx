@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/icon-button';
 import { Row, Stack } from '../../../components/layout';
 import { Screen } from '../../../components/screen';
 import { Text } from '../../../components/text';
+import { toast } from '../../../components/toast';
 import { useConfirmDiscard } from '../../../components/use-confirm';
 import { colors, palettes, radii, space } from '../../../theme/tokens';
 import { nav } from '../../navigation/nav';
@@ -36,6 +37,12 @@ export function StepFrame({
     if (!dirty || (await confirmDiscard())) onBack?.();
   }
 
+  function exitWizard(): void {
+    nav.restart('customer');
+    // With unsaved changes, the leave guard opens its dialog instead.
+    if (!dirty) toast.success(t('wizard.draftSaved'));
+  }
+
   return (
     <Screen
       title={t('wizard.title')}
@@ -50,7 +57,7 @@ export function StepFrame({
             icon="x"
             variant="plain"
             label={t('wizard.later')}
-            onPress={() => nav.restart('customer')}
+            onPress={exitWizard}
           />
         )
       }
