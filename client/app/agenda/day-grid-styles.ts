@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRightWidth: 1,
   },
+  nameText: { flexShrink: 1 },
   day: { flexDirection: 'row', marginBottom: ROOM_BELOW },
   pinned: {
     ...line,

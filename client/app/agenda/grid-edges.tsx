@@ -16,6 +16,43 @@ const AVATAR_COLUMN_WIDTH = 104;
 /** The minutes that one label of the hours is high. */
 const LABEL_MIN = 9;
 
+function ColumnHeading({
+  column,
+  name,
+  width,
+}: {
+  column: AgendaColumn;
+  name: string;
+  width: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isWorking = column.active && column.open.length > 0;
+  return (
+    <Row gap="xs" justify="center" style={[styles.name, { width }]}>
+      {width >= AVATAR_COLUMN_WIDTH && (
+        <Avatar name={column.name} photo={column.photo} size={28} />
+      )}
+      <View style={styles.nameText}>
+        <GridText
+          role="heading"
+          aria-level={2}
+          weight="semibold"
+          color={isWorking ? 'heading' : 'secondary'}
+          align="center"
+          numberOfLines={isWorking ? 2 : 1}
+        >
+          {name}
+        </GridText>
+        {!isWorking && (
+          <GridText weight="regular" align="center">
+            {t(column.active ? 'hours.barber.closed' : 'agenda.inactive')}
+          </GridText>
+        )}
+      </View>
+    </Row>
+  );
+}
+
 export function BarberNames({
   columns,
   scale,
@@ -23,39 +60,14 @@ export function BarberNames({
   columns: AgendaColumn[];
   scale: GridScale;
 }): ReactElement[] {
-  const { t } = useTranslation();
   const names = columns.map(({ name }) => name);
-  function formatHeading(
-    name: string,
-    active: boolean,
-    isDayOff: boolean,
-  ): string {
-    const heading = shortName(name, names);
-    if (!active) return `${heading}\n${t('agenda.inactive')}`;
-    return isDayOff ? `${heading}\n${t('hours.barber.closed')}` : heading;
-  }
-
-  return columns.map(({ barberId, name, photo, active, open }) => (
-    <Row
-      key={barberId}
-      gap="xs"
-      justify="center"
-      style={[styles.name, { width: scale.columnWidth }]}
-    >
-      {scale.columnWidth >= AVATAR_COLUMN_WIDTH && (
-        <Avatar name={name} photo={photo} size={28} />
-      )}
-      <GridText
-        role="heading"
-        aria-level={2}
-        weight="semibold"
-        color={active && open.length > 0 ? 'heading' : 'secondary'}
-        align="center"
-        numberOfLines={2}
-      >
-        {formatHeading(name, active, open.length === 0)}
-      </GridText>
-    </Row>
+  return columns.map((column) => (
+    <ColumnHeading
+      key={column.barberId}
+      column={column}
+      name={shortName(column.name, names)}
+      width={scale.columnWidth}
+    />
   ));
 }
 

@@ -1,11 +1,11 @@
 import type { Workplace } from '@aprumo/domain/api/auth';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../components/button';
+import { showErrorToast } from '../../components/show-error-toast';
 import { toast } from '../../components/toast';
 import { useScheduleWrite } from '../../hooks/use-schedule-write';
-import { wordError } from '../../locales/wording';
 
-/** Leaving a shop's team, which asks first. */
+/** The action that leaves the team of `shop`, after a confirmation. */
 export function useLeaveTeam(shop: Workplace, onLeft?: () => void): Action {
   const { t } = useTranslation();
   const label = t('team.leave.action');
@@ -20,7 +20,7 @@ export function useLeaveTeam(shop: Workplace, onLeft?: () => void): Action {
       toast.success(t('team.leave.done'));
       onLeft?.();
     },
-    onError: (error) => toast.error(wordError(error)),
+    onError: showErrorToast,
   });
   return {
     label,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { showErrorToast } from '../../components/show-error-toast';
 import { toast } from '../../components/toast';
 import { useConfirm } from '../../components/use-confirm';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useWorkplace } from '../../hooks/use-workplace';
-import { wordError } from '../../locales/wording';
 
 /** Deletes time off after a confirmation whose message starts with `description`. */
 export function useDeleteTimeOff(): (
@@ -15,7 +15,7 @@ export function useDeleteTimeOff(): (
   const confirm = useConfirm();
   const remove = useApiMutation('DELETE /shops/:shopId/time-off/:timeOffId', {
     onSuccess: () => toast.success(t('team.timeOff.freed')),
-    onError: (error) => toast.error(wordError(error)),
+    onError: showErrorToast,
   });
 
   return async (timeOffId, description) => {

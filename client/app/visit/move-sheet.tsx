@@ -148,6 +148,7 @@ export function MoveSheet({
           serviceIds={visit.services.map(({ serviceId }) => serviceId)}
           durationMin={visit.durationMin}
           moving={visit}
+          alwaysWrap={keepsTime}
         />
       )}
       {!keepsTime && (

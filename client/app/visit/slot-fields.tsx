@@ -19,15 +19,21 @@ import { WriteError } from '../../components/write-error';
 import { useAgenda } from '../../hooks/use-agenda';
 import type { Write } from '../../hooks/use-api-mutation';
 import { useWorkplace } from '../../hooks/use-workplace';
+import { ChoiceStrip } from '../customer/booking/choice-strip';
 import type { SlotDraft } from './use-slot-draft';
 
 interface BarberChoiceProps {
   slot: SlotDraft;
   serviceIds: string[];
   durationMin: number;
-  /** The visit that is being moved, which never stands in its own way. */
+  /** The visit being moved, which is excluded from the overlap check. */
   moving?: Appointment;
+  /** Wraps the chips for any team size, where the form has no other field. */
+  alwaysWrap?: boolean;
 }
+
+/** More chips than this scroll horizontally, which keeps the other fields in view. */
+const MAX_WRAPPED_BARBERS = 6;
 
 /** The active barbers, each marked free or not at the chosen time. */
 export function BarberChoice({
@@ -35,13 +41,14 @@ export function BarberChoice({
   serviceIds,
   durationMin,
   moving,
+  alwaysWrap,
 }: BarberChoiceProps): ReactElement {
   const { t } = useTranslation();
   const agenda = useAgenda(slot.date, { keepPrevious: true });
   const barbers = agenda.data?.columns.filter(({ active }) => active) ?? [];
   const visits = agenda.data?.items.filter(({ id }) => id !== moving?.id) ?? [];
 
-  function labelOf(barber: AgendaColumn): string {
+  function formatChipLabel(barber: AgendaColumn): string {
     const name = shortName(
       barber.name,
       barbers.map((other) => other.name),
@@ -58,26 +65,32 @@ export function BarberChoice({
     return t(`visit.slot.${present ? obstacle : 'away'}`, { name });
   }
 
+  const label = t('visit.slot.barber');
+  const selectedIndex = barbers.findIndex(
+    ({ barberId }) => barberId === slot.barberId,
+  );
+  const chips = barbers.map((barber, index) => (
+    <Chip
+      key={barber.barberId}
+      label={formatChipLabel(barber)}
+      selected={index === selectedIndex}
+      onPress={() => slot.change({ barberId: barber.barberId })}
+    />
+  ));
   return (
-    <Field label={t('visit.slot.barber')}>
+    <Field label={label}>
       <QueryView query={agenda}>
-        {() => (
-          <Row
-            gap="sm"
-            wrap
-            role="radiogroup"
-            aria-label={t('visit.slot.barber')}
-          >
-            {barbers.map((barber) => (
-              <Chip
-                key={barber.barberId}
-                label={labelOf(barber)}
-                selected={barber.barberId === slot.barberId}
-                onPress={() => slot.change({ barberId: barber.barberId })}
-              />
-            ))}
-          </Row>
-        )}
+        {() =>
+          alwaysWrap || barbers.length <= MAX_WRAPPED_BARBERS ? (
+            <Row gap="sm" wrap role="radiogroup" aria-label={label}>
+              {chips}
+            </Row>
+          ) : (
+            <ChoiceStrip label={label} chosenIndex={selectedIndex}>
+              {chips}
+            </ChoiceStrip>
+          )
+        }
       </QueryView>
     </Field>
   );

@@ -17,24 +17,22 @@ import { ListRow, RowGroup } from '../../../components/list-row';
 import { QueryView } from '../../../components/query-view';
 import { Screen } from '../../../components/screen';
 import { Section } from '../../../components/section';
+import { showErrorToast } from '../../../components/show-error-toast';
 import { toast } from '../../../components/toast';
 import { useApiMutation } from '../../../hooks/use-api-mutation';
 import { useApiQuery } from '../../../hooks/use-api-query';
 import { useScheduleWrite } from '../../../hooks/use-schedule-write';
 import { useShopSetup } from '../../../hooks/use-shop-setup';
 import { useWorkplace } from '../../../hooks/use-workplace';
-import { wordError } from '../../../locales/wording';
 import { FlaggedBanner } from '../team/flagged-banner';
 import { ClosureSheet } from './closure-sheet';
-
-const onError = (error: unknown): void => toast.error(wordError(error));
 
 function ClosedRow({ from, to, reason }: ClosedPeriod): ReactElement {
   const { t } = useTranslation();
   const { shopId } = useWorkplace();
   const reopen = useApiMutation('DELETE /shops/:shopId/closures', {
     onSuccess: () => toast.success(t('shop.closures.reopened')),
-    onError,
+    onError: showErrorToast,
   });
   const days =
     from === to ? capitalize(formatLongDay(from)) : formatPeriod(from, to);
@@ -63,7 +61,7 @@ function HolidayRow({ date, name }: Holiday): ReactElement {
   const { shopId, today } = useWorkplace();
   const close = useScheduleWrite('POST /shops/:shopId/closures', {
     onSuccess: () => toast.success(t('shop.closures.saved')),
-    onError,
+    onError: showErrorToast,
   });
   return (
     <ListRow

@@ -19,7 +19,7 @@ import { FlaggedBanner } from './flagged-banner';
 import { InviteSheet } from './invite-sheet';
 import { OpenInvite } from './open-invite';
 import { TimeOffSection } from './time-off-section';
-import { useStanding } from './use-standing';
+import { useBarberActivation } from './use-barber-activation';
 
 const stateTones = {
   active: 'success',
@@ -51,7 +51,7 @@ function InviteAgain({ name }: { name: string }): ReactElement {
 function BarberPage({ barber }: { barber: TeamBarber }): ReactElement {
   const { t } = useTranslation();
   const { premium } = useWorkplace();
-  const standing = useStanding(barber);
+  const activation = useBarberActivation(barber);
   const { invite, active, displayName } = barber;
   const state = invite?.state === 'expired' ? 'expired' : barber.state;
   return (
@@ -73,12 +73,12 @@ function BarberPage({ barber }: { barber: TeamBarber }): ReactElement {
       {(premium || state !== 'left') && <CommissionSection barber={barber} />}
       {(active || state === 'inactive') && (
         <Button
-          label={standing.label}
+          label={activation.label}
           icon={active ? 'user-x' : 'user-check'}
           variant={active ? 'soft' : 'solid'}
           tone={active ? 'danger' : 'accent'}
-          busy={standing.busy}
-          onPress={standing.toggle}
+          busy={activation.busy}
+          onPress={activation.toggle}
         />
       )}
     </>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../components/choice-rows';
 import { RowGroup } from '../../../components/list-row';
-import { useStanding } from './use-standing';
+import { useBarberActivation } from './use-barber-activation';
 
 export function OwnChairSwitch({ own }: { own?: TeamBarber }): ReactElement {
   const { t } = useTranslation();
-  const { busy, toggle } = useStanding(own);
+  const { busy, toggle } = useBarberActivation(own);
   return (
     <RowGroup>
       <SwitchRow
