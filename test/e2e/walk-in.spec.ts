@@ -1,7 +1,7 @@
 import { openShop, walkIn } from '../support/builders';
 import { at } from '../support/time';
 import { expectSheetClosed, getVisitBlock } from './support/agenda';
-import { expect, fieldsFilled, taps, test } from './support/fixtures';
+import { expect, countFilledFields, taps, test } from './support/fixtures';
 import { agree, button, option, shown } from './support/locators';
 import { SATURDAY, createBusySaturday } from './support/saturday';
 
@@ -34,7 +34,7 @@ test('a walk-in takes 3 taps and one field', async ({
   await button(page, 'Agendar').click();
   await expectSheetClosed(page);
   expect(await taps(page)).toBe(3);
-  expect(await fieldsFilled(page)).toBe(1);
+  expect(await countFilledFields(page)).toBe(1);
   expect(await findVisit('Wagner Luz')).toMatchObject({
     start: at('10:30', SATURDAY),
     barberId: owner.barberId,
