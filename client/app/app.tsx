@@ -14,7 +14,7 @@ import { startI18n } from '../locales/i18n';
 import * as areas from '../locales/pt-br';
 import type { Transport } from '../services/api/transport';
 import { ServicesContext, type Services } from '../services/services';
-import { useInter } from '../theme/use-inter';
+import { useAppFonts } from '../theme/use-app-fonts';
 import { AccountEffects } from './account-effects';
 import { BackendProvider } from './backend-provider';
 import { Navigator } from './navigation/navigator';
@@ -36,7 +36,7 @@ export function App({
   services,
   transport,
 }: AppProps): ReactElement | null {
-  const fontsReady = useInter();
+  const fontsReady = useAppFonts();
   const { connectivity, crashReports } = services;
 
   useEffect(

@@ -7,7 +7,7 @@ import { ListRow, type ListRowProps } from './list-row';
 
 interface ChoiceProps extends Omit<
   ListRowProps,
-  'onPress' | 'chevron' | 'role'
+  'onPress' | 'chevron' | 'role' | 'right'
 > {
   value: boolean;
   onChange: (value: boolean) => unknown;
@@ -18,7 +18,7 @@ export function SwitchRow({
   value,
   onChange,
   ...rest
-}: Omit<ChoiceProps, 'right'>): ReactElement {
+}: ChoiceProps): ReactElement {
   const { main } = usePalette();
   return (
     <ListRow
@@ -46,7 +46,6 @@ export function CheckRow({
   value,
   onChange,
   radio,
-  right,
   ...rest
 }: ChoiceProps & { radio?: boolean }): ReactElement {
   return (
@@ -55,18 +54,13 @@ export function CheckRow({
       aria-checked={value}
       chevron={false}
       onPress={() => onChange(!value)}
-      right={
-        <>
-          {right}
-          <CheckMark checked={value} round={radio} />
-        </>
-      }
+      right={<CheckMark checked={value} round={radio} />}
       {...rest}
     />
   );
 }
 
-export function CheckMark({
+function CheckMark({
   checked,
   round,
 }: {

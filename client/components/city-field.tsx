@@ -10,40 +10,34 @@ import { Stack } from './layout';
 import { ListRow, RowGroup } from './list-row';
 import { TextField, type TextFieldProps } from './text-field';
 
-interface CityFieldProps extends Pick<
-  TextFieldProps,
-  'error' | 'hint' | 'autoFocus'
-> {
-  label?: string;
+interface CityFieldProps extends Pick<TextFieldProps, 'error' | 'autoFocus'> {
   value: City | null;
   /** Null as soon as the chosen name is typed over. */
   onChange: (city: City | null) => void;
 }
 
-const MOST_SUGGESTIONS = 5;
+const MAX_SUGGESTIONS = 5;
 
 export function CityField({
-  label,
   value,
   onChange,
-  hint,
   ...field
 }: CityFieldProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
   const q = typed?.trim() ?? '';
   const searching = q.length >= 2;
-  const found = useApiQuery(
+  const search = useApiQuery(
     'GET /cities',
     { query: { q } },
     { enabled: searching, keepPrevious: true, staleTime: Infinity },
   );
   const cities = searching
-    ? found.data?.items.slice(0, MOST_SUGGESTIONS)
+    ? search.data?.items.slice(0, MAX_SUGGESTIONS)
     : undefined;
-  const best = cities?.[0];
+  const firstCity = cities?.[0];
 
-  function choose(city: City): void {
+  function selectCity(city: City): void {
     setTyped(null);
     onChange(city);
   }
@@ -51,39 +45,41 @@ export function CityField({
   return (
     <Stack gap="sm">
       <TextField
-        label={label ?? t('city.label')}
+        label={t('city.label')}
         placeholder={t('city.placeholder')}
-        hint={cities?.length === 0 ? t('city.none') : hint}
+        hint={cities?.length === 0 ? t('city.none') : undefined}
         icon="map"
         value={typed ?? (value ? formatCity(value) : '')}
         onChangeText={(text) => {
           setTyped(text);
           if (value) onChange(null);
         }}
-        onSubmitEditing={() => best && !found.isPlaceholderData && choose(best)}
+        onSubmitEditing={() =>
+          firstCity && !search.isPlaceholderData && selectCity(firstCity)
+        }
         maxLength={limits.nameLength}
         autoCapitalize="words"
         autoCorrect={false}
         selectTextOnFocus
         {...field}
       />
-      {best && (
+      {firstCity && (
         <RowGroup>
           {cities.map((city) => (
             <ListRow
               key={city.id}
               title={formatCity(city)}
               chevron={false}
-              onPress={() => choose(city)}
+              onPress={() => selectCity(city)}
             />
           ))}
         </RowGroup>
       )}
-      {found.error && (
+      {search.error && (
         <Banner
           tone="danger"
-          message={wordError(found.error)}
-          action={{ label: t('common.retry'), onPress: found.refetch }}
+          message={wordError(search.error)}
+          action={{ label: t('common.retry'), onPress: search.refetch }}
         />
       )}
     </Stack>

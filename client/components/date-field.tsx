@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimePicker } from './date-time-picker';
 import { palettes, sizes } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Field, useErrorOfValue, type FieldProps } from './field';
 import { Icon } from './icon';
 import { inputBox } from './input';
@@ -42,6 +43,7 @@ export function DateField({
             variant="lead"
             color={value ? 'heading' : 'secondary'}
             numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {value ? formatDate(value) : t('device.chooseDate')}
           </Text>

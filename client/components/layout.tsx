@@ -87,21 +87,17 @@ export function Grid({
 }
 
 /** A row that scrolls sideways, out to the screen's edges. */
-export function Strip({
-  gap = 'sm',
-  ...rest
-}: ScrollViewProps & { gap?: Space; ref?: Ref<ScrollView> }): ReactElement {
+export function Strip(
+  props: ScrollViewProps & { ref?: Ref<ScrollView> },
+): ReactElement {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={{
-        gap: space[gap],
-        paddingHorizontal: space.gutter,
-      }}
-      {...rest}
+      contentContainerStyle={styles.stripContent}
+      {...props}
     />
   );
 }
@@ -115,5 +111,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter },
+  stripContent: { gap: space.sm, paddingHorizontal: space.gutter },
   divider: { height: 1, backgroundColor: colors.border },
 });

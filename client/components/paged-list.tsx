@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { space, type Space } from '../theme/tokens';
@@ -20,7 +20,6 @@ interface PagedListProps<Item> {
   onLoadMore?: () => unknown;
   onRefresh?: () => unknown;
   gap?: Space;
-  ref?: Ref<FlatList<Item>>;
 }
 
 /** A virtualised list, for a screen that neither scrolls nor pads. */
@@ -35,7 +34,6 @@ export function PagedList<Item>({
   onLoadMore,
   onRefresh,
   gap = 'md',
-  ref,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const loadMore = (): void => {
@@ -43,9 +41,8 @@ export function PagedList<Item>({
   };
   return (
     <FlatList
-      ref={ref}
       renderScrollComponent={(props) => <FormScroll {...props} />}
-      // Android would detach what is out of sight, and with it a row's open sheet.
+      // On Android, clipping an off-screen row would also dismiss its open sheet.
       removeClippedSubviews={false}
       data={items}
       keyExtractor={keyOf}

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePalette, type Tone } from '../theme/accent';
+import { usePalette } from '../theme/accent';
 import { colors, radii } from '../theme/tokens';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   value: number;
-  tone?: Tone;
 }
 
-export function ProgressBar({
-  label,
-  value,
-  tone,
-}: ProgressBarProps): ReactElement {
-  const { main } = usePalette(tone);
+export function ProgressBar({ label, value }: ProgressBarProps): ReactElement {
+  const { main } = usePalette();
   const percent = Math.round(Math.min(value, 1) * 100);
   return (
     <View

@@ -64,9 +64,13 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: sizes.touch,
     padding: space.xs,
   },
-  face: { flexGrow: 1, paddingHorizontal: space.sm, borderRadius: radii.sm },
+  // Under Yoga, `flexGrow` here could stretch the control to the screen's height.
+  face: {
+    minHeight: sizes.touch - 2 * space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radii.sm,
+  },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.card },
 });

@@ -5,17 +5,18 @@ import { parseDuration, parseTime } from '@aprumo/domain/typed/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DateTimePicker } from './date-time-picker';
 import { sizes } from '../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
+import { DateTimePicker } from './date-time-picker';
 import { Icon } from './icon';
 import { TextField, type TextFieldProps } from './text-field';
 
-// These hold text as it was typed. On leaving, they show how it was understood.
+// These fields hold the raw text, and replace it with its parsed form on blur.
 type Props = Omit<TextFieldProps, 'onBlur'>;
 
 export function MoneyField(props: Props): ReactElement {
   const { t } = useTranslation();
-  const tidy = (): void => {
+  const normalizeText = (): void => {
     const cents = parseMoney(props.value);
     if (cents.ok) props.onChangeText(formatAmount(cents.value));
   };
@@ -26,7 +27,7 @@ export function MoneyField(props: Props): ReactElement {
       inputMode="decimal"
       selectTextOnFocus
       {...props}
-      onBlur={tidy}
+      onBlur={normalizeText}
     />
   );
 }
@@ -35,12 +36,13 @@ export function MoneyField(props: Props): ReactElement {
 export function TimeField(props: Props): ReactElement {
   const { t } = useTranslation();
   const time = parseTime(props.value);
-  const tidy = (): void => {
+  const normalizeText = (): void => {
     if (time.ok) props.onChangeText(time.value);
   };
   return (
     <TextField
       placeholder="--:--"
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       inputMode="numeric"
       right={
         <DateTimePicker
@@ -56,14 +58,14 @@ export function TimeField(props: Props): ReactElement {
       }
       selectTextOnFocus
       {...props}
-      onBlur={tidy}
+      onBlur={normalizeText}
     />
   );
 }
 
 export function DurationField(props: Props): ReactElement {
   const { t } = useTranslation();
-  const tidy = (): void => {
+  const normalizeText = (): void => {
     const minutes = parseDuration(props.value);
     if (minutes.ok) props.onChangeText(String(minutes.value));
   };
@@ -73,7 +75,7 @@ export function DurationField(props: Props): ReactElement {
       inputMode="numeric"
       selectTextOnFocus
       {...props}
-      onBlur={tidy}
+      onBlur={normalizeText}
     />
   );
 }

@@ -23,7 +23,7 @@ export function DevFrame({ apiUrl, children }: FrameProps): ReactElement {
       <View style={styles.app}>{children}</View>
       <SafeAreaView
         edges={['top']}
-        style={[styles.panel, wide ? styles.beside : open && styles.unfolded]}
+        style={wide ? styles.beside : open && styles.unfolded}
       >
         {!wide && (
           <Tap
@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   panelOnTop: { flexDirection: 'column-reverse' },
   app: { flex: 1, overflow: 'hidden' },
-  panel: { backgroundColor: colors.heading },
   beside: { width: 320 },
   unfolded: { height: '55%' },
   strip: {
@@ -66,5 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: 28,
+    backgroundColor: colors.heading,
   },
 });

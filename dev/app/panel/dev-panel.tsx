@@ -23,7 +23,7 @@ export function DevPanel({
 }: DevPanelProps): ReactElement {
   const logins = useDevList<Login>(`${apiUrl}/dev/logins`);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <Text variant="label" color="inverse">
         Logins de teste
       </Text>
@@ -61,6 +61,7 @@ export function DevPanel({
 }
 
 const styles = StyleSheet.create({
+  panel: { backgroundColor: colors.heading },
   content: { gap: space.sm, padding: space.lg },
   second: { marginTop: space.lg },
   message: { borderRadius: radii.sm, backgroundColor: colors.glass },

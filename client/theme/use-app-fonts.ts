@@ -5,8 +5,8 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 
-/** Loads the typeface and the icons. True once there is nothing more to wait for. */
-export function useInter(): boolean {
+/** Loads the typeface and the icons. True once loading has succeeded or failed. */
+export function useAppFonts(): boolean {
   const [loaded, error] = useFonts({
     Inter_400Regular,
     Inter_500Medium,
