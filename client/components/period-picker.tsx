@@ -1,5 +1,5 @@
 import type { Day } from '@aprumo/domain/days';
-import { periodTitle } from '@aprumo/domain/format/periods';
+import { formatPeriodTitle } from '@aprumo/domain/format/periods';
 import {
   calendarKinds,
   kindOf,
@@ -78,7 +78,7 @@ export function PeriodPicker({
   const [isSheetOpen, setSheetOpen] = useState(false);
   const selectedKind = kindOf(value);
   const isOtherDay = selectedKind === 'day' && value.from !== today;
-  const title = periodTitle(value, today);
+  const title = formatPeriodTitle(value, today);
 
   return (
     <Stack gap="xs">

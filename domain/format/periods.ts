@@ -1,10 +1,15 @@
 import type { Day } from '../days';
-import { kindOf, type DayRange } from '../periods';
-import { formatMonth, formatPeriod, formatRelativeDay } from './days';
+import { kindOf, periodOf, type DayRange } from '../periods';
+import {
+  formatDate,
+  formatMonth,
+  formatPeriod,
+  formatRelativeDay,
+} from './days';
 import { capitalize } from './text';
 
 /** `Hoje, 31 de março`, `1 a 15 de março de 2027`, `Março de 2027`, `2027` */
-export function periodTitle({ from, to }: DayRange, today: Day): string {
+export function formatPeriodTitle({ from, to }: DayRange, today: Day): string {
   switch (kindOf({ from, to })) {
     case 'day':
       return capitalize(formatRelativeDay(from, today));
@@ -13,6 +18,9 @@ export function periodTitle({ from, to }: DayRange, today: Day): string {
     case 'year':
       return from.slice(0, 4);
     default:
-      return formatPeriod(from, to);
+      // Two month names do not fit the period picker on one line.
+      return to <= periodOf('month', from).to
+        ? formatPeriod(from, to)
+        : `${formatDate(from)} a ${formatDate(to)}`;
   }
 }

@@ -33,9 +33,10 @@ function CardBody({
   if (isOwner && !hasAmounts) return null;
 
   const needsRate = active && commissionPct === null;
+  const hasUnrated = unratedVisits > 0;
   return (
     <Stack style={styles.body}>
-      {(hasAmounts || !needsRate) && (
+      {(hasAmounts || !(needsRate || hasUnrated)) && (
         <>
           <CommissionSum commission={commission} />
           {hasPaymentActions(commission) && (
@@ -43,7 +44,7 @@ function CardBody({
           )}
         </>
       )}
-      {unratedVisits > 0 && (
+      {hasUnrated && (
         <IconRow icon="alert-triangle" color="warning">
           {t('commissions.unrated.title', { count: unratedVisits })}
         </IconRow>
@@ -56,7 +57,7 @@ function CardBody({
           onPress={() => onAction('setRate')}
         />
       )}
-      {!needsRate && unratedVisits > 0 && (
+      {!needsRate && hasUnrated && (
         <Button
           label={t('commissions.unrated.action')}
           variant="soft"

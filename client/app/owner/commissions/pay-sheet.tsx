@@ -1,6 +1,6 @@
 import type { Commission, Statement } from '@aprumo/domain/api/commissions';
 import { formatMoney } from '@aprumo/domain/format/numbers';
-import { periodTitle } from '@aprumo/domain/format/periods';
+import { formatPeriodTitle } from '@aprumo/domain/format/periods';
 import type { DayRange } from '@aprumo/domain/periods';
 import type { PaymentMethod } from '@aprumo/domain/visit';
 import { useState, type ReactElement } from 'react';
@@ -70,6 +70,7 @@ export function PaySheet({
       ? `${change} ${t('payouts.changedAfterPix')}`
       : change;
   }
+  const isFullyDeducted = (query.data ?? offered).owedCents === 0;
   const message = fresh && getWarning(fresh);
 
   return (
@@ -82,7 +83,7 @@ export function PaySheet({
           {message && <Banner tone="warning" message={message} />}
           {pay.error?.code !== 'amount_changed' && <WriteError write={pay} />}
           <Button
-            label={t('payouts.confirm')}
+            label={t(isFullyDeducted ? 'payouts.settle' : 'payouts.confirm')}
             icon="check"
             busy={pay.isPending}
             disabled={!fresh?.unpaidCents}
@@ -108,7 +109,7 @@ export function PaySheet({
             <Stack gap="sm">
               <Text variant="caption">
                 {dotted(
-                  periodTitle(period, today),
+                  formatPeriodTitle(period, today),
                   formatVisitCount(statement.unpaidVisits),
                 )}
               </Text>

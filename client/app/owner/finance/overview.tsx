@@ -63,7 +63,7 @@ export function Overview({ finance }: { finance: Finance }): ReactElement {
       <RowGroup>
         <AmountRow
           title={t('finance.result')}
-          details={[t('finance.resultHint')]}
+          details={[t(resultCents < 0 ? 'finance.loss' : 'finance.profit')]}
           cents={resultCents}
           color={resultCents < 0 ? 'danger' : 'money'}
           strong

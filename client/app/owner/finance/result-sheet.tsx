@@ -1,6 +1,6 @@
 import type { Finance } from '@aprumo/domain/api/finance';
 import { formatMoney } from '@aprumo/domain/format/numbers';
-import { periodTitle } from '@aprumo/domain/format/periods';
+import { formatPeriodTitle } from '@aprumo/domain/format/periods';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueRow } from '../../../components/detail-rows';
@@ -30,7 +30,7 @@ export function ResultSheet({
   return (
     <Sheet
       title={t('finance.result')}
-      subtitle={periodTitle(finance, today)}
+      subtitle={formatPeriodTitle(finance, today)}
       onClose={onClose}
     >
       <RowGroup>
