@@ -68,6 +68,7 @@ test('a week of a shop: rent, an advance, a payout, a revert, lapse and renewal'
   await expect(page.getByRole('heading', { name: 'Finanças' })).toBeVisible();
   await expect(button(page, 'Assinar Premium')).toBeVisible();
   await expect(page.getByText('R$ 30,26')).toHaveCount(0);
+  await expect(shown(page, 'Seus dados estão guardados')).toBeVisible();
   await inspect(page, 'finance-locked');
 
   await books.serve(8000);

@@ -17,6 +17,7 @@ import { useSession, useSignedIn } from '../../services/session';
 import { AccentContext } from '../../theme/accent';
 import { GuestPrompt } from '../auth/guest-prompt';
 import { SignInScreen } from '../auth/sign-in-screen';
+import { OwnerLock } from '../owner/plan/owner-lock';
 import { nav } from './nav';
 import type { Route } from './routes';
 import { UsualPortal } from './usual-portal';
@@ -24,7 +25,7 @@ import { UsualPortal } from './usual-portal';
 type GateProps = Omit<Route, 'path'> & { children: ReactNode };
 
 const locks = {
-  owner: <PremiumLock onUpgrade={() => nav.go('Plan')} />,
+  owner: <OwnerLock />,
   barber: <PremiumLock />,
 };
 
