@@ -18,7 +18,9 @@ export const listUpcomingVisits = async (customer) =>
 
 export async function enterGuestName(page: Page, name: string) {
   await page.getByRole('switch', { name: 'É para outra pessoa' }).click();
-  await page.getByLabel('Nome de quem será atendido').fill(name);
+  const nameField = page.getByLabel('Nome de quem será atendido');
+  await expect(nameField).toBeFocused();
+  await nameField.fill(name);
 }
 
 export const getReminderTimes = (page: Page) =>

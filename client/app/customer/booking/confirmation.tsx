@@ -67,15 +67,18 @@ export function Confirmation({
   onDone,
 }: ConfirmationProps): ReactElement {
   const { t } = useTranslation();
+  const query = useMyVisit(appointmentId);
   return (
     <Screen
       title={t('booking.confirmation.title')}
       gap="md"
       footer={
-        <Button label={t('booking.confirmation.done')} onPress={onDone} />
+        query.data?.status === 'booked' && (
+          <Button label={t('booking.confirmation.done')} onPress={onDone} />
+        )
       }
     >
-      <QueryView query={useMyVisit(appointmentId)}>
+      <QueryView query={query}>
         {(visit) => <Confirmed visit={visit} />}
       </QueryView>
     </Screen>

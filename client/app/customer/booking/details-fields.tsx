@@ -38,6 +38,7 @@ export function DetailsFields({
             details.nameMissing ? { code: 'required' } : fieldError('guestName')
           }
           maxLength={limits.nameLength}
+          autoFocus={details.guestName === ''}
           autoCapitalize="words"
         />
       )}
