@@ -21,11 +21,11 @@ export function StickyLabel({
   scrollY,
   children,
 }: StickyLabelProps): ReactNode {
-  if (span.end - span.start <= ROW_MIN) return children;
   const { top, height: maxOffset } = scale.getBounds({
     start: span.start,
     end: span.end - FIRST_LINE_MIN,
   });
+  if (span.end - span.start <= ROW_MIN || maxOffset === 0) return children;
   const translateY = scrollY.interpolate({
     inputRange: [top, top + maxOffset],
     outputRange: [0, maxOffset],
