@@ -42,7 +42,7 @@ function isTheirs(action: VisitAction, visit: VisitState, role: Role): boolean {
   );
 }
 
-function refusalFor(
+function findRefusal(
   action: VisitAction,
   visit: VisitState,
   role: Role,
@@ -50,8 +50,8 @@ function refusalFor(
 ): ActionRefusal | null {
   if (action === 'revert') {
     if (!visit.completedAt) return 'status_not_allowed';
-    const elapsed = now.getTime() - visit.completedAt.getTime();
-    return elapsed > limits.revertWindowMin * MINUTE_MS
+    const elapsedMs = now.getTime() - visit.completedAt.getTime();
+    return elapsedMs > limits.revertWindowMin * MINUTE_MS
       ? 'revert_window_passed'
       : null;
   }
@@ -61,7 +61,8 @@ function refusalFor(
   }
   const closesVisit =
     action === 'complete' || action === 'change_price' || action === 'no_show';
-  return closesVisit && now < visit.start ? 'not_started' : null;
+  const hasStarted = now.getTime() >= visit.start.getTime();
+  return closesVisit && !hasStarted ? 'not_started' : null;
 }
 
 /**
@@ -76,7 +77,7 @@ export function permit(
 ): { role: Role } | { refusal: ActionRefusal } {
   const role = held.find((candidate) => isTheirs(action, visit, candidate));
   if (!role) return { refusal: 'not_found' };
-  const refusal = refusalFor(action, visit, role, now);
+  const refusal = findRefusal(action, visit, role, now);
   return refusal ? { refusal } : { role };
 }
 

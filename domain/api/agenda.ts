@@ -30,7 +30,7 @@ const agenda = z.object({
   /** The reason, when the shop is closed that day. */
   closure: z.string().nullable(),
   columns: z.array(column),
-  /** Monday to Sunday, without the cancelled visits. */
+  /** The number of booked or completed visits, from Monday to Sunday. */
   week: z.array(z.object({ date: z.string(), visits: z.int() })),
 });
 export type Agenda = z.infer<typeof agenda>;

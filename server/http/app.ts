@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
@@ -38,6 +39,8 @@ export function createApp(
   app.use(requestLog(runtime.log));
   before?.(app, runtime);
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // Phones poll the agenda on mobile data, and gzip makes it ten times smaller.
+  app.use(compression());
 
   app.use('/api/v1', createApiRouter(runtime));
   app.get('/photos/:name', servePhoto(runtime.adapters.files));

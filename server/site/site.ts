@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import compression from 'compression';
 import escapeHtml from 'escape-html';
 import express, { type Request, type Response, type Router } from 'express';
 import { contextOf, type Runtime } from '../context';
@@ -49,7 +48,7 @@ export function publicSite(
       .send(html);
   }
 
-  const router = express.Router().use(compression(), appLinks(settings));
+  const router = express.Router().use(appLinks(settings));
   // These files have their content's hash in their name.
   router.get(
     ['/_expo/*file', '/assets/*file'],

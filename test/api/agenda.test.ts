@@ -92,6 +92,32 @@ describe('the day', () => {
     }
   });
 
+  test("leaves no-shows out of the week's counts, as the home screen does", async () => {
+    const { shop, owner, read } = await twoChairs();
+    const missedVisit = await walkIn(owner.must, shop, '09:00');
+    await walkIn(owner.must, shop, '11:00');
+    server.clock.hold(at('10:00'));
+    await setStatus(owner.must, missedVisit, 'no_show');
+
+    expect((await read(owner, 'appointments')).week[0].visits).toBe(1);
+    expect((await read(owner, 'home')).today.visits).toBe(1);
+  });
+
+  test('is compressed for a client that accepts gzip', async () => {
+    const { shop, owner } = await twoChairs();
+    await walkIn(owner.must, shop, '11:00');
+    const response = await fetch(
+      `${server.url}/api/v1${shop.path}/appointments`,
+      {
+        headers: {
+          Authorization: `Bearer ${owner.token}`,
+          'Accept-Encoding': 'gzip',
+        },
+      },
+    );
+    expect(response.headers.get('Content-Encoding')).toBe('gzip');
+  });
+
   test("is the shop's, also when it is tomorrow in UTC", async () => {
     const { shop, owner, read } = await twoChairs({
       hours: everyDay('09:00', '24:00'),

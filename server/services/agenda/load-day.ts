@@ -8,6 +8,7 @@ import { found } from '../../database/rows';
 import type { Barber } from '../../models/barbers';
 import { shops } from '../../models/shops';
 import type { ShownRow } from '../appointments/views';
+import { parseVisitTuple, visitTupleSql, type VisitTuple } from './visit-tuple';
 
 const shopId = sql.placeholder('shopId');
 const day = sql`${sql.placeholder('day')}::date`;
@@ -22,38 +23,16 @@ const visible = sql`${isMine(sql`a.barber_id`)}
 export type Chair = Pick<Barber, 'photoFileId' | 'hours'> &
   Omit<AgendaColumn, 'photo' | 'open'>;
 
-/** Instants are in epoch milliseconds. */
-interface PackedRow
-  extends
-    Omit<ShownRow, 'visit'>,
-    Omit<ShownRow['visit'], 'start' | 'end' | 'completedAt'> {
-  start: number;
-  end: number;
-  completedAt: number | null;
-}
-
-// The visits come as one JSON value, since mapping a full day's rows column by
-// column costs the driver and Drizzle more than parsing it.
 const dayQuery = prepared('agenda_day', (db) =>
   db
     .select({
-      visits: sql<PackedRow[]>`(
-        select coalesce(json_agg(visit), '[]') from (
-          select a.id, a.shop_id as "shopId", a.barber_id as "barberId", a.customer_id as "customerId",
-            date_part('epoch', a.start) * 1000 as start, date_part('epoch', a."end") * 1000 as "end",
-            round(date_part('epoch', a.completed_at) * 1000) as "completedAt",
-            a.day, a.start_minute as "startMinute", a.duration_min as "durationMin",
-            a.services, a.booked_services as "bookedServices",
-            a.price_cents as "priceCents", a.payment_method as "paymentMethod",
-            a.status, a.source, a.flag, a.cancelled_by as "cancelledBy",
-            a.walk_in_name as "walkInName", a.walk_in_phone as "walkInPhone",
-            a.guest_name as "guestName", a.note, a.anonymised,
-            b.display_name as "barberName", u.name as "accountName", u.phone as "accountPhone"
+      visits: sql<VisitTuple[]>`to_json(array(
+          select ${visitTupleSql}
           from appointments a
             join barbers b on b.id = a.barber_id and b.shop_id = shops.id
             left join users u on u.id = a.customer_id
           where a.shop_id = shops.id and a.day = ${day} and ${visible}
-          order by a.start, b.sort, a.id) visit)`,
+          order by a.start, b.sort, a.id))`,
       closure: sql<string | null>`(
         select c.reason from closures c where c.shop_id = shops.id and c.date = ${day})`,
       chairs: sql<Chair[]>`to_json(array(
@@ -74,29 +53,18 @@ const dayQuery = prepared('agenda_day', (db) =>
         select json_object_agg(day, visits) from (
           select a.day, count(*) as visits from appointments a
           where a.shop_id = shops.id and a.day between ${monday} and ${monday} + 6
-            and a.status <> 'cancelled' and ${visible}
+            and a.status in ('booked', 'completed') and ${visible}
           group by a.day) week)`,
     })
     .from(shops)
     .where(eq(shops.id, shopId)),
 );
 
-function unpack(row: PackedRow): ShownRow {
-  const { barberName, accountName, accountPhone, completedAt } = row;
-  const visit = {
-    ...row,
-    start: new Date(row.start),
-    end: new Date(row.end),
-    completedAt: completedAt === null ? null : new Date(completedAt),
-  };
-  return { visit, barberName, accountName, accountPhone };
-}
-
 interface ShopDay {
   rows: ShownRow[];
   closure: string | null;
   chairs: Chair[];
-  /** The visits of each day of its week. */
+  /** The number of booked or completed visits on each day of the week. */
   counts: Record<Day, number> | null;
 }
 
@@ -114,5 +82,6 @@ export async function loadDay(
       until: staff.active ? null : now,
     }),
   );
-  return { ...rest, rows: visits.map(unpack) };
+  const rows = visits.map((tuple) => parseVisitTuple(tuple, shop.id, date));
+  return { ...rest, rows };
 }

@@ -2,8 +2,9 @@ import { timeOf } from '@aprumo/domain/days';
 import { formatShortDate } from '@aprumo/domain/format/days';
 import { formatPhone } from '@aprumo/domain/format/phone';
 import type { NoticeKind } from '@aprumo/domain/notices';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { prepared } from '../../database/prepared';
 import { notices } from '../../models/notices';
 import type { Shop } from '../../models/shops';
 import { loadUser } from '../auth/users';
@@ -12,6 +13,10 @@ import { buildBookingUrl, buildNoticeUrl } from './links';
 import { type NoticeRow, selectNotices } from './queries';
 import { isMuted } from './settings';
 import { wordNotice } from './wording';
+
+const selectNoticeById = prepared('notice_by_id', (db) =>
+  selectNotices(db).where(eq(notices.id, sql.placeholder('noticeId'))),
+);
 
 /** What a customer must learn even with the app closed and no e-mail. */
 const URGENT: NoticeKind[] = ['visit_moved', 'visit_cancelled', 'time_opened'];
@@ -55,7 +60,7 @@ function buildSmsText(ctx: Context, shop: Shop, row: NoticeRow): string {
 
 /** Sends a notice by e-mail or, if urgent, by SMS, since a closed app receives nothing. */
 export async function sendCopy(ctx: Context, noticeId: string): Promise<void> {
-  const [row] = await selectNotices(ctx.db).where(eq(notices.id, noticeId));
+  const [row] = await selectNoticeById(ctx.db).execute({ noticeId });
   if (!row || isOutdated(row, ctx.now)) return;
   const { notice } = row;
   const user = await loadUser(ctx, notice.userId);
