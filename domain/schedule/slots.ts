@@ -7,7 +7,7 @@ import {
   type WallMinute,
 } from '../days';
 import { limits } from '../limits';
-import type { Span } from './hours';
+import { openSpans, type Span } from './hours';
 import { obstacle, workdays, type Schedule, type Workday } from './workday';
 
 /** What someone wants booked. */
@@ -55,38 +55,43 @@ export interface DaySlots {
   starts: WallMinute[];
 }
 
-/** A day's free starts on the 15-minute grid. */
-export function freeSlots(
+/** The starts on the 15-minute grid that lie inside `spans`. */
+function listGridStarts(spans: Span[]): WallMinute[] {
+  const step = limits.slotStepMin;
+  const starts: WallMinute[] = [];
+  for (const span of spans) {
+    const firstStart = Math.ceil(span.start / step) * step;
+    for (let start = firstStart; start < span.end; start += step) {
+      starts.push(start);
+    }
+  }
+  return starts;
+}
+
+/** The starts on `day` and inside `window` at which some barber can take `wish`. */
+export function findFreeSlots(
   schedule: Schedule,
   day: Day,
   wish: Wish,
   window: Span,
 ): DaySlots {
-  const team = candidates(schedule, day, wish);
-  const open = team.flatMap((workday) => workday.open);
-  const step = limits.slotStepMin;
-  const first = Math.max(
-    window.start,
-    Math.min(...open.map(({ start }) => start)),
-  );
-  const end = Math.min(
-    window.end,
-    Math.max(startOfDay(day), ...open.map((span) => span.end)),
-  );
+  const candidateWorkdays = candidates(schedule, day, wish);
+  const shopOpenSpans = openSpans(schedule.hours, startOfDay(day));
 
   const starts: WallMinute[] = [];
-  let someTaken = false;
-  for (let start = Math.ceil(first / step) * step; start < end; start += step) {
+  let hasTakenSlot = false;
+  for (const start of listGridStarts(shopOpenSpans)) {
+    if (start < window.start || start >= window.end) continue;
     const span = { start, end: start + wish.durationMin };
-    for (const workday of team) {
-      const found = obstacle(workday, span, wish.serviceIds);
-      someTaken ||= found === 'taken';
-      if (found === null) {
+    for (const workday of candidateWorkdays) {
+      const slotObstacle = obstacle(workday, span, wish.serviceIds);
+      hasTakenSlot ||= slotObstacle === 'taken';
+      if (slotObstacle === null) {
         starts.push(start);
         break;
       }
     }
   }
   if (starts.length > 0) return { state: 'open', starts };
-  return { state: someTaken ? 'full' : 'closed', starts };
+  return { state: hasTakenSlot ? 'full' : 'closed', starts };
 }

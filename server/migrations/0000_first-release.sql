@@ -361,7 +361,7 @@ ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_shop_id_shops_id_f
 ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_entries" ADD CONSTRAINT "waiting_entries_barber_id_barbers_id_fk" FOREIGN KEY ("barber_id") REFERENCES "public"."barbers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "appointment_events_visit" ON "appointment_events" USING btree ("appointment_id");--> statement-breakpoint
-CREATE INDEX "appointments_shop_day" ON "appointments" USING btree ("shop_id","day");--> statement-breakpoint
+CREATE INDEX "appointments_shop_day" ON "appointments" USING btree ("shop_id","day","status","barber_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_booked" ON "appointments" USING btree ("shop_id","day") WHERE status = 'booked';--> statement-breakpoint
 CREATE INDEX "appointments_completed" ON "appointments" USING btree ("shop_id","day","barber_id","price_cents","commission_bp","payment_method","payout_id","start_minute","services_key") WHERE status = 'completed';--> statement-breakpoint
 CREATE INDEX "appointments_missed" ON "appointments" USING btree ("shop_id","day","barber_id") WHERE status = 'no_show';--> statement-breakpoint

@@ -87,7 +87,14 @@ export const appointments = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
-    index('appointments_shop_day').on(table.shopId, table.day),
+    // The last three columns cover the agenda's and the history's counts.
+    index('appointments_shop_day').on(
+      table.shopId,
+      table.day,
+      table.status,
+      table.barberId,
+      table.start,
+    ),
     index('appointments_booked')
       .on(table.shopId, table.day)
       .where(sql`status = 'booked'`),

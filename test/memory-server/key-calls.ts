@@ -1,7 +1,7 @@
 import { dayOf, eachDay, instantAtOffset, timeOf } from '@aprumo/domain/days';
 import { offsetBetween } from '@aprumo/domain/geo';
 import { placeForCustomer } from '@aprumo/domain/schedule/placement';
-import { freeSlots } from '@aprumo/domain/schedule/slots';
+import { findFreeSlots } from '@aprumo/domain/schedule/slots';
 import { isEmail } from '@aprumo/domain/typed/identifier';
 import { fold } from '@aprumo/domain/typed/text';
 import { DELETED_CUSTOMER } from '@aprumo/domain/visit';
@@ -53,7 +53,12 @@ function reachVisit({ visits }, { params, user }) {
 }
 
 const freeOn = (server, date, order) =>
-  freeSlots(scheduleOf(server), date, wishFor(server.shop, order), bookable);
+  findFreeSlots(
+    scheduleOf(server),
+    date,
+    wishFor(server.shop, order),
+    bookable,
+  );
 
 const slotsOn = (server, date, order) =>
   freeOn(server, date, order).starts.map((start) => ({

@@ -12,7 +12,7 @@ import { limits } from '@aprumo/domain/limits';
 import type { Span } from '@aprumo/domain/schedule/hours';
 import {
   customerWindow,
-  freeSlots,
+  findFreeSlots,
   staffWindow,
   type Wish,
 } from '@aprumo/domain/schedule/slots';
@@ -41,7 +41,7 @@ export function slotsOn(
   wish: Wish,
   window: Span,
 ): Slot[] {
-  return freeSlots(schedule, day, wish, window).starts.map((start) => ({
+  return findFreeSlots(schedule, day, wish, window).starts.map((start) => ({
     start: instantAt(schedule.timezone, start).toISOString(),
     time: timeOf(start),
   }));
@@ -67,7 +67,7 @@ function availability(
     dayAt(schedule.timezone, ctx.now),
     dayOf(window.end - 1),
   ).map((date) => {
-    const { state, starts } = freeSlots(schedule, date, wish, window);
+    const { state, starts } = findFreeSlots(schedule, date, wish, window);
     return {
       date,
       state,

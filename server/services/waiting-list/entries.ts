@@ -1,7 +1,7 @@
 import type { Read } from '@aprumo/domain/api/types';
 import type { WaitingEntry } from '@aprumo/domain/api/waiting-list';
 import { limits } from '@aprumo/domain/limits';
-import { freeSlots } from '@aprumo/domain/schedule/slots';
+import { findFreeSlots } from '@aprumo/domain/schedule/slots';
 import { dayAt } from '@aprumo/domain/zone';
 import { and, eq, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context';
@@ -59,7 +59,7 @@ export async function joinWaitingList(
     from: date,
     to: date,
   });
-  const { state } = freeSlots(
+  const { state } = findFreeSlots(
     schedule,
     date,
     newVisitWish(schedule, request),

@@ -1,5 +1,5 @@
 import { addDays, timeOf, type Day } from '@aprumo/domain/days';
-import { freeSlots } from '@aprumo/domain/schedule/slots';
+import { findFreeSlots } from '@aprumo/domain/schedule/slots';
 import { totals } from '@aprumo/domain/visit';
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { Caller, Context } from '../../context';
@@ -49,7 +49,7 @@ function firstFreeTime(
       !archived && entry.serviceIds.includes(serviceId),
   );
   if (!schedule.published || services.length < entry.serviceIds.length) return;
-  const { starts } = freeSlots(
+  const { starts } = findFreeSlots(
     schedule,
     entry.day,
     { ...entry, durationMin: totals(services).durationMin },
