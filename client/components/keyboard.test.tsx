@@ -22,6 +22,9 @@ startI18n({ common });
 const SYSTEM_BAR_HEIGHT = 24;
 /** From the bottom of the window to the top of the keyboard. */
 const KEYBOARD_HEIGHT = 300;
+const FIELD_HEIGHT = 80;
+const TOP_MARGIN = 8;
+const BOTTOM_MARGIN = 128;
 const isIos = Platform.OS === 'ios';
 
 function showKeyboard() {
@@ -46,7 +49,7 @@ const FormScreen = (props) => (
   </Screen>
 );
 
-/** Lays out an 80-point field at `fieldTop` in a 400-point viewport. */
+/** Lays out a field at `fieldTop` in a 400-point viewport. */
 async function renderForm({ fieldTop }) {
   await renderAsync(<FormScreen />);
   const scrollView = screen.UNSAFE_getByType(ScrollView);
@@ -54,7 +57,7 @@ async function renderForm({ fieldTop }) {
   const { getInnerViewRef, measureLayout, scrollTo } = scrollView.instance;
   getInnerViewRef.mockReturnValue({});
   measureLayout.mockImplementation((_ancestor, onSuccess) =>
-    onSuccess(0, fieldTop, 320, 80),
+    onSuccess(0, fieldTop, 320, FIELD_HEIGHT),
   );
   const resizeViewport = (height) =>
     fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height } } });
@@ -116,20 +119,24 @@ describe('a screen', () => {
     const { scrollTo, resizeViewport } = await renderForm({ fieldTop: 150 });
     focusField();
     resizeViewport(250);
-    expect(scrollTo).toHaveBeenLastCalledWith({ y: 150 + 80 + 128 - 250 });
+    expect(scrollTo).toHaveBeenLastCalledWith({
+      y: 150 + FIELD_HEIGHT + BOTTOM_MARGIN - 250,
+    });
   });
 
   test("keeps the focused field's label visible in a very short viewport", async () => {
     const { scrollTo, resizeViewport } = await renderForm({ fieldTop: 150 });
     focusField();
     resizeViewport(100);
-    expect(scrollTo).toHaveBeenLastCalledWith({ y: 150 - 8 });
+    expect(scrollTo).toHaveBeenLastCalledWith({ y: 150 - TOP_MARGIN });
   });
 
   test('scrolls to a new error outside the viewport', async () => {
     const { scrollTo } = await renderForm({ fieldTop: 900 });
     await screen.rerenderAsync(<FormScreen error="Informe o nome." />);
-    expect(scrollTo).toHaveBeenLastCalledWith({ y: 900 + 80 + 128 - 400 });
+    expect(scrollTo).toHaveBeenLastCalledWith({
+      y: 900 + FIELD_HEIGHT + BOTTOM_MARGIN - 400,
+    });
   });
 });
 

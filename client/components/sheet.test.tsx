@@ -76,11 +76,15 @@ test('confirming the discard dialog closes the sheet', async () => {
   );
 });
 
-test('a toast renders above an open sheet, and outlives it', async () => {
+test('a toast renders above an open sheet', async () => {
   await renderSheet();
   fireEvent.press(screen.getByText('Copiar'));
   expect(within(getModal()).getByText('Copiado')).toBeOnTheScreen();
+});
 
+test('a toast stays visible after its sheet closes', async () => {
+  await renderSheet();
+  fireEvent.press(screen.getByText('Copiar'));
   fireEvent.press(screen.getByText('Salvar'));
   expect(screen.getByText('Copiado')).toBeOnTheScreen();
 });

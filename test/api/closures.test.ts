@@ -11,45 +11,68 @@ const getProfile = (shop) => server.guest.must.get(shop.path);
 const getVisit = (shop, visit) =>
   shop.owner.must.get(`/appointments/${visit.id}`);
 
+const THREE_DAY_CLOSURE = {
+  from: TOMORROW,
+  to: addDays(TOMORROW, 2),
+  reason: 'Reforma',
+};
+
+async function openShopWithVisitTomorrow() {
+  const shop = await openShop(server);
+  const visit = await walkIn(shop.owner.must, shop, '10:00', { day: TOMORROW });
+  return { shop, visit, closuresPath: `${shop.path}/closures` };
+}
+
 describe('closures', () => {
-  test('close whole days, flag their visits, and can be partly removed', async () => {
-    const shop = await openShop(server);
-    const visit = await walkIn(shop.owner.must, shop, '10:00', {
-      day: TOMORROW,
-    });
-    const path = `${shop.path}/closures`;
-    const body = {
-      from: TOMORROW,
-      to: addDays(TOMORROW, 2),
-      reason: 'Reforma',
-    };
-
-    expect(await shop.owner.must.post(`${path}?preview=true`, body)).toEqual({
-      affectedVisits: 1,
-    });
+  test('a preview counts the affected visits and saves nothing', async () => {
+    const { shop, closuresPath } = await openShopWithVisitTomorrow();
+    expect(
+      await shop.owner.must.post(
+        `${closuresPath}?preview=true`,
+        THREE_DAY_CLOSURE,
+      ),
+    ).toEqual({ affectedVisits: 1 });
     expect((await getProfile(shop)).closures).toEqual([]);
+  });
 
-    await shop.owner.must.post(path, body);
-    await shop.owner.must.post(path, {
-      ...body,
-      from: body.to,
-      reason: 'Pintura',
-    });
+  test('a closed day has no free times', async () => {
+    const { shop, closuresPath } = await openShopWithVisitTomorrow();
+    await shop.owner.must.post(closuresPath, THREE_DAY_CLOSURE);
     expect(await freeTimes(server, shop, { date: TOMORROW })).toEqual([]);
+  });
+
+  test('a visit is flagged only while its day is closed', async () => {
+    const { shop, visit, closuresPath } = await openShopWithVisitTomorrow();
+    await shop.owner.must.post(closuresPath, THREE_DAY_CLOSURE);
     expect(await getVisit(shop, visit)).toMatchObject({
       status: 'booked',
       flag: expect.any(String),
     });
 
-    await shop.owner.must.delete(`${path}?from=${TOMORROW}&to=${TOMORROW}`);
+    await shop.owner.must.delete(
+      `${closuresPath}?from=${TOMORROW}&to=${TOMORROW}`,
+    );
     expect((await getVisit(shop, visit)).flag).toBeNull();
+  });
+
+  test('each day of a range is overwritten or deleted on its own', async () => {
+    const { shop, closuresPath } = await openShopWithVisitTomorrow();
+    await shop.owner.must.post(closuresPath, THREE_DAY_CLOSURE);
+    await shop.owner.must.post(closuresPath, {
+      ...THREE_DAY_CLOSURE,
+      from: THREE_DAY_CLOSURE.to,
+      reason: 'Pintura',
+    });
+    await shop.owner.must.delete(
+      `${closuresPath}?from=${TOMORROW}&to=${TOMORROW}`,
+    );
     expect((await getProfile(shop)).closures).toMatchObject([
       { date: '2027-03-03', reason: 'Reforma' },
       { date: '2027-03-04', reason: 'Pintura' },
     ]);
   });
 
-  test("lie between the shop's today and 366 days ahead", async () => {
+  test("a closure must lie between the shop's today and 366 days ahead", async () => {
     const shop = await openShop(server);
     server.clock.hold(at('23:00'));
     const closeDay = async (dayOffset) => {

@@ -77,7 +77,7 @@ describe('a cancellation by the shop, for a customer without an e-mail,', () => 
 });
 
 describe("a premium shop's waiting-list notice links to the free time", () => {
-  async function freeTimeForWaitingCustomer(customer) {
+  async function releaseSlotToWaitingCustomer(customer) {
     const shop = await openShop(server, {
       premium: true,
       hours: everyDay('09:00', '09:30'),
@@ -94,7 +94,7 @@ describe("a premium shop's waiting-list notice links to the free time", () => {
 
   test('by e-mail, with the services', async () => {
     const customer = await signUp(server, 'Edu', generateEmail());
-    const { slug, serviceId } = await freeTimeForWaitingCustomer(customer);
+    const { slug, serviceId } = await releaseSlotToWaitingCustomer(customer);
     const [mail] = await deliverCopies(server, customer);
     expect(mail.text).toContain(
       `/b/${slug}?serviceIds=${serviceId}&date=${TODAY}&time=09%3A00`,
@@ -103,7 +103,7 @@ describe("a premium shop's waiting-list notice links to the free time", () => {
 
   test('by SMS, with the date and time only', async () => {
     const customer = await signUp(server);
-    const { slug } = await freeTimeForWaitingCustomer(customer);
+    const { slug } = await releaseSlotToWaitingCustomer(customer);
     const [sms] = await deliverCopies(server, customer);
     expect(sms.text).toBe(
       `Aprumo: vaga 01/03, 09:00. ${server.url}/b/${slug}?date=${TODAY}&time=09%3A00`,

@@ -17,7 +17,7 @@ const updateSettings = (user, settings) =>
   user.must.patch('/me/notification-settings', settings);
 
 describe('notification settings', () => {
-  test('start all on, and change one at a time', async () => {
+  test('an update leaves the omitted settings at their default, enabled', async () => {
     const customer = await signUp(server);
     await updateSettings(customer, { sms: false });
     await updateSettings(customer, {});
@@ -29,7 +29,7 @@ describe('notification settings', () => {
     });
   });
 
-  test('reminders off holds for visits already booked, and on brings them back', async () => {
+  test('the reminders setting applies to visits already booked', async () => {
     const customer = await signUp(server);
     await book(customer.must, await openShop(server), '15:00', {
       day: TOMORROW,
@@ -47,7 +47,7 @@ describe('notification settings', () => {
     ['email', generateEmail()],
     ['sms', undefined],
   ])(
-    '%s off leaves the notice in the inbox alone',
+    'with %s disabled, a notice goes only to the inbox',
     async (channel, identifier) => {
       const shop = await openShop(server);
       const customer = await signUp(server, 'Carlos', identifier);
@@ -62,7 +62,7 @@ describe('notification settings', () => {
     },
   );
 
-  test('agenda off stops the alerts and e-mails of bookings, which still count as unread', async () => {
+  test('with agenda disabled, a booking is an unread notice with no alert or e-mail', async () => {
     const owner = await signUp(server, 'Otávio', generateEmail());
     const shop = await openShop(server, { owner });
     await book((await signUp(server)).must, shop, '15:00');

@@ -173,14 +173,18 @@ test("a draft's barber can join another shop after its owner's account is delete
 });
 
 test('a closed shop is absent from every search', async () => {
-  const TEFE = 1304203;
+  const TEFE_CITY_ID = 1304203;
   const shop = await openShop(server, {
     name: 'Tesoura Dourada',
-    cityId: TEFE,
+    cityId: TEFE_CITY_ID,
   });
   const { lat, lng } = shop;
   await shop.owner.must.post(`${shop.path}/close`);
-  for (const query of [{ q: 'tesoura' }, { lat, lng }, { cityId: TEFE }]) {
+  for (const query of [
+    { q: 'tesoura' },
+    { lat, lng },
+    { cityId: TEFE_CITY_ID },
+  ]) {
     expect((await server.guest.must.get('/shops', query)).items).toEqual([]);
   }
 });

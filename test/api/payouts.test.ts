@@ -31,10 +31,15 @@ describe('paying', () => {
     const books = await openBooks(server);
     await books.serve();
     await books.serve();
-    const refused = await books.pay(2000);
-    expect(outcome(refused)).toBe('409 amount_changed');
-    expect(refused.body.error.amountCents).toBe(4000);
+    const response = await books.pay(2000);
+    expect(outcome(response)).toBe('409 amount_changed');
+    expect(response.body.error.amountCents).toBe(4000);
     expect(await books.readAll('payouts')).toEqual([]);
+  });
+
+  test('a period with no unpaid visit is refused', async () => {
+    const books = await openBooks(server);
+    await books.serve();
     expect(outcome(await books.pay(0, getMarchPeriod(2, 3)))).toBe(
       '422 nothing_to_pay',
     );
@@ -43,10 +48,10 @@ describe('paying', () => {
   test('twenty simultaneous requests make one payout and one expense', async () => {
     const books = await openBooks(server);
     await books.serve();
-    const answers = await Promise.all(
+    const responses = await Promise.all(
       Array.from({ length: 20 }, () => books.pay(2000)),
     );
-    expect(answers.map(outcome).sort()).toEqual([
+    expect(responses.map(outcome).sort()).toEqual([
       '200',
       ...Array(19).fill('409 amount_changed'),
     ]);
@@ -56,7 +61,7 @@ describe('paying', () => {
     ]);
   });
 
-  test('a payout racing a revert never leaves the barber with the money', async () => {
+  test('a payout concurrent with a revert is either refused or deducted in full', async () => {
     const books = await openBooks(server);
     const visit = await books.serve();
     await Promise.all([
@@ -110,28 +115,44 @@ describe('paying', () => {
     });
   });
 
-  test('an advance is voided with its expense, unless a payout has absorbed it', async () => {
+  test('an advance dated in the future is refused', async () => {
     const books = await openBooks(server);
-    const { id } = await books.advance(500);
-    const voidIt = async () =>
-      outcome(await books.owner.delete(`${books.path}/advances/${id}`));
-    await books.serve();
-    const { body: payout } = await books.pay(1500);
-    expect(await voidIt()).toBe('422 advance_absorbed');
-    await books.undo(payout);
-    expect([await voidIt(), await voidIt()]).toEqual(['204', '404 not_found']);
-    expect(await books.finance()).toMatchObject({
-      expensesCents: 0,
-      owedCents: 2000,
-    });
     await expect(books.advance(500, { date: march(2) })).rejects.toThrow(
       'advance_in_future',
     );
   });
 });
 
+describe('deleting an advance that a payout absorbed', () => {
+  async function createAbsorbedAdvance() {
+    const books = await openBooks(server);
+    const { id } = await books.advance(500);
+    await books.serve();
+    const { body: payout } = await books.pay(1500);
+    const deleteAdvance = async () =>
+      outcome(await books.owner.delete(`${books.path}/advances/${id}`));
+    return { books, payout, deleteAdvance };
+  }
+
+  test('is refused', async () => {
+    const { deleteAdvance } = await createAbsorbedAdvance();
+    expect(await deleteAdvance()).toBe('422 advance_absorbed');
+  });
+
+  test('removes it and its expense once the payout is undone', async () => {
+    const { books, payout, deleteAdvance } = await createAbsorbedAdvance();
+    await books.undo(payout);
+    expect(await deleteAdvance()).toBe('204');
+    expect(await deleteAdvance()).toBe('404 not_found');
+    expect(await books.finance()).toMatchObject({
+      expensesCents: 0,
+      owedCents: 2000,
+    });
+  });
+});
+
 describe('reverting a paid visit', () => {
-  test('leaves its payout standing, and the next is R$ 20 less', async () => {
+  test('keeps its payout, and deducts R$ 20 from the next', async () => {
     const books = await openBooks(server);
     const visit = await books.serve();
     const { body: payout } = await books.pay(2000);
@@ -147,7 +168,7 @@ describe('reverting a paid visit', () => {
     });
   });
 
-  test("deducts the fall in its payout's rounded total", async () => {
+  test("deducts the decrease in its payout's rounded total", async () => {
     const books = await openBooks(server, { rate: 35 });
     const visits = [
       await books.serve(3490),
@@ -176,37 +197,68 @@ describe('reverting a paid visit', () => {
 });
 
 describe('undoing', () => {
-  test('goes latest first, frees visits and deductions, and voids what arose', async () => {
+  /** The first payout absorbs an advance; the second, the deduction of a reverted visit. */
+  async function createTwoPayouts() {
     const books = await openBooks(server);
     await books.advance(300);
-    const reverted = await books.serve();
+    const revertedVisit = await books.serve();
     await books.serve();
-    const { body: first } = await books.pay(4000 - 300);
-    await books.revert(reverted);
+    const { body: firstPayout } = await books.pay(4000 - 300);
+    await books.revert(revertedVisit);
     await books.serve(10_000);
-    const { body: second } = await books.pay(4000 - 2000);
+    const { body: secondPayout } = await books.pay(4000 - 2000);
+    return { books, firstPayout, secondPayout };
+  }
 
-    expect(outcome(await books.undo(first))).toBe('422 payout_not_latest');
-    expect(outcome(await books.undo(second))).toBe('200');
-    expect(outcome(await books.undo(second))).toBe('409 payout_undone');
+  async function createTwoUndonePayouts() {
+    const { books, firstPayout, secondPayout } = await createTwoPayouts();
+    expect(outcome(await books.undo(secondPayout))).toBe('200');
+    expect(outcome(await books.undo(firstPayout))).toBe('200');
+    return { books, firstPayout, secondPayout };
+  }
+
+  test('is refused for a payout that is not the latest', async () => {
+    const { books, firstPayout } = await createTwoPayouts();
+    expect(outcome(await books.undo(firstPayout))).toBe(
+      '422 payout_not_latest',
+    );
+  });
+
+  test('is refused for a payout that is already undone', async () => {
+    const { books, secondPayout } = await createTwoPayouts();
+    expect(outcome(await books.undo(secondPayout))).toBe('200');
+    expect(outcome(await books.undo(secondPayout))).toBe('409 payout_undone');
+  });
+
+  test('reopens the deductions that the payout absorbed', async () => {
+    const { books, secondPayout } = await createTwoPayouts();
+    await books.undo(secondPayout);
     expect((await books.statement()).deductions).toMatchObject([
       { kind: 'revert', openCents: 2000 },
     ]);
-    expect(outcome(await books.undo(first))).toBe('200');
+  });
 
+  test('every payout leaves the statement as if none had been made', async () => {
+    const { books } = await createTwoUndonePayouts();
     expect(await books.statement()).toMatchObject({
       paidCents: 0,
       owedCents: 6000 - 300,
       deductions: [{ kind: 'advance', openCents: 300 }],
     });
-    // The advance was real money, and stays an expense.
+  });
+
+  test("removes the payouts' expenses but not the advance's", async () => {
+    const { books } = await createTwoUndonePayouts();
     expect((await books.finance()).expensesCents).toBe(300);
+  });
+
+  test('keeps the payouts and their receipts in the history', async () => {
+    const { books, firstPayout, secondPayout } = await createTwoUndonePayouts();
     expect(await books.readAll('payouts')).toMatchObject([
-      { id: second.id, undoneOn: march(1) },
-      { id: first.id, undoneOn: march(1) },
+      { id: secondPayout.id, undoneOn: march(1) },
+      { id: firstPayout.id, undoneOn: march(1) },
     ]);
-    const receipt = await books.read(`payouts/${second.id}`);
-    expect(receipt).toMatchObject({
+    expect(await books.read(`payouts/${secondPayout.id}`)).toMatchObject({
       undoable: false,
       visits: [{ priceCents: 10_000 }],
       absorbed: [{ amountCents: 2000 }],

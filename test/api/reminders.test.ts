@@ -36,7 +36,7 @@ describe('reminders', () => {
     expect(await getNotices(customer)).toEqual([]);
   });
 
-  test('come the day before and 2 hours before, once each, worded for that moment', async () => {
+  test('are scheduled 24 and 2 hours before, each with the text for its time', async () => {
     const shop = await openShop(server);
     const customer = await signUp(server, 'Carlos', generateEmail());
     await book(customer.must, shop, '15:00', { day: TOMORROW });
@@ -50,7 +50,12 @@ describe('reminders', () => {
         body: expect.stringContaining('hoje, 2 de março, às 15:00'),
       },
     ]);
+  });
 
+  test('are delivered once each, when due', async () => {
+    const shop = await openShop(server);
+    const customer = await signUp(server, 'Carlos', generateEmail());
+    await book(customer.must, shop, '15:00', { day: TOMORROW });
     for (const [now, expectedCount] of [
       [at('14:59'), 0],
       [at('15:00'), 1],

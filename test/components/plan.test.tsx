@@ -6,14 +6,14 @@ import { mountApp } from './mount-app';
 
 const [platformStore, otherStore] =
   Platform.OS === 'ios' ? ['apple', 'google'] : ['google', 'apple'];
-const FREE = {
+const FREE_PLAN = {
   tier: 'free',
   state: 'free',
   soldIn: [platformStore],
   accountToken: 'shop-token',
 };
-const PREMIUM = {
-  ...FREE,
+const PREMIUM_PLAN = {
+  ...FREE_PLAN,
   tier: 'premium',
   state: 'renewing',
   until: '2099-03-31',
@@ -47,7 +47,7 @@ async function openPlan(plan, billingOverrides = {}) {
     if (server.isStoreUnreachable)
       return [503, { error: { code: 'store_unreachable' } }];
     server.receipts.push(JSON.parse(body).token);
-    return [200, (server.plan = PREMIUM)];
+    return [200, (server.plan = PREMIUM_PLAN)];
   }
   const billing = {
     ...fixedBilling('active'),
@@ -67,7 +67,7 @@ async function openPlan(plan, billingOverrides = {}) {
 }
 
 test('an unverified purchase stays unfinished, and is resent when the app regains focus', async () => {
-  const { server, billing } = await openPlan(FREE);
+  const { server, billing } = await openPlan(FREE_PLAN);
   server.isStoreUnreachable = true;
   fireEvent.press(await screen.findByRole('radio', { name: /por ano/ }));
   await pressButton('Assinar Premium');
@@ -86,16 +86,16 @@ test('an unverified purchase stays unfinished, and is resent when the app regain
 });
 
 test('a shop that got Premium on another phone is not charged again', async () => {
-  const { server, billing } = await openPlan(FREE);
+  const { server, billing } = await openPlan(FREE_PLAN);
   await screen.findByText('Plano Grátis');
-  server.plan = PREMIUM;
+  server.plan = PREMIUM_PLAN;
   await pressButton('Assinar Premium');
   await screen.findByText('Plano Premium');
   expect(billing.purchase).not.toHaveBeenCalled();
 });
 
 test('a second plan is not sold while the receipt of the first is unsent', async () => {
-  const { server, billing } = await openPlan(FREE);
+  const { server, billing } = await openPlan(FREE_PLAN);
   server.isStoreUnreachable = true;
   await pressButton('Assinar Premium');
   await screen.findByText(/A loja de aplicativos não respondeu/);
@@ -108,16 +108,16 @@ test('a second plan is not sold while the receipt of the first is unsent', async
 });
 
 test('a second plan is not sold while the first is on hold', async () => {
-  const { server, billing } = await openPlan(FREE);
+  const { server, billing } = await openPlan(FREE_PLAN);
   await screen.findByText('Plano Grátis');
-  server.plan = { ...FREE, state: 'on_hold' };
+  server.plan = { ...FREE_PLAN, state: 'on_hold' };
   await pressButton('Assinar Premium');
   await screen.findByText('Premium suspenso');
   expect(billing.purchase).not.toHaveBeenCalled();
 });
 
 test('a pending payment is explained, and cannot be made twice', async () => {
-  const { server } = await openPlan(FREE, {
+  const { server } = await openPlan(FREE_PLAN, {
     purchase: async () => ({ state: 'pending' }),
   });
   await pressButton('Assinar Premium');
@@ -129,7 +129,7 @@ test('a pending payment is explained, and cannot be made twice', async () => {
 });
 
 test('what the store account already owns is restored', async () => {
-  const { server } = await openPlan(FREE, {
+  const { server } = await openPlan(FREE_PLAN, {
     purchase: async () => ({ state: 'already_owned' }),
     restore: async () => [{ store: platformStore, token: 'earlier' }],
   });
@@ -154,7 +154,7 @@ test.each([
 ])(
   'nothing is sold when %s',
   async (_, plan, billingOverrides, expectedText) => {
-    await openPlan({ ...FREE, ...plan }, billingOverrides);
+    await openPlan({ ...FREE_PLAN, ...plan }, billingOverrides);
     await screen.findByText(expectedText);
     expect(
       screen.getByRole('button', { name: 'Assinar Premium' }),
@@ -163,13 +163,13 @@ test.each([
 );
 
 test("cancelling opens the store's own page", async () => {
-  const { billing } = await openPlan(PREMIUM);
+  const { billing } = await openPlan(PREMIUM_PLAN);
   await pressButton('Cancelar assinatura');
   await waitFor(() => expect(billing.manage).toHaveBeenCalled());
 });
 
 test('a plan bought in the other store says where to cancel', async () => {
-  await openPlan({ ...PREMIUM, store: otherStore });
+  await openPlan({ ...PREMIUM_PLAN, store: otherStore });
   await screen.findByText(/Altere ou cancele por lá/);
   expect(screen.queryByText('Cancelar assinatura')).toBeNull();
 });

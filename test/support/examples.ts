@@ -60,13 +60,14 @@ const goodValues = ({ ids }) => ({
 const getSchemaFields = (schema) =>
   schema ? z.toJSONSchema(schema, { io: 'input' }).properties : {};
 
-function fill(schema, values) {
+function buildExampleFields(schema, values) {
   const entries = Object.entries(getSchemaFields(schema)).map(
     ([name, field]) => {
       const { enum: choices, type } = field.anyOf?.[0] ?? field;
       if (choices) return [name, choices[0]];
       if (type === 'boolean') return [name, true];
-      if (!(name in values)) throw new Error(`Give "${name}" a good value`);
+      if (!(name in values))
+        throw new Error(`goodValues has no entry for the field "${name}"`);
       return [name, values[name]];
     },
   );
@@ -89,8 +90,10 @@ export function exampleOf(name, scene) {
   });
   return {
     params: Object.fromEntries(params),
-    query: fill(call.query, values),
-    body: call.upload ? PHOTO : call.body && fill(call.body, values),
+    query: buildExampleFields(call.query, values),
+    body: call.upload
+      ? PHOTO
+      : call.body && buildExampleFields(call.body, values),
   };
 }
 

@@ -1,4 +1,4 @@
-const LIST_TABLES = `
+const LIST_TABLES_SQL = `
   select quote_ident(table_name) as name,
     string_agg(quote_ident(column_name), ', ') as columns
   from information_schema.columns
@@ -17,7 +17,7 @@ function combineStatements(statements) {
  */
 export async function takeSnapshot(server) {
   const snapshotTime = server.clock.now();
-  const tables = await server.sql(LIST_TABLES);
+  const tables = await server.sql(LIST_TABLES_SQL);
   await server.sql('create schema snapshot');
   for (const { name, columns } of tables) {
     await server.sql(
