@@ -16,7 +16,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-/** Reports an error thrown while drawing, and offers to try again. */
+/** Reports an error thrown while rendering, and offers a retry. */
 export function CrashBoundary({
   children,
   onCrash,

@@ -47,7 +47,7 @@ export function FormScroll({
           controller.setScrollOffset(event.nativeEvent.contentOffset.y);
           props.onScroll?.(event);
         }}
-        // In a browser, `keyboardDismissMode` also fires on programmatic scrolling.
+        // On the public site, `keyboardDismissMode` also fires on programmatic scrolling.
         onScrollBeginDrag={(event) => {
           Keyboard.dismiss();
           props.onScrollBeginDrag?.(event);

@@ -86,7 +86,7 @@ export function Grid({
   );
 }
 
-/** A row that scrolls sideways, out to the screen's edges. */
+/** A horizontal ScrollView that extends to the screen's edges. */
 export function Strip(
   props: ScrollViewProps & { ref?: Ref<ScrollView> },
 ): ReactElement {

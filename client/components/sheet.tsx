@@ -37,7 +37,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function createSlide(
+function createSlideAnimation(
   progress: Animated.Value,
   toValue: 0 | 1,
 ): Animated.CompositeAnimation {
@@ -49,7 +49,7 @@ function createSlide(
   });
 }
 
-function Panel({
+function SheetPanel({
   title,
   subtitle,
   footer,
@@ -69,7 +69,7 @@ function Panel({
   // Android opens no keyboard for a field that is focused as its modal appears.
   const [canFocus, setCanFocus] = useState(Platform.OS !== 'android');
   useEffect(() => {
-    createSlide(progress, 1).start(() => setCanFocus(true));
+    createSlideAnimation(progress, 1).start(() => setCanFocus(true));
     return () => progress.stopAnimation();
   }, [progress]);
   const translateY = progress.interpolate({
@@ -154,17 +154,21 @@ export function Sheet(props: SheetProps): ReactElement {
   async function requestClose(): Promise<void> {
     if (dirty && !(await confirmDiscard())) return;
     Keyboard.dismiss();
-    createSlide(progress, 0).start(({ finished }) => {
+    createSlideAnimation(progress, 0).start(({ finished }) => {
       if (!finished) return;
       onClose();
       // Slides back in if `onClose` keeps it mounted to show an earlier step.
-      createSlide(progress, 1).start();
+      createSlideAnimation(progress, 1).start();
     });
   }
 
   return (
     <Layer label={title} onRequestClose={requestClose}>
-      <Panel {...props} progress={progress} onRequestClose={requestClose} />
+      <SheetPanel
+        {...props}
+        progress={progress}
+        onRequestClose={requestClose}
+      />
     </Layer>
   );
 }

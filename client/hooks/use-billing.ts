@@ -89,9 +89,9 @@ export function useUpgrade(
     accountToken: string,
   ): Promise<UpgradeOutcome> {
     // A store sells the yearly plan on top of a monthly one that the server has not seen.
-    const existing = await billing.status().catch(storeFailed);
-    if (await redeem(shopId, existing.receipts)) return 'premium';
-    if (existing.pending) return 'pending';
+    const storeStatus = await billing.status().catch(storeFailed);
+    if (await redeem(shopId, storeStatus.receipts)) return 'premium';
+    if (storeStatus.pending) return 'pending';
 
     const purchase = await billing
       .purchase(plan, accountToken)

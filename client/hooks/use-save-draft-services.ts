@@ -3,7 +3,7 @@ import { useApi } from './use-api';
 import { useWrite, type Write } from './use-api-mutation';
 import { useSetShopSetup } from './use-shop-setup';
 
-const SETUP = 'GET /shops/:shopId/setup';
+const SETUP_CALL = 'GET /shops/:shopId/setup';
 
 /**
  * Makes a draft shop's active services equal to the given list. Services are
@@ -19,16 +19,16 @@ export function useSaveDraftServices(
 
   return useWrite(
     async (services: ServiceTerms[]) => {
-      const stored = (await api.call(SETUP, { params })).services;
-      for (const [index, { id }] of stored.entries()) {
+      const storedServices = (await api.call(SETUP_CALL, { params })).services;
+      for (const [index, { id }] of storedServices.entries()) {
         await api.call('PATCH /shops/:shopId/services/:serviceId', {
           params: { shopId, serviceId: id },
           body: services[index] ?? { archived: true },
         });
       }
-      for (const body of services.slice(stored.length))
+      for (const body of services.slice(storedServices.length))
         await api.call('POST /shops/:shopId/services', { params, body });
-      setShop(await api.call(SETUP, { params }));
+      setShop(await api.call(SETUP_CALL, { params }));
     },
     { onSuccess },
   );

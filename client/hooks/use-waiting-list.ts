@@ -1,8 +1,8 @@
 import type { WaitingEntry } from '@aprumo/domain/api/waiting-list';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../components/button';
+import { showErrorToast } from '../components/show-error-toast';
 import { toast } from '../components/toast';
-import { wordError } from '../locales/wording';
 import { useSignedIn } from '../services/session';
 import { useApiMutation } from './use-api-mutation';
 import { useApiQuery } from './use-api-query';
@@ -23,7 +23,7 @@ export function useLeaveWaitingList({ id }: WaitingEntry): Action {
   const { t } = useTranslation();
   const leave = useApiMutation('DELETE /waiting-list/:entryId', {
     onSuccess: () => toast.success(t('booking.waiting.left')),
-    onError: (error) => toast.error(wordError(error)),
+    onError: showErrorToast,
   });
   return {
     label: t('booking.waiting.leave'),

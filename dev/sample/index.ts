@@ -6,15 +6,15 @@ import { users } from '@aprumo/server/models/users';
 import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { setDevPlan } from '../server/store';
-import { addFinancialRecords, setRates } from './books';
 import { Chance } from './chance';
+import { addFinancialRecords, setRates } from './financial-records';
 import { HISTORY_DAYS, addHistory } from './history';
 import { openShop } from './opening';
 import { addRecentBookings, addTeamChanges } from './recent-activity';
 import { freeShop, otherShops, premiumShop } from './shops';
 import { addTestCustomer } from './test-customer';
 
-/** Fills a database that has no accounts, all at once or not at all. */
+/** Seeds a database that has no accounts, in one transaction. */
 export async function addSampleData(runtime: Runtime): Promise<void> {
   if (await runtime.db.$count(users)) return;
 

@@ -8,7 +8,6 @@ import * as f from './fields';
 
 /** `none` stands for whatever was recorded without a method. */
 const method = z.enum([...paymentMethods, 'none']);
-export type MethodOrNone = z.infer<typeof method>;
 
 const cashFlow = z.object({
   from: z.string(),

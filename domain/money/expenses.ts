@@ -18,11 +18,13 @@ export const usualCategories = [
 
 export const linkedCategories = { payout: 'Comissões', advance: 'Vales' };
 
+// "Vale" means an advance, except in the names of transport and meal vouchers.
+const BARBER_PAY_CATEGORY =
+  /^(vales?|adiantamentos?|comissao|comissoes)\b(?! (transporte|refeicao|alimentacao))/;
+
 /** Entered as a manual expense, an advance or payout would be subtracted from the result twice. */
 export const isBarberPayCategory = (category: string): boolean =>
-  /^(vales?|adiantamentos?|comissao|comissoes)\b(?! (transporte|refeicao|alimentacao))/.test(
-    fold(category),
-  );
+  BARBER_PAY_CATEGORY.test(fold(category));
 
 /** That day in the month of `day`, or some months on. A shorter month gives its last. */
 export function onDayOfMonth(day: Day, dayOfMonth: number, monthsOn = 0): Day {

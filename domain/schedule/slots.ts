@@ -68,23 +68,23 @@ function listGridStarts(spans: Span[]): WallMinute[] {
   return starts;
 }
 
-/** The starts on `day` and inside `window` at which some barber can take `wish`. */
+/** The starts on `day` and inside `window` at which some barber can take `request`. */
 export function findFreeSlots(
   schedule: Schedule,
   day: Day,
-  wish: Wish,
+  request: Wish,
   window: Span,
 ): DaySlots {
-  const candidateWorkdays = candidates(schedule, day, wish);
+  const candidateWorkdays = candidates(schedule, day, request);
   const shopOpenSpans = openSpans(schedule.hours, startOfDay(day));
 
   const starts: WallMinute[] = [];
   let hasTakenSlot = false;
   for (const start of listGridStarts(shopOpenSpans)) {
     if (start < window.start || start >= window.end) continue;
-    const span = { start, end: start + wish.durationMin };
+    const span = { start, end: start + request.durationMin };
     for (const workday of candidateWorkdays) {
-      const slotObstacle = obstacle(workday, span, wish.serviceIds);
+      const slotObstacle = obstacle(workday, span, request.serviceIds);
       hasTakenSlot ||= slotObstacle === 'taken';
       if (slotObstacle === null) {
         starts.push(start);

@@ -7,6 +7,7 @@ function toHundredths(whole: string, fraction = ''): number {
 }
 
 const CURRENCY_AFFIX = /^R?\$:? ?| ?(?:R\$|reais|real)$/gi;
+const LEADING_FRACTION = /^[.,]\d/;
 const PLAIN_AMOUNT = /^(\d{1,12})(?:[.,](\d{0,2}))?$/;
 // Some decimal keypads have no comma, so `1.234.56` is accepted too.
 const GROUPED_AMOUNT = /^([1-9]\d{0,2}(?:[. ]\d{3}){1,3})(?:[.,](\d{0,2}))?$/;
@@ -15,7 +16,7 @@ const GROUPED_AMOUNT = /^([1-9]\d{0,2}(?:[. ]\d{3}){1,3})(?:[.,](\d{0,2}))?$/;
 export function parseMoney(typed: string): Parsed<number> {
   const amount = cleanLine(typed)
     .replace(CURRENCY_AFFIX, '')
-    .replace(/^[.,]\d/, '0$&');
+    .replace(LEADING_FRACTION, (fraction) => `0${fraction}`);
   if (amount === '') return refused('required');
   const match = PLAIN_AMOUNT.exec(amount) ?? GROUPED_AMOUNT.exec(amount);
   return match?.[1]

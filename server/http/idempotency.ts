@@ -33,7 +33,7 @@ export function readIdempotencyKey(
 
 const userId = sql.placeholder('userId');
 const key = sql.placeholder('key');
-const matchesKey = and(eq(replies.userId, userId), eq(replies.key, key));
+const keyFilter = and(eq(replies.userId, userId), eq(replies.key, key));
 
 const claimKey = prepared('claim_idempotency_key', (db) =>
   db
@@ -50,10 +50,10 @@ const storeReply = prepared('store_reply', (db) =>
   db
     .update(replies)
     .set({ reply: sql`${sql.placeholder('reply')}` })
-    .where(matchesKey),
+    .where(keyFilter),
 );
 const selectReply = prepared('select_reply', (db) =>
-  db.select().from(replies).where(matchesKey),
+  db.select().from(replies).where(keyFilter),
 );
 
 export async function findStoredReply(

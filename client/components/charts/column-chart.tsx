@@ -103,7 +103,7 @@ function Plot({
   );
 }
 
-/** Columns over time. It opens on the highest, and arrows reach those too thin to tap. */
+/** A time series with its maximum preselected. The arrows select columns too narrow to tap. */
 export function ColumnChart({ chart, tone }: ColumnChartProps): ReactElement {
   const { t } = useTranslation();
   const { points } = chart;

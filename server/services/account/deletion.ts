@@ -27,7 +27,7 @@ import { eraseRepliesHolding, eraseRepliesOf } from './stored-replies';
 const getIds = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 /** Matches the user's bookings, and walk-ins recorded under their verified phone. */
-const matchUserVisits = ({ id, provedPhone }: User): SQL | undefined =>
+const buildUserVisitsFilter = ({ id, provedPhone }: User): SQL | undefined =>
   or(
     eq(appointments.customerId, id),
     provedPhone ? eq(appointments.walkInPhone, provedPhone) : undefined,
@@ -40,7 +40,7 @@ async function lockRelatedShops(ctx: UserContext, user: User): Promise<Shop[]> {
     db
       .select({ id: appointments.shopId })
       .from(appointments)
-      .where(matchUserVisits(user)),
+      .where(buildUserVisitsFilter(user)),
     db
       .select({ id: barbers.shopId })
       .from(barbers)
@@ -68,7 +68,7 @@ async function anonymiseCustomer(
       guestName: null,
       note: null,
     })
-    .where(matchUserVisits(user))
+    .where(buildUserVisitsFilter(user))
     .returning();
   for (const before of visits) {
     if (before.status !== 'booked' || before.start <= ctx.now) continue;

@@ -12,7 +12,7 @@ import { checkCustomerCanHold } from './customer-rules';
 import { actAs, lockVisit, openVisit } from './opening';
 import { visitWithShopView } from './views';
 
-/** Gives a visit another time, barber or both. It keeps its id and its prices. */
+/** Updates the start, the barber or both of the visit `id`. Its prices are unchanged. */
 export async function moveVisit(
   ctx: UserContext,
   id: string,
@@ -54,6 +54,7 @@ export async function listMoveTimes(
   id: string,
   barberId?: string | null,
 ): Promise<Availability> {
-  const open = await openVisit(ctx, id);
-  return loadMoveAvailability(ctx, open.visit, actAs(open, 'move'), barberId);
+  const visibleVisit = await openVisit(ctx, id);
+  const role = actAs(visibleVisit, 'move');
+  return loadMoveAvailability(ctx, visibleVisit.visit, role, barberId);
 }

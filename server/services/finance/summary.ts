@@ -38,8 +38,8 @@ export async function getFinanceSummary(
     commissions,
     revenueRows,
     expenseRows,
-    previous,
-    open,
+    previousTotals,
+    openTotals,
     earliestUnpaidDay,
   ] = await Promise.all([
     listCommissions(ctx, period),
@@ -66,7 +66,7 @@ export async function getFinanceSummary(
     unpaidSince(ctx, period),
   ]);
 
-  const flow = cashFlow(
+  const periodCashFlow = cashFlow(
     period,
     sumOf(revenueRows, 'cents'),
     sumOf(expenseRows, 'cents'),
@@ -77,8 +77,12 @@ export async function getFinanceSummary(
     'cents',
   );
   return {
-    ...flow,
-    previous: cashFlow(previousPeriod, previous.inCents, previous.outCents),
+    ...periodCashFlow,
+    previous: cashFlow(
+      previousPeriod,
+      previousTotals.inCents,
+      previousTotals.outCents,
+    ),
     visits: sumOf(revenueRows, 'visits'),
     commissionCents,
     owedCents: sumOf(commissions, 'owedCents'),
@@ -89,12 +93,12 @@ export async function getFinanceSummary(
       'unratedVisits',
     ),
     costsCents,
-    resultCents: flow.revenueCents - commissionCents - costsCents,
+    resultCents: periodCashFlow.revenueCents - commissionCents - costsCents,
     byMethod: [...paymentMethods, null].map((method) => ({
       method: method ?? 'none',
       inCents: paidBy(method, revenueRows),
       outCents: paidBy(method, expenseRows),
     })),
-    open: { visits: open.entries, priceCents: open.inCents },
+    open: { visits: openTotals.entries, priceCents: openTotals.inCents },
   };
 }

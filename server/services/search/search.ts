@@ -25,7 +25,7 @@ type Query = Read<'GET /shops', 'query'>;
 /** Orders equally good matches for a caller who gave no place. */
 const BRASILIA: Point = { lat: -15.78, lng: -47.93 };
 
-function searchFor({ q, lat, cityId }: Query): {
+function selectSearch({ q, lat, cityId }: Query): {
   search: Search;
   text: string;
 } {
@@ -72,7 +72,7 @@ export async function searchShops(
   if (city === undefined) throw invalidFields({ cityId: { code: 'invalid' } });
   const position = lat === undefined || lng === undefined ? null : { lat, lng };
 
-  const { search, text } = searchFor(query);
+  const { search, text } = selectSearch(query);
   if (query.q && !text) return { items: [] };
   const hits = await search(db).execute({
     text,

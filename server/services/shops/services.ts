@@ -65,18 +65,18 @@ export async function updateService(
   id: string,
   changes: Read<'PATCH /shops/:shopId/services/:serviceId', 'body'>,
 ): Promise<Service> {
-  const isTargetService = and(
+  const serviceFilter = and(
     eq(services.id, id),
     eq(services.shopId, ctx.shop.id),
   );
   const { archived } = found(
-    await ctx.db.select().from(services).where(isTargetService),
+    await ctx.db.select().from(services).where(serviceFilter),
   );
   if (archived && changes.archived === false) await checkRoom(ctx);
   const updated = await ctx.db
     .update(services)
     .set({ archived, ...changes })
-    .where(isTargetService)
+    .where(serviceFilter)
     .returning();
   // A shortened or restored service may now fit on a day that was full.
   await offerOpenings(ctx, { shopId: ctx.shop.id, ...bookableRange(ctx) });

@@ -63,7 +63,7 @@ async function payLastFortnight(
   }
 }
 
-/** The premium shop's money, entered day by day as its owner would have. */
+/** Posts payouts, expenses and advances for the `HISTORY_DAYS` before `now`. */
 export async function addFinancialRecords(
   { owner, profile }: OpenedShop,
   now: Date,
