@@ -111,7 +111,8 @@ interface SignInStep {
   title: string;
   body: ReactElement;
   button?: ReactElement;
-  isCodeSent: boolean;
+  /** Leaving now would discard a verified code. */
+  isCodeVerified?: boolean;
   /** Returns to the previous step, where there is one. */
   onBack?: () => void;
 }
@@ -144,7 +145,7 @@ export function SignInForm({
           onPress={() => saveProfile.mutate()}
         />
       ),
-      isCodeSent: true,
+      isCodeVerified: true,
     });
   }
   if (flow.sentCode) {
@@ -158,7 +159,6 @@ export function SignInForm({
           onChangeAddress={flow.editIdentifier}
         />
       ),
-      isCodeSent: true,
       onBack: flow.editIdentifier,
     });
   }
@@ -172,6 +172,5 @@ export function SignInForm({
         onPress={() => sendCode.mutate(flow.draft.identifier)}
       />
     ),
-    isCodeSent: false,
   });
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Screen, type ScreenProps } from '../../components/screen';
+import { HardwareBack } from './hardware-back';
 import { SignInForm } from './sign-in-form';
 
 /** Rendered instead of a screen that needs an account, while signed out. */
@@ -16,6 +17,7 @@ export function SignInScreen({
           footer={step.button}
         >
           {step.body}
+          {step.onBack && <HardwareBack onPress={step.onBack} />}
         </Screen>
       )}
     </SignInForm>

@@ -52,8 +52,8 @@ export function useSignInFirst(title?: string): SignInFirst {
         {(step) => (
           <Sheet
             title={step.title}
-            dirty={step.isCodeSent}
-            onClose={closeSheet}
+            dirty={step.isCodeVerified}
+            onClose={step.onBack ?? closeSheet}
             footer={step.button}
           >
             {step.body}
