@@ -2,7 +2,11 @@ import { COLLAPSED_WIDTH, layoutBlocks } from './block-layout';
 
 const COLUMN_WIDTH = 80;
 const NOON = 720;
-const createVisit = (time, status) => ({ time, status, durationMin: 30 });
+const createVisit = (time, status, durationMin = 30) => ({
+  time,
+  status,
+  durationMin,
+});
 
 test('a past no-show takes the full column width', () => {
   const visits = [createVisit('10:00', 'no_show')];
@@ -37,5 +41,27 @@ test('a visit booked over one that completed early shares the width equally', ()
   expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
     { left: 0, width: 40 },
     { left: 40, width: 40 },
+  ]);
+});
+
+test('consecutive 5-minute visits are drawn side by side, one label line tall', () => {
+  const visits = [
+    createVisit('10:00', 'booked', 5),
+    createVisit('10:05', 'booked', 5),
+  ];
+  expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
+    { visit: visits[0], start: 600, end: 613, left: 0, width: 40 },
+    { visit: visits[1], start: 605, end: 618, left: 40, width: 40 },
+  ]);
+});
+
+test('5-minute visits one slot step apart take the full column width', () => {
+  const visits = [
+    createVisit('10:00', 'booked', 5),
+    createVisit('10:15', 'booked', 5),
+  ];
+  expect(layoutBlocks(visits, COLUMN_WIDTH, NOON)).toMatchObject([
+    { width: COLUMN_WIDTH },
+    { width: COLUMN_WIDTH },
   ]);
 });

@@ -1,6 +1,7 @@
 import type { Appointment } from '@aprumo/domain/api/appointments';
-import { blocks } from '@aprumo/domain/schedule/day-grid';
+import { blocks, type Block } from '@aprumo/domain/schedule/day-grid';
 import { overlaps, type Span } from '@aprumo/domain/schedule/hours';
+import { LABEL_LINE_MIN } from './grid-scale';
 
 export const COLLAPSED_WIDTH = 24;
 
@@ -10,6 +11,19 @@ export interface BlockLayout extends Span {
   width: number;
   /** Only the status icon is drawn. */
   collapsed: boolean;
+}
+
+/** Blocks are at least one label line tall, so consecutive shorter visits get separate lanes. */
+function assignLanes(visits: Appointment[]): Block<Appointment>[] {
+  const paddedVisits = visits.map((visit) => ({
+    ...visit,
+    durationMin: Math.max(visit.durationMin, LABEL_LINE_MIN),
+    original: visit,
+  }));
+  return blocks(paddedVisits).map((block) => ({
+    ...block,
+    visit: block.visit.original,
+  }));
 }
 
 /**
@@ -22,8 +36,12 @@ export function layoutBlocks(
   columnWidth: number,
   nowMinute: number,
 ): BlockLayout[] {
-  const attended = blocks(visits.filter(({ status }) => status !== 'no_show'));
-  const noShows = blocks(visits.filter(({ status }) => status === 'no_show'));
+  const attended = assignLanes(
+    visits.filter(({ status }) => status !== 'no_show'),
+  );
+  const noShows = assignLanes(
+    visits.filter(({ status }) => status === 'no_show'),
+  );
 
   const noShowLayouts = noShows.map(({ lane, lanes, ...block }) => {
     const collapsed =

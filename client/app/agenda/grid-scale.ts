@@ -3,6 +3,9 @@ import type { Span } from '@aprumo/domain/schedule/hours';
 /** How far the agenda follows large system text. Its list follows all the way. */
 export const TEXT_GROWTH = 1.3;
 
+/** The height of a block with a one-line label, in minutes of the grid. */
+export const LABEL_LINE_MIN = 13;
+
 const MINUTE_HEIGHT = 1.9;
 const HOURS_WIDTH = 44;
 /** Four chairs fit the smallest phone at this width. */

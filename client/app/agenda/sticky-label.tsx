@@ -2,10 +2,7 @@ import { ROW_MIN } from '@aprumo/domain/schedule/day-grid';
 import type { Span } from '@aprumo/domain/schedule/hours';
 import type { ReactNode } from 'react';
 import { Animated } from 'react-native';
-import type { GridScale } from './grid-scale';
-
-/** The height of a label's first line, in minutes of the grid. */
-const FIRST_LINE_MIN = 13;
+import { LABEL_LINE_MIN, type GridScale } from './grid-scale';
 
 interface StickyLabelProps {
   span: Span;
@@ -23,7 +20,7 @@ export function StickyLabel({
 }: StickyLabelProps): ReactNode {
   const { top, height: maxOffset } = scale.getBounds({
     start: span.start,
-    end: span.end - FIRST_LINE_MIN,
+    end: span.end - LABEL_LINE_MIN,
   });
   if (span.end - span.start <= ROW_MIN || maxOffset === 0) return children;
   const translateY = scrollY.interpolate({

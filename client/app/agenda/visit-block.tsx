@@ -132,7 +132,6 @@ export function VisitBlock({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    minHeight: space.xl,
     paddingHorizontal: space.xxs,
     paddingTop: 1,
     paddingBottom: space.xxs,
