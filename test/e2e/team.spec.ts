@@ -61,11 +61,12 @@ test("the owner sets a barber's name, photo, services, hours and rate", async ({
   await saveSheet();
 
   await button(page, /Comissão/).click();
-  await page.getByLabel('Comissão por atendimento').fill('140');
+  const rateField = page.getByRole('textbox', { name: 'Percentual' });
+  await rateField.fill('140');
   await button(page, 'Salvar').click();
   await expect(shown(page, /0 a 100/)).toBeVisible();
   await inspect(page, 'barber-commission');
-  await page.getByLabel('Comissão por atendimento').fill('37,5%');
+  await rateField.fill('37,5%');
   await saveSheet();
 
   await expect(button(page, /37,5% de cada atendimento/)).toBeVisible();

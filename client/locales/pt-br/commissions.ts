@@ -19,7 +19,7 @@ export const commissions = {
     unset: 'Nenhum',
     set: 'Definir percentual',
     field: 'Percentual',
-    hint: 'Vale para o que for concluído daqui em diante.',
+    hint: 'Vale para os atendimentos concluídos daqui em diante.',
     backfill_one: 'Aplicar também a 1 atendimento já feito',
     backfill_other: 'Aplicar também a {{count}} atendimentos já feitos',
     saved: 'Percentual salvo',

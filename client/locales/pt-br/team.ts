@@ -75,11 +75,9 @@ export const team = {
   },
   commission: {
     title: 'Comissão',
-    label: 'Comissão por atendimento',
     statement: 'Extrato de comissões',
     unset: 'Ainda não definida',
     rate: '{{percent}} de cada atendimento',
-    hint: 'Vale para os atendimentos concluídos daqui em diante. Os anteriores não mudam.',
     locked: 'Defina a comissão de cada barbeiro e saiba quanto pagar.',
   },
   timeOff: {

@@ -32,8 +32,14 @@ export function CommissionActionSheet({
     case 'backfillRate':
       return (
         <RateSheet
-          commission={commission}
-          period={period}
+          barberId={commission.barberId}
+          barberName={commission.barberName}
+          currentRate={commission.commissionPct}
+          unrated={{
+            period,
+            count: commission.unratedVisits,
+            totalCents: commission.unratedCents,
+          }}
           backfillOnly={action === 'backfillRate'}
           onClose={onClose}
         />

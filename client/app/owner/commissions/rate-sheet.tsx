@@ -1,4 +1,3 @@
-import type { Commission } from '@aprumo/domain/api/commissions';
 import { formatDecimal, formatMoney } from '@aprumo/domain/format/numbers';
 import { roundShare, shareOf, toBp } from '@aprumo/domain/money/commission';
 import type { DayRange } from '@aprumo/domain/periods';
@@ -19,30 +18,35 @@ import { useWorkplace } from '../../../hooks/use-workplace';
 import { FormSheet, closing } from '../../money/form-sheet';
 import { formatVisitCount, shortPeriod } from '../../money/wording';
 
-interface BackfillPreviewProps {
-  commission: Commission;
+/** The visits in `period` that were completed while the barber had no rate. */
+interface UnratedVisits {
   period: DayRange;
+  count: number;
+  totalCents: number;
+}
+
+interface BackfillPreviewProps {
+  unrated: UnratedVisits;
   typedRate: string;
 }
 
 /** A backfill is irreversible, so its cost is shown before saving. */
 function BackfillPreview({
-  commission: { unratedVisits, unratedCents },
-  period,
+  unrated: { period, count, totalCents },
   typedRate,
 }: BackfillPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useWorkplace();
   const rate = parsePercent(typedRate);
   const share = shareOf({
-    priceCents: unratedCents,
+    priceCents: totalCents,
     commissionBp: rate.ok ? toBp(rate.value) : null,
   });
   return (
     <Card tone="accent" gap="sm" padding="md">
       <ValueRow
-        label={formatVisitCount(unratedVisits)}
-        value={formatMoney(unratedCents)}
+        label={formatVisitCount(count)}
+        value={formatMoney(totalCents)}
       />
       <ValueRow
         label={t('payouts.receipt.commission')}
@@ -58,23 +62,26 @@ function BackfillPreview({
 }
 
 interface RateSheetProps {
-  commission: Commission;
-  period: DayRange;
+  barberId: string;
+  barberName: string;
+  currentRate: number | null;
+  unrated?: UnratedVisits;
   /** Leaves the barber's current rate unchanged. */
-  backfillOnly: boolean;
+  backfillOnly?: boolean;
   onClose: () => void;
 }
 
-/** Sets a barber's rate, and optionally backfills it onto the unrated visits in `period`. */
+/** Sets a barber's rate, and optionally backfills it onto the `unrated` visits. */
 export function RateSheet({
-  commission,
-  period,
-  backfillOnly,
+  barberId,
+  barberName,
+  currentRate,
+  unrated,
+  backfillOnly = false,
   onClose,
 }: RateSheetProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
-  const { barberId, commissionPct: currentRate, unratedVisits } = commission;
   const params = { shopId: useWorkplace().shopId, barberId };
   const { draft, change, dirty } = useDraft({
     rate: currentRate === null ? '' : formatDecimal(currentRate),
@@ -88,10 +95,10 @@ export function RateSheet({
         body: { commissionPct },
       });
     }
-    if (draft.backfill) {
+    if (unrated && draft.backfill) {
       await api.call('POST /shops/:shopId/commissions/:barberId/rate', {
         params,
-        body: { ...period, commissionPct },
+        body: { ...unrated.period, commissionPct },
       });
     }
   }
@@ -109,7 +116,7 @@ export function RateSheet({
   return (
     <FormSheet
       title={t('commissions.rate.title')}
-      subtitle={commission.barberName}
+      subtitle={barberName}
       dirty={dirty}
       onClose={onClose}
       write={save}
@@ -130,20 +137,16 @@ export function RateSheet({
         error={problems.errorOf('commissionPct')}
         onChangeText={(rate) => change({ rate })}
       />
-      {!backfillOnly && unratedVisits > 0 && (
+      {!backfillOnly && unrated && unrated.count > 0 && (
         <SwitchRow
           flush
-          title={t('commissions.rate.backfill', { count: unratedVisits })}
+          title={t('commissions.rate.backfill', { count: unrated.count })}
           value={draft.backfill}
           onChange={(backfill) => change({ backfill })}
         />
       )}
-      {draft.backfill && (
-        <BackfillPreview
-          commission={commission}
-          period={period}
-          typedRate={draft.rate}
-        />
+      {unrated && draft.backfill && (
+        <BackfillPreview unrated={unrated} typedRate={draft.rate} />
       )}
     </FormSheet>
   );

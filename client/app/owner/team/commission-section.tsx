@@ -1,39 +1,12 @@
 import type { TeamBarber } from '@aprumo/domain/api/team';
-import { formatDecimal, formatPercent } from '@aprumo/domain/format/numbers';
+import { formatPercent } from '@aprumo/domain/format/numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../components/list-row';
 import { PremiumLock } from '../../../components/premium-lock';
-import { TextField } from '../../../components/text-field';
 import { useWorkplace } from '../../../hooks/use-workplace';
 import { nav } from '../../navigation/nav';
-import { BarberSheet, type EditingBarber } from './barber-sheet';
-
-function CommissionSheet(props: EditingBarber): ReactElement {
-  const { t } = useTranslation();
-  const rate = props.barber.commissionPct;
-  return (
-    <BarberSheet
-      {...props}
-      title={t('team.commission.title')}
-      initial={{ commissionPct: rate === null ? '' : formatDecimal(rate) }}
-    >
-      {(draft, change, fieldError) => (
-        <TextField
-          label={t('team.commission.label')}
-          hint={t('team.commission.hint')}
-          suffix="%"
-          inputMode="decimal"
-          autoFocus
-          selectTextOnFocus
-          value={draft.commissionPct}
-          error={fieldError('commissionPct')}
-          onChangeText={(commissionPct) => change({ commissionPct })}
-        />
-      )}
-    </BarberSheet>
-  );
-}
+import { RateSheet } from '../commissions/rate-sheet';
 
 /** A barber's commission rate and statement, or the Premium lock. */
 export function CommissionSection({
@@ -80,7 +53,12 @@ export function CommissionSection({
         )}
       </RowGroup>
       {editing && (
-        <CommissionSheet barber={barber} onClose={() => setEditing(false)} />
+        <RateSheet
+          barberId={barber.id}
+          barberName={barber.displayName}
+          currentRate={commissionPct}
+          onClose={() => setEditing(false)}
+        />
       )}
     </>
   );
