@@ -9,18 +9,19 @@ async function rename(page, name) {
   await page.getByRole('button', { name: 'Salvar' }).click();
 }
 
-/** Leaves the next matching request unanswered until the app gives up on it. */
-async function timeOut(page, path, method, act) {
-  let held;
+/** Leaves the next matching request unanswered until the client's timeout expires. */
+async function forceTimeout(page, path, method, sendRequest) {
+  let pendingRequest;
   await page.route(path, (route) => {
-    if (held || route.request().method() !== method) return route.fallback();
-    held = route.request();
+    if (pendingRequest || route.request().method() !== method)
+      return route.fallback();
+    pendingRequest = route.request();
   });
-  await act();
-  await expect.poll(() => held).toBeTruthy();
+  await sendRequest();
+  await expect.poll(() => pendingRequest).toBeTruthy();
   await page.clock.fastForward(15_000);
   await expect(page.getByText('O servidor demorou')).toBeVisible();
-  return held;
+  return pendingRequest;
 }
 
 test('a slow API times out after 15 seconds, and the retry goes through', async ({
@@ -31,20 +32,24 @@ test('a slow API times out after 15 seconds, and the retry goes through', async 
   const page = await open('/conta', { as: await signUp(server) });
   const retry = page.getByRole('button', { name: 'Tentar novamente' });
 
-  const first = await timeOut(page, '**/me', 'PATCH', () =>
+  const first = await forceTimeout(page, '**/me', 'PATCH', () =>
     rename(page, 'Carlos Souza'),
   );
   await inspect(page, 'timeout-write');
-  const second = page.waitForRequest((each) => each.method() === 'PATCH');
+  const second = page.waitForRequest((request) => request.method() === 'PATCH');
   await retry.click();
   await expect(page.getByText('Carlos Souza')).toBeVisible();
   expect((await second).headers()).toMatchObject({
     'idempotency-key': first.headers()['idempotency-key'],
   });
 
-  await timeOut(page, '**/notification-settings', 'GET', () =>
-    page.getByRole('button', { name: 'Notificações' }).click(),
-  );
+  await forceTimeout(page, '**/notification-settings', 'GET', async () => {
+    await page.getByRole('button', { name: 'Notificações' }).click();
+    await expect(
+      page.getByRole('progressbar', { name: 'Carregando' }),
+    ).toBeVisible();
+    await inspect(page, 'loading');
+  });
   await inspect(page, 'timeout-read');
   await retry.click();
   await expect(page.getByRole('switch', { name: 'Lembretes' })).toBeChecked();

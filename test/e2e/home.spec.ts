@@ -39,6 +39,23 @@ test('a new shop sees its next steps, and the owner starts and stops cutting', a
   await expect(shown(page, 'Ninguém atendendo')).toBeVisible();
 });
 
+test("a new shop's empty client list and agenda lead to the team", async ({
+  server,
+  open,
+  inspect,
+}) => {
+  const shop = await openShop(server, { ownerIsBarber: false });
+  const page = await open('/loja/clientes', { as: shop.owner });
+  await expect(shown(page, 'Nenhum cliente ainda')).toBeVisible();
+  await inspect(page, 'clients-empty');
+
+  await button(page, 'Agendar cliente').click();
+  await expect(shown(page, 'Ninguém atende ainda')).toBeVisible();
+  await inspect(page, 'agenda-no-barbers');
+  await button(page, 'Ver equipe').click();
+  await expect(page).toHaveURL(/\/loja\/equipe$/);
+});
+
 test('home shows the day and leads to what needs attention, and to the clients', async ({
   server,
   open,
