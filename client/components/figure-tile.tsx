@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Ink, Tone } from '../theme/accent';
-import { typography } from '../theme/typography';
-import { COMPACT_MAX_FONT_SCALE } from '../theme/typography';
+import { typography, COMPACT_MAX_FONT_SCALE } from '../theme/typography';
 import { Card } from './card';
 import { IconCircle, type IconName } from './icon';
 import { Row } from './layout';

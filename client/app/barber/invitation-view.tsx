@@ -54,11 +54,21 @@ function InvitingShop({ shop }: Pick<Invitation, 'shop'>): ReactElement {
   );
 }
 
-function LeaveFirst({ shop, onLeft }: { shop: Workplace; onLeft: () => void }): ReactElement {
+function LeaveFirst({
+  shop,
+  onLeft,
+}: {
+  shop: Workplace;
+  onLeft: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const leave = useLeaveTeam(shop, onLeft);
   return (
-    <Banner tone="warning" message={t('invites.join.elsewhere', { shop: shop.name })} action={leave} />
+    <Banner
+      tone="warning"
+      message={t('invites.join.elsewhere', { shop: shop.name })}
+      action={leave}
+    />
   );
 }
 
@@ -92,13 +102,22 @@ export function InvitationView({
           tone="success"
           title={t('invites.join.member')}
           message={shop.name}
-          action={{ label: t('invites.join.openAgenda'), onPress: () => nav.restart('barber') }}
+          action={{
+            label: t('invites.join.openAgenda'),
+            onPress: () => nav.restart('barber'),
+          }}
         />
       </Screen>
     );
   }
   if (state !== 'pending') {
-    const signIn = <Button label={t('invites.join.wasMe')} variant="plain" onPress={() => nav.go('SignIn')} />;
+    const signIn = (
+      <Button
+        label={t('invites.join.wasMe')}
+        variant="plain"
+        onPress={() => nav.go('SignIn')}
+      />
+    );
     return (
       <Screen title={title} footer={state === 'used' && !me && signIn}>
         <Empty
@@ -122,7 +141,9 @@ export function InvitationView({
             <Button
               label={t('invites.join.accept')}
               busy={accept.isPending}
-              onPress={() => signInFirst(() => accept.mutate({ params: { code } }))}
+              onPress={() =>
+                signInFirst(() => accept.mutate({ params: { code } }))
+              }
             />
           </>
         )

@@ -15,7 +15,11 @@ interface InviteCodeFormProps {
   onCode: (code: string) => unknown;
 }
 
-export function InviteCodeForm({ tried, refusal, onCode }: InviteCodeFormProps): ReactElement {
+export function InviteCodeForm({
+  tried,
+  refusal,
+  onCode,
+}: InviteCodeFormProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(tried);
   const [problem, setProblem] = useState<FieldProblem>();
@@ -27,7 +31,10 @@ export function InviteCodeForm({ tried, refusal, onCode }: InviteCodeFormProps):
   }
 
   return (
-    <Screen title={t('invites.join.title')} footer={<Button label={t('common.continue')} onPress={submit} />}>
+    <Screen
+      title={t('invites.join.title')}
+      footer={<Button label={t('common.continue')} onPress={submit} />}
+    >
       <Stack gap="sm">
         <Text variant="title" role="heading" aria-level={2}>
           {t('invites.join.heading')}

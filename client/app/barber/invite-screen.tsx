@@ -12,13 +12,25 @@ import { InviteCodeForm } from './invite-code-form';
 const showCode = (code?: string): void => nav.setParams<'Invite'>({ code });
 
 /** Opened by an invite's link, or without a code to have one typed. */
-export function InviteScreen({ route: { params } }: ScreenProps<'Invite'>): ReactElement {
+export function InviteScreen({
+  route: { params },
+}: ScreenProps<'Invite'>): ReactElement {
   const { t } = useTranslation();
   const code = params?.code ?? '';
-  const invitation = useApiQuery('GET /invites/:code', { params: { code } }, { enabled: code !== '' });
+  const invitation = useApiQuery(
+    'GET /invites/:code',
+    { params: { code } },
+    { enabled: code !== '' },
+  );
 
   if (invitation.data) {
-    return <InvitationView key={code} invitation={invitation.data} onAnother={() => showCode()} />;
+    return (
+      <InvitationView
+        key={code}
+        invitation={invitation.data}
+        onAnother={() => showCode()}
+      />
+    );
   }
   if (code === '' || invitation.error?.refused) {
     return (
@@ -26,7 +38,9 @@ export function InviteScreen({ route: { params } }: ScreenProps<'Invite'>): Reac
         key={code}
         tried={code}
         refusal={invitation.error ? wordError(invitation.error) : undefined}
-        onCode={(typed) => (typed === code ? invitation.refetch() : showCode(typed))}
+        onCode={(typed) =>
+          typed === code ? invitation.refetch() : showCode(typed)
+        }
       />
     );
   }

@@ -7,7 +7,14 @@ export function LeaveTeamRow({ shop }: { shop: Workplace }): ReactElement {
   const { label, busy, onPress } = useLeaveTeam(shop);
   return (
     <RowGroup>
-      <ListRow icon="user-minus" tone="danger" title={label} subtitle={shop.name} disabled={busy} onPress={onPress} />
+      <ListRow
+        icon="user-minus"
+        tone="danger"
+        title={label}
+        subtitle={shop.name}
+        disabled={busy}
+        onPress={onPress}
+      />
     </RowGroup>
   );
 }

@@ -16,7 +16,12 @@ interface PersonCardProps {
 }
 
 /** The head of a barber's or a client's page. */
-export function PersonCard({ name, photo, phone, children }: PersonCardProps): ReactElement {
+export function PersonCard({
+  name,
+  photo,
+  phone,
+  children,
+}: PersonCardProps): ReactElement {
   return (
     <Card>
       <Row>

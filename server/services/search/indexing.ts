@@ -2,7 +2,10 @@ import type { Context } from '../../context';
 import { shopSearchNames, type Shop } from '../../models/shops';
 
 /** Makes a published shop searchable by its current name. A draft's name stays private. */
-export async function indexShopName({ db }: Context, shop: Shop): Promise<void> {
+export async function indexShopName(
+  { db }: Context,
+  shop: Shop,
+): Promise<void> {
   if (!shop.published) return;
   await db
     .insert(shopSearchNames)

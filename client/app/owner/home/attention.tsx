@@ -12,7 +12,11 @@ const MATTERS = [
   { key: 'pendingInvites', icon: 'send', to: 'Team' },
 ] as const;
 
-export function Attention({ counts }: { counts: Home['attention'] }): ReactElement | null {
+export function Attention({
+  counts,
+}: {
+  counts: Home['attention'];
+}): ReactElement | null {
   const { t } = useTranslation();
   const matters = MATTERS.filter(({ key }) => counts[key] > 0);
   if (matters.length === 0 && !counts.noBarbers) return null;

@@ -10,7 +10,8 @@ import { nav } from '../../navigation/nav';
 export function DayFigures({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const { visits, completed, occupancyPct } = home.today;
-  const openDay = (ahead: number): void => nav.go('Agenda', { date: addDays(home.date, ahead) });
+  const openDay = (ahead: number): void =>
+    nav.go('Agenda', { date: addDays(home.date, ahead) });
   return (
     <Grid>
       <FigureTile
@@ -25,7 +26,9 @@ export function DayFigures({ home }: { home: Home }): ReactElement {
         tone="customer"
         label={t('home.occupancy')}
         value={occupancyPct === null ? '–' : formatPercent(occupancyPct)}
-        hint={t(occupancyPct === null ? 'home.closedHint' : 'home.occupancyHint')}
+        hint={t(
+          occupancyPct === null ? 'home.closedHint' : 'home.occupancyHint',
+        )}
         onPress={() => nav.go('Team')}
       />
       <FigureTile

@@ -27,15 +27,39 @@ function Tile({ label, icon, tone, onPress }: TileProps): ReactElement {
   );
 }
 
-export function QuickActions({ onInvite }: { onInvite: () => void }): ReactElement {
+export function QuickActions({
+  onInvite,
+}: {
+  onInvite: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('home.actions.title')}>
       <Grid>
-        <Tile label={t('home.actions.walkIn')} icon="plus" tone="shop" onPress={() => nav.go('Agenda', { walkIn: true })} />
-        <Tile label={t('clients.title')} icon="users" tone="customer" onPress={() => nav.go('Clients')} />
-        <Tile label={t('home.actions.services')} icon="scissors" tone="warning" onPress={() => nav.go('Services')} />
-        <Tile label={t('invites.new')} icon="user-plus" tone="completed" onPress={onInvite} />
+        <Tile
+          label={t('home.actions.walkIn')}
+          icon="plus"
+          tone="shop"
+          onPress={() => nav.go('Agenda', { walkIn: true })}
+        />
+        <Tile
+          label={t('clients.title')}
+          icon="users"
+          tone="customer"
+          onPress={() => nav.go('Clients')}
+        />
+        <Tile
+          label={t('home.actions.services')}
+          icon="scissors"
+          tone="warning"
+          onPress={() => nav.go('Services')}
+        />
+        <Tile
+          label={t('invites.new')}
+          icon="user-plus"
+          tone="completed"
+          onPress={onInvite}
+        />
       </Grid>
     </Section>
   );

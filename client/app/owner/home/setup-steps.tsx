@@ -8,7 +8,13 @@ import { Section } from '../../../components/section';
 import { nav } from '../../navigation/nav';
 
 /** What a new shop has yet to set up. */
-export function SetupSteps({ steps, onInvite }: { steps: Home['setup']; onInvite: () => void }): ReactElement | null {
+export function SetupSteps({
+  steps,
+  onInvite,
+}: {
+  steps: Home['setup'];
+  onInvite: () => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   if (steps.length === 0) return null;
 
@@ -22,7 +28,10 @@ export function SetupSteps({ steps, onInvite }: { steps: Home['setup']; onInvite
   const left = steps.filter((step) => !step.done);
   const done = steps.length - left.length;
   return (
-    <Section title={t('home.setup.title')} hint={t('home.setup.progress', { done, total: steps.length })}>
+    <Section
+      title={t('home.setup.title')}
+      hint={t('home.setup.progress', { done, total: steps.length })}
+    >
       <ProgressBar label={t('home.setup.title')} value={done / steps.length} />
       <RowGroup>
         {left.map(({ step }) => (

@@ -26,7 +26,11 @@ export function InviteSheet({
 
   if (create.data) {
     return (
-      <Sheet title={t('invites.ready')} subtitle={displayName} onClose={onClose}>
+      <Sheet
+        title={t('invites.ready')}
+        subtitle={displayName}
+        onClose={onClose}
+      >
         <InviteCode invite={create.data} />
       </Sheet>
     );
@@ -37,7 +41,11 @@ export function InviteSheet({
       dirty={displayName !== name}
       onClose={onClose}
       footer={
-        <Button label={t('invites.create')} busy={create.isPending} onPress={submit} />
+        <Button
+          label={t('invites.create')}
+          busy={create.isPending}
+          onPress={submit}
+        />
       }
     >
       <TextField

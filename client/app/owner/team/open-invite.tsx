@@ -47,7 +47,9 @@ export function OpenInvite({ invite }: { invite: Invite }): ReactElement {
       {expired ? (
         <Banner
           tone="warning"
-          title={t('invites.expiredOn', { day: formatDayMonth(invite.expiresOn) })}
+          title={t('invites.expiredOn', {
+            day: formatDayMonth(invite.expiresOn),
+          })}
           message={t('invites.expiredHint')}
         />
       ) : (

@@ -19,7 +19,10 @@ export function ReassignAllButton(): ReactElement {
 
   const reassign = useWrite(
     async () => {
-      const plan = await api.call(REASSIGN, { params, query: { preview: 'true' } });
+      const plan = await api.call(REASSIGN, {
+        params,
+        query: { preview: 'true' },
+      });
       if (plan.reassigned === 0) return plan;
       const agreed = await confirm({
         title: t('home.flagged.allTitle', { count: plan.reassigned }),
