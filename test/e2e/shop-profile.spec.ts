@@ -1,13 +1,8 @@
-import sharp from 'sharp';
 import { everyDay, hireBarber, openShop } from '../support/builders';
+import { jpeg } from '../support/pictures';
 import { service } from './support/booking';
 import { expect, test } from './support/fixtures';
 import { button, option } from './support/locators';
-
-const createPhoto = (background) =>
-  sharp({ create: { width: 1200, height: 800, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
 
 test('a guest reads a whole profile and starts booking from it', async ({
   server,
@@ -25,7 +20,7 @@ test('a guest reads a whole profile and starts booking from it', async ({
   });
   await hireBarber(server, shop);
   for (const color of ['#7C4A21', '#1F5F5B', '#8C2F39']) {
-    await shop.owner.must.post(`${shop.path}/photos`, await createPhoto(color));
+    await shop.owner.must.post(`${shop.path}/photos`, await jpeg(color));
   }
   await shop.owner.must.post(`${shop.path}/closures`, {
     from: '2027-03-25',

@@ -8,12 +8,11 @@ import { RowGroup } from '../../components/list-row';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
-import { toast } from '../../components/toast';
+import { showErrorToast } from '../../components/show-error-toast';
 import { useApiMutation } from '../../hooks/use-api-mutation';
 import { useApiQuery } from '../../hooks/use-api-query';
 import { useMe } from '../../hooks/use-me';
 import { useEmailOnly } from '../../hooks/use-sign-in';
-import { wordError } from '../../locales/wording';
 import { usePermissionBanner } from '../notices/use-permission-banner';
 import { AddEmailBanner } from './add-email-banner';
 
@@ -23,7 +22,7 @@ function Switches({ me }: { me: Me }): ReactElement {
   const settings = useApiQuery('GET /me/notification-settings', {});
   const save = useApiMutation('PATCH /me/notification-settings', {
     onSuccess: () => settings.refetch(),
-    onError: (error) => toast.error(wordError(error)),
+    onError: showErrorToast,
   });
   // A switch moves at once, and back again if the save fails.
   const shown = {

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow, RowGroup } from '../../components/list-row';
-import { toast } from '../../components/toast';
+import { showErrorToast } from '../../components/show-error-toast';
 import { useApi } from '../../hooks/use-api';
 import { useWrite } from '../../hooks/use-api-mutation';
-import { wordError } from '../../locales/wording';
 import { useService } from '../../services/services';
 import { nav } from '../navigation/nav';
 
@@ -20,7 +19,7 @@ export function SettingsRows(): ReactElement {
         mimeType: 'application/json',
         text: JSON.stringify(await api.call('GET /me/export', {}), null, 2),
       }),
-    { refresh: [], onError: (error) => toast.error(wordError(error)) },
+    { refresh: [], onError: showErrorToast },
   );
 
   return (

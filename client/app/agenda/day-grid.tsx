@@ -65,20 +65,20 @@ function MeasuredGrid({
   const hours = gridHours(columns, visits);
   const scale = createGridScale(hours, columns.length, width, fontScale);
   const minute = now - startOfDay(date);
-  const nowShown = hours.start <= minute && minute < hours.end;
+  const isNowVisible = hours.start <= minute && minute < hours.end;
 
   function resetScrollOnNewDate(): void {
     if (scrolledDate.current === date) return;
     scrolledDate.current = date;
     scrollY.setValue(0);
-    if (!nowShown) return;
-    const rowBefore = minute - (minute % ROW_MIN) - ROW_MIN;
-    const { top } = scale.getBounds({ start: rowBefore, end: minute });
+    if (!isNowVisible) return;
+    const previousRowStart = minute - (minute % ROW_MIN) - ROW_MIN;
+    const { top } = scale.getBounds({ start: previousRowStart, end: minute });
     scrollRef.current?.scrollTo({ y: top, animated: false });
   }
 
-  // The names are outside the vertical scroll view; the hours offset the horizontal one.
-  const pinned = [
+  // Translating the hour labels by `scrollX` keeps them at the left edge.
+  const pinnedStyle = [
     styles.pinned,
     { width: scale.hoursWidth, transform: [{ translateX: scrollX }] },
   ];
@@ -96,7 +96,7 @@ function MeasuredGrid({
       <View>
         {role === 'owner' && (
           <View style={styles.names}>
-            <Animated.View style={pinned} />
+            <Animated.View style={pinnedStyle} />
             <BarberNames columns={columns} scale={scale} />
           </View>
         )}
@@ -126,7 +126,7 @@ function MeasuredGrid({
                 ]}
               />
             ))}
-            {nowShown && (
+            {isNowVisible && (
               <View
                 style={[
                   styles.now,
@@ -134,8 +134,8 @@ function MeasuredGrid({
                 ]}
               />
             )}
-            <Animated.View style={pinned}>
-              <HourLabels scale={scale} now={nowShown ? minute : null} />
+            <Animated.View style={pinnedStyle}>
+              <HourLabels scale={scale} now={isNowVisible ? minute : null} />
             </Animated.View>
             <DeferredColumns
               initialCount={Math.ceil(width / scale.columnWidth)}

@@ -15,7 +15,11 @@ export function useDefaultSlot(agenda: Agenda | undefined): Slot | null {
   const { date, columns, items } = agenda;
   const midnight = startOfDay(date);
   if (midnight < horizon.start || midnight >= horizon.end) return null;
-  const earliest = soonestSeat(columns, items, now - midnight);
-  if (!earliest) return null;
-  return { barberId: earliest.barberId, date, time: timeOf(earliest.start) };
+  const earliestSlot = soonestSeat(columns, items, now - midnight);
+  if (!earliestSlot) return null;
+  return {
+    barberId: earliestSlot.barberId,
+    date,
+    time: timeOf(earliestSlot.start),
+  };
 }

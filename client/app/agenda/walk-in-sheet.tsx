@@ -53,7 +53,7 @@ interface WalkInSheetProps {
   onClose: () => void;
 }
 
-/** Books someone at the counter or on the phone. A name and a service are enough. */
+/** The form with which staff book a visit. It requires only a name and a service. */
 export function WalkInSheet({
   initialSlot,
   client,

@@ -140,7 +140,7 @@ export function WeekStrip({
 const { shop } = palettes;
 
 const styles = StyleSheet.create({
-  // Seven thumb-wide tiles need part of the gutter, and the grid needs the height.
+  // Negative margins fit seven touch targets and leave more height for the grid.
   strip: {
     marginHorizontal: -space.sm,
     marginTop: -space.md,

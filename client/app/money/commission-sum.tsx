@@ -56,8 +56,8 @@ export function CarriedNote({ cents }: { cents: number }): ReactElement | null {
   );
 }
 
-/** Offers to stretch the period back to the first day that is still unpaid. */
-export function EarlierUnpaid({
+/** Offers to extend `period` back to `since`, the earliest day with unpaid commission. */
+export function EarlierUnpaidBanner({
   since,
   period,
   setPeriod,

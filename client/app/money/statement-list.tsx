@@ -27,7 +27,7 @@ import {
   NoPayouts,
   PayoutCard,
 } from './commission-rows';
-import { CommissionSum, EarlierUnpaid } from './commission-sum';
+import { CommissionSum, EarlierUnpaidBanner } from './commission-sum';
 import { MoneyList } from './money-list';
 import type { PeriodChoice } from './money-screen';
 import { PixKeyRow } from './pix-key-row';
@@ -58,10 +58,10 @@ function StatementHead({
       <Card>
         <CommissionSum commission={statement} />
       </Card>
-      <EarlierUnpaid since={statement.unpaidSince} {...choice} />
+      <EarlierUnpaidBanner since={statement.unpaidSince} {...choice} />
       {unratedVisits > 0 && (
         <Banner
-          // An owner who cuts usually takes no commission.
+          // An owner who is also a barber usually takes no commission.
           tone={statement.isOwner ? 'neutral' : 'warning'}
           title={t('commissions.unrated.title', { count: unratedVisits })}
           message={t(`commissions.unrated.${role}`)}

@@ -47,14 +47,16 @@ export function createLinking(serverUrl: string): LinkingOptions<RootParams> {
     getStateFromPath(path, config) {
       // On a phone, the URL fragment would be parsed as part of the last param.
       const state = getStateFromPath(path.replace(/#.*/, ''), config);
-      const [top] = state?.routes ?? [];
-      const stacked = stackedRoutes.find((name) => name === top?.name);
-      const parentRoute = stacked && getParentRoute(stacked);
-      return top && parentRoute
-        ? { index: 1, routes: [{ name: parentRoute }, top] }
+      const [linkedRoute] = state?.routes ?? [];
+      const stackRouteName = stackedRoutes.find(
+        (name) => name === linkedRoute?.name,
+      );
+      const parentRoute = stackRouteName && getParentRoute(stackRouteName);
+      return linkedRoute && parentRoute
+        ? { index: 1, routes: [{ name: parentRoute }, linkedRoute] }
         : state;
     },
-    // With no action, a link replaces the stack instead of piling on top of it.
+    // With no action, a link replaces the stack instead of pushing onto it.
     getActionFromState: () => undefined,
   };
 }

@@ -6,10 +6,9 @@ import { PagedList } from '../../components/paged-list';
 import { QueryView } from '../../components/query-view';
 import { Screen, TabScreen } from '../../components/screen';
 import { Empty } from '../../components/states';
-import { toast } from '../../components/toast';
+import { showErrorToast } from '../../components/show-error-toast';
 import { usePagedQuery } from '../../hooks/use-api-query';
 import { useMarkRead, useUnreadCount } from '../../hooks/use-notices';
-import { wordError } from '../../locales/wording';
 import type { ScreenProps } from '../navigation/routes';
 import { NoticeCard } from './notice-card';
 import { kindsOfNotice } from './notice-kinds';
@@ -33,12 +32,7 @@ export function NoticesScreen({
       variant="plain"
       small
       label={t('notices.markAllRead')}
-      onPress={() =>
-        markRead.mutate(
-          { body: {} },
-          { onError: (error) => toast.error(wordError(error)) },
-        )
-      }
+      onPress={() => markRead.mutate({ body: {} }, { onError: showErrorToast })}
     />
   );
   const list = (

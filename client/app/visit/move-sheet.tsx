@@ -67,7 +67,7 @@ interface MoveSheetProps {
   onMoved?: () => void;
 }
 
-/** Gives a visit another time, another barber, or both. */
+/** The form that changes the start, the barber or both of `visit`. */
 export function MoveSheet({
   visit,
   barberOnly,

@@ -61,8 +61,8 @@ export function BarberChoice({
       barber.barberId === moving?.barberId ? [] : serviceIds,
     );
     if (!obstacle) return t('visit.slot.free', { name });
-    const present = obstacle === 'taken' || obstacle === 'service';
-    return t(`visit.slot.${present ? obstacle : 'away'}`, { name });
+    const isWorking = obstacle === 'taken' || obstacle === 'service';
+    return t(`visit.slot.${isWorking ? obstacle : 'away'}`, { name });
   }
 
   const label = t('visit.slot.barber');

@@ -36,7 +36,7 @@ export function NoRoomCard({
   if (!reason) return null;
 
   const nextDay = nextFreeDay(days, day.date);
-  const remark = nextDay
+  const hintText = nextDay
     ? shop.closures.find(({ date }) => date === day.date)?.reason
     : t('booking.when.noneFree', { days: limits.bookingHorizonDays });
   const othersMayBeFree =
@@ -47,9 +47,9 @@ export function NoRoomCard({
         <Text variant="card" align="center">
           {t(`booking.when.noRoom.${reason}`)}
         </Text>
-        {remark ? (
+        {hintText ? (
           <Text color="secondary" align="center">
-            {remark}
+            {hintText}
           </Text>
         ) : null}
       </Stack>

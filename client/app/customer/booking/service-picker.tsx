@@ -70,11 +70,11 @@ export function ServicePicker({
   onChange,
 }: ServicePickerProps): ReactElement {
   const { t } = useTranslation();
-  const offered = shop.services;
+  const shopServices = shop.services;
   // Every row gets a picture or none does, so that the names align.
-  const hasPhotos = offered.some(({ photo }) => photo);
+  const hasPhotos = shopServices.some(({ photo }) => photo);
   const chosenIds = requestedIds.filter((id) =>
-    offered.some((service) => service.id === id),
+    shopServices.some((service) => service.id === id),
   );
   const archivedNames = (originalVisit?.services ?? [])
     .filter(({ serviceId }) => !chosenIds.includes(serviceId))
@@ -84,7 +84,7 @@ export function ServicePicker({
   const [preselectedIds] = useState(chosenIds);
   const [expanded, setExpanded] = useState(false);
   const collapsed = preselectedIds.length > 0 && !expanded;
-  const visibleServices = offered.filter(({ id }, index) =>
+  const visibleServices = shopServices.filter(({ id }, index) =>
     collapsed
       ? preselectedIds.includes(id)
       : expanded || index < INITIAL_ROW_COUNT,
@@ -101,14 +101,14 @@ export function ServicePicker({
     <Section
       title={t('booking.services.title')}
       hint={
-        !collapsed && offered.length > 1
+        !collapsed && shopServices.length > 1
           ? t('booking.services.hint', {
-              limit: Math.min(limit, offered.length),
+              limit: Math.min(limit, shopServices.length),
             })
           : undefined
       }
       action={
-        collapsed && visibleServices.length < offered.length
+        collapsed && visibleServices.length < shopServices.length
           ? {
               label: t('booking.services.change'),
               onPress: () => setExpanded(true),
@@ -149,9 +149,9 @@ export function ServicePicker({
             />
           );
         })}
-        {!collapsed && visibleServices.length < offered.length && (
+        {!collapsed && visibleServices.length < shopServices.length && (
           <Button
-            label={t('booking.services.seeAll', { count: offered.length })}
+            label={t('booking.services.seeAll', { count: shopServices.length })}
             icon="chevron-down"
             variant="plain"
             small

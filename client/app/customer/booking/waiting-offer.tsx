@@ -4,13 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
-import { toast } from '../../../components/toast';
+import { showErrorToast } from '../../../components/show-error-toast';
 import { useApiMutation } from '../../../hooks/use-api-mutation';
 import {
   useLeaveWaitingList,
   useWaitingEntries,
 } from '../../../hooks/use-waiting-list';
-import { wordError } from '../../../locales/wording';
 import { useSignInFirst } from '../../auth/use-sign-in-first';
 
 function Waiting({ entry }: { entry: WaitingEntry }): ReactElement {
@@ -36,7 +35,7 @@ export function WaitingOffer(
   );
   const join = useApiMutation('POST /waiting-list', {
     onError(error) {
-      if (error.status !== 401) toast.error(wordError(error));
+      if (error.status !== 401) showErrorToast(error);
     },
   });
   const entry = useWaitingEntries(body.shopId).find(

@@ -75,7 +75,7 @@ export function GalleryViewer({
             <PinchZoom key={photo.id} style={[styles.page, { width }]}>
               <Photo
                 photo={photo}
-                // Only the photos within a swipe are worth their download.
+                // Only the current and adjacent photos load at full size.
                 large={Math.abs(index - shown) <= 1}
                 fit="contain"
                 radius="none"

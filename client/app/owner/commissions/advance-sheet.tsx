@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/icon-button';
 import { Text } from '../../../components/text';
+import { showErrorToast } from '../../../components/show-error-toast';
 import { toast } from '../../../components/toast';
 import { useConfirm } from '../../../components/use-confirm';
 import { useApiMutation } from '../../../hooks/use-api-mutation';
 import { useWorkplace } from '../../../hooks/use-workplace';
-import { wordError } from '../../../locales/wording';
 import { FormSheet, closing } from '../../money/form-sheet';
 import {
   SpendingDate,
@@ -66,7 +66,7 @@ export function VoidAdvanceButton({
   const amount = formatMoney(advance.amountCents);
   const remove = useApiMutation('DELETE /shops/:shopId/advances/:advanceId', {
     onSuccess: () => toast.success(t('commissions.advance.deleted')),
-    onError: (error) => toast.error(wordError(error)),
+    onError: showErrorToast,
   });
   async function ask(): Promise<void> {
     const sure = await confirm({

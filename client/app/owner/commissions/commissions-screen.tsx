@@ -13,7 +13,7 @@ import { useApiQuery } from '../../../hooks/use-api-query';
 import { useMoneyRead } from '../../../hooks/use-money-read';
 import { usePeriod } from '../../../hooks/use-period';
 import { useWorkplace } from '../../../hooks/use-workplace';
-import { EarlierUnpaid } from '../../money/commission-sum';
+import { EarlierUnpaidBanner } from '../../money/commission-sum';
 import { MoneyScreen } from '../../money/money-screen';
 import { nav } from '../../navigation/nav';
 import type { ScreenProps } from '../../navigation/routes';
@@ -78,7 +78,7 @@ export function CommissionsScreen({
             header={
               <>
                 <TeamSummary commissions={items} />
-                <EarlierUnpaid
+                <EarlierUnpaidBanner
                   since={unpaidSince}
                   period={period}
                   setPeriod={setPeriod}

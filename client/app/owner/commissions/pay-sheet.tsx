@@ -31,7 +31,7 @@ interface PaySheetProps {
   onClose: () => void;
 }
 
-/** The confirmation of "mark paid". */
+/** Confirms a payout against a refetched statement. */
 export function PaySheet({
   offered,
   period,
@@ -55,23 +55,23 @@ export function PaySheet({
   });
 
   // A visit can be completed while the owner is away in their bank's app.
-  const fresh = query.isFetching ? undefined : query.data;
+  const freshStatement = query.isFetching ? undefined : query.data;
   function getWarning({
     owedCents,
     unpaidCents,
   }: Statement): string | undefined {
     if (unpaidCents === 0) return t('payouts.errors.nothing_to_pay');
     if (owedCents === offeredCents) return undefined;
-    const change = t('payouts.changed', {
+    const changeMessage = t('payouts.changed', {
       before: formatMoney(offeredCents),
       now: formatMoney(owedCents),
     });
     return paymentMethod === 'pix'
-      ? `${change} ${t('payouts.changedAfterPix')}`
-      : change;
+      ? `${changeMessage} ${t('payouts.changedAfterPix')}`
+      : changeMessage;
   }
   const isFullyDeducted = (query.data ?? offered).owedCents === 0;
-  const message = fresh && getWarning(fresh);
+  const message = freshStatement && getWarning(freshStatement);
 
   return (
     <Sheet
@@ -86,16 +86,16 @@ export function PaySheet({
             label={t(isFullyDeducted ? 'payouts.settle' : 'payouts.confirm')}
             icon="check"
             busy={pay.isPending}
-            disabled={!fresh?.unpaidCents}
+            disabled={!freshStatement?.unpaidCents}
             onPress={() =>
-              fresh &&
+              freshStatement &&
               pay.mutate({
                 params: { shopId },
                 body: {
                   ...period,
                   barberId,
                   paymentMethod,
-                  expectedCents: fresh.owedCents,
+                  expectedCents: freshStatement.owedCents,
                 },
               })
             }

@@ -97,7 +97,7 @@ export function BalanceCard({ finance }: { finance: Finance }): ReactElement {
   const { from, to, previous } = finance;
   return (
     <LinearGradient
-      // Green would read as a gain.
+      // The green gradient is reserved for a non-negative `balanceCents`.
       colors={finance.balanceCents < 0 ? gradients.navy : gradients.shop}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}

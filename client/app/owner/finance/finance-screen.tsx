@@ -10,7 +10,7 @@ import { MoneyScreen } from '../../money/money-screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { ExpenseSheet } from '../expenses/expense-sheet';
 import { ExportButton } from './export-button';
-import { Overview } from './overview';
+import { FinanceOverview } from './finance-overview';
 import { Till } from './till';
 
 export function FinanceScreen({ route }: ScreenProps<'Finance'>): ReactElement {
@@ -44,7 +44,7 @@ export function FinanceScreen({ route }: ScreenProps<'Finance'>): ReactElement {
       <QueryView query={query}>
         {(finance) => (
           <>
-            <Overview finance={finance} />
+            <FinanceOverview finance={finance} />
             <Till finance={finance} />
           </>
         )}

@@ -68,7 +68,7 @@ interface LedgerListProps {
   empty: ReactElement;
 }
 
-/** Visits and expenses under their days. Each opens where it can be changed. */
+/** Ledger entries grouped by date. A tap opens the entry's sheet or screen. */
 export function LedgerList({ query, ...list }: LedgerListProps): ReactElement {
   const { shopId, today } = useWorkplace();
   const entries = usePagedQuery(

@@ -18,7 +18,7 @@ interface ResultSheetProps {
   onClose: () => void;
 }
 
-/** Revenue less commission and costs, each opening what is behind it. */
+/** `resultCents` as revenue minus commission and costs. Each term links to its entries. */
 export function ResultSheet({
   finance,
   onClose,

@@ -21,7 +21,7 @@ import {
   servicesChart,
   timelineChart,
 } from './report-charts';
-import { mainFigures } from './report-words';
+import { buildMainFigures } from './report-words';
 
 const cards = [
   [timelineChart, ColumnChart, 'bar-chart-2', 'shop'],
@@ -62,7 +62,7 @@ function Charts({ report }: { report: Report }): ReactElement[] {
 
 export function ReportCards({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
-  const { revenue, ticket, noShows } = mainFigures(report);
+  const { revenue, ticket, noShows } = buildMainFigures(report);
   const eventful = report.barbers.length + report.expenses.length > 0;
   return (
     <>

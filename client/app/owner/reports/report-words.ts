@@ -20,7 +20,7 @@ export const shareOf = (part: number, whole: number): string =>
 export const stepName = ({ step }: Report, date: string): string =>
   capitalize(step === 'day' ? formatShortDay(date) : formatMonth(date));
 
-export function mainFigures(
+export function buildMainFigures(
   report: Report,
 ): Record<'revenue' | 'ticket' | 'noShows', Figure> {
   return {

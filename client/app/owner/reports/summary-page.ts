@@ -10,7 +10,7 @@ import { printedColumns } from '../../../print/columns';
 import { html, type Html } from '../../../print/html';
 import { figures, printedPage, table } from '../../../print/page';
 import { hasValues, hoursChart, timelineChart } from './report-charts';
-import { mainFigures } from './report-words';
+import { buildMainFigures } from './report-words';
 import {
   barbersTable,
   buildCommissionsTable,
@@ -30,7 +30,7 @@ interface Summary {
 }
 
 function renderHeadline({ report, finance }: Summary): Html {
-  const { revenue, ticket, noShows } = mainFigures(report);
+  const { revenue, ticket, noShows } = buildMainFigures(report);
   const totals = (['expenses', 'balance', 'result'] as const).map((name) => ({
     label: t(`reports.summary.${name}`),
     value: formatMoney(finance[`${name}Cents`]),

@@ -52,7 +52,7 @@ export function ServicesSheet(props: SettingSheetProps): ReactElement {
       initial={{ serviceIds: props.barber.serviceIds }}
     >
       {({ serviceIds }, change, fieldError) => {
-        const chosen = serviceIds ?? services.map(({ id }) => id);
+        const selectedIds = serviceIds ?? services.map(({ id }) => id);
         return (
           <>
             <SwitchRow
@@ -60,7 +60,9 @@ export function ServicesSheet(props: SettingSheetProps): ReactElement {
               title={t('team.services.all')}
               subtitle={t('team.services.allHint')}
               value={!serviceIds}
-              onChange={(all) => change({ serviceIds: all ? null : chosen })}
+              onChange={(all) =>
+                change({ serviceIds: all ? null : selectedIds })
+              }
             />
             {fieldError('serviceIds') ? (
               <FieldError error={t('team.services.chooseOne')} />
@@ -71,12 +73,12 @@ export function ServicesSheet(props: SettingSheetProps): ReactElement {
                   key={id}
                   title={name}
                   subtitle={formatDuration(durationMin)}
-                  value={chosen.includes(id)}
-                  onChange={(does) =>
+                  value={selectedIds.includes(id)}
+                  onChange={(isSelected) =>
                     change({
-                      serviceIds: does
-                        ? [...chosen, id]
-                        : chosen.filter((other) => other !== id),
+                      serviceIds: isSelected
+                        ? [...selectedIds, id]
+                        : selectedIds.filter((other) => other !== id),
                     })
                   }
                 />

@@ -20,24 +20,26 @@ function TimeOffRow({ entry }: { entry: TimeOff }): ReactElement {
   const { today } = useWorkplace();
   const deleteTimeOff = useDeleteTimeOff();
   const { from, to, startTime, endTime } = entry;
-  const days = capitalize(
+  const daysLabel = capitalize(
     from === to ? formatRelativeDay(from, today) : formatPeriod(from, to),
   );
   const isAllDay = startTime === '00:00' && endTime === '24:00';
-  const length = isAllDay
+  const hoursLabel = isAllDay
     ? t('team.timeOff.wholeDays', { count: dayCount(entry) })
     : t('hours.span', { from: startTime, to: endTime });
   return (
     <ListRow
       icon={isAllDay ? 'sun' : 'coffee'}
-      title={days}
-      subtitle={[length, entry.reason].filter(Boolean).join(' · ')}
+      title={daysLabel}
+      subtitle={[hoursLabel, entry.reason].filter(Boolean).join(' · ')}
       right={
         <IconButton
           icon="trash-2"
           variant="plain"
-          label={t('team.timeOff.freeNamed', { what: days })}
-          onPress={() => deleteTimeOff(entry.id, `${days} · ${length}`)}
+          label={t('team.timeOff.freeNamed', { what: daysLabel })}
+          onPress={() =>
+            deleteTimeOff(entry.id, `${daysLabel} · ${hoursLabel}`)
+          }
         />
       }
     />

@@ -14,7 +14,7 @@ interface BarberActivation {
   toggle: () => void;
 }
 
-const UPDATE = 'PATCH /shops/:shopId/barbers/:barberId';
+const UPDATE_BARBER_CALL = 'PATCH /shops/:shopId/barbers/:barberId';
 
 /**
  * Deactivates `barber` after a confirmation, or reactivates them. An undefined
@@ -30,13 +30,13 @@ export function useBarberActivation(barber?: TeamBarber): BarberActivation {
     () =>
       localeKey === 'ownChair'
         ? api.call('POST /shops/:shopId/owner-chair', { params })
-        : api.call(UPDATE, { params, body: { active: true } }),
+        : api.call(UPDATE_BARBER_CALL, { params, body: { active: true } }),
     {
       onSuccess: () => toast.success(t(`team.${localeKey}.started`)),
       onError: showErrorToast,
     },
   );
-  const deactivate = useScheduleWrite(UPDATE, {
+  const deactivate = useScheduleWrite(UPDATE_BARBER_CALL, {
     question: {
       title: t(`team.${localeKey}.stopTitle`, {
         name: barber?.displayName ?? '',

@@ -20,7 +20,7 @@ const SHORTCUTS = [
 ] as const;
 
 /** Visits that are missing from the revenue or from the commission. */
-function Warnings({ finance }: { finance: Finance }): ReactElement {
+function FinanceWarnings({ finance }: { finance: Finance }): ReactElement {
   const { t } = useTranslation();
   const { from, to, open, unratedVisits } = finance;
   return (
@@ -53,7 +53,11 @@ function Warnings({ finance }: { finance: Finance }): ReactElement {
   );
 }
 
-export function Overview({ finance }: { finance: Finance }): ReactElement {
+export function FinanceOverview({
+  finance,
+}: {
+  finance: Finance;
+}): ReactElement {
   const { t } = useTranslation();
   const { from, to, resultCents, owedCents, unpaidSince } = finance;
   const [isResultOpen, setResultOpen] = useState(false);
@@ -94,7 +98,7 @@ export function Overview({ finance }: { finance: Finance }): ReactElement {
           </Card>
         ))}
       </Grid>
-      <Warnings finance={finance} />
+      <FinanceWarnings finance={finance} />
       {isResultOpen && (
         <ResultSheet finance={finance} onClose={() => setResultOpen(false)} />
       )}
