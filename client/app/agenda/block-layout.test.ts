@@ -65,3 +65,11 @@ test('5-minute visits one slot step apart take the full column width', () => {
     { width: COLUMN_WIDTH },
   ]);
 });
+
+test('blocks too narrow for a label collapse to their status icon', () => {
+  const visits = ['10:00', '10:05', '10:10'].map((time) =>
+    createVisit(time, 'booked', 5),
+  );
+  const layouts = layoutBlocks(visits, COLUMN_WIDTH, NOON);
+  expect(layouts.map(({ collapsed }) => collapsed)).toEqual([true, true, true]);
+});

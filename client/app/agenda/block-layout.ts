@@ -4,6 +4,8 @@ import { overlaps, type Span } from '@aprumo/domain/schedule/hours';
 import { LABEL_LINE_MIN } from './grid-scale';
 
 export const COLLAPSED_WIDTH = 24;
+/** A narrower block has no room for an initial beside its status icon. */
+const MIN_LABELLED_WIDTH = 36;
 
 export interface BlockLayout extends Span {
   visit: Appointment;
@@ -57,7 +59,8 @@ export function layoutBlocks(
       .map(({ left, width }) => left + width);
     const inset = Math.max(0, ...noShowRightEdges);
     const width = (columnWidth - inset) / lanes;
-    return { ...block, left: inset + lane * width, width, collapsed: false };
+    const collapsed = width < MIN_LABELLED_WIDTH;
+    return { ...block, left: inset + lane * width, width, collapsed };
   });
   // Screen readers follow this order.
   return [...noShowLayouts, ...attendedLayouts].sort(

@@ -32,24 +32,39 @@ const agenda = {
   ],
 };
 
-test('the grid draws with native views, and reports taps on visits and empty slots', async () => {
-  startI18n(areas);
-  const taps = { onVisit: jest.fn(), onSlot: jest.fn(), onRefresh: jest.fn() };
+startI18n(areas);
+
+function renderGrid(items) {
+  const handlers = {
+    onVisit: jest.fn(),
+    onSlot: jest.fn(),
+    onRefresh: jest.fn(),
+  };
   render(
     <PostContext value={owner}>
-      <DayGrid agenda={agenda} {...taps} />
+      <DayGrid agenda={{ ...agenda, items }} {...handlers} />
     </PostContext>,
   );
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 360 } } });
+  return handlers;
+}
+
+test('the grid draws with native views, and reports presses on visits and empty slots', async () => {
+  const handlers = renderGrid(agenda.items);
 
   fireEvent.press(
     await screen.findByLabelText('09:00, Carlos, Corte, com Bruno, Agendado'),
   );
-  expect(taps.onVisit).toHaveBeenCalledWith('cut');
+  expect(handlers.onVisit).toHaveBeenCalledWith('cut');
   fireEvent.press(screen.getByLabelText('Agendar com Bruno às 09:45'));
-  expect(taps.onSlot).toHaveBeenCalledWith({
+  expect(handlers.onSlot).toHaveBeenCalledWith({
     barberId: 'bruno',
     date,
     time: '09:45',
   });
+});
+
+test('a 15-minute visit in a wide column shows its service beside the name', async () => {
+  renderGrid([{ ...agenda.items[0], durationMin: 15 }]);
+  expect(await screen.findByText('Carlos · Corte')).toBeOnTheScreen();
 });

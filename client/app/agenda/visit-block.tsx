@@ -40,6 +40,7 @@ function BlockLabel({
 }: BlockLabelProps): ReactElement {
   const isWide = width >= WIDE_BLOCK_WIDTH;
   const isNarrow = width < NARROW_BLOCK_WIDTH;
+  const hasServiceLine = visit.durationMin >= ROW_MIN;
   return (
     <>
       <Row gap="xxs">
@@ -50,6 +51,11 @@ function BlockLabel({
           grow
         >
           {isWide ? personOf(visit) : firstName(personOf(visit))}
+          {isWide && !hasServiceLine && (
+            <GridText weight="regular" color="body">
+              {` · ${serviceNames(visit)}`}
+            </GridText>
+          )}
         </GridText>
         {visit.note && !isNarrow ? (
           <Icon name="message-square" size={12} color="warning" />
@@ -58,7 +64,7 @@ function BlockLabel({
           <Icon name={icon} size={12} color={tone} />
         )}
       </Row>
-      {visit.durationMin >= ROW_MIN && (
+      {hasServiceLine && (
         <GridText weight="regular" color="body">
           {serviceNames(visit)}
         </GridText>
