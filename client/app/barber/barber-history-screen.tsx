@@ -23,7 +23,7 @@ export function BarberHistoryScreen({
   route,
 }: ScreenProps<'BarberHistory'>): ReactElement {
   const { t } = useTranslation();
-  const { shopId, active, today } = useWorkplace();
+  const { shop, shopId, active, today } = useWorkplace();
   const [period, setPeriod] = usePeriod(route.params, 'month');
   const { openVisit, visitSheet } = useVisitSheet();
   const input = { params: { shopId }, query: period };
@@ -59,6 +59,7 @@ export function BarberHistoryScreen({
   return (
     <TabScreen
       title={t('agenda.history.title')}
+      subtitle={shop.name}
       actions={<NoticeBell />}
       scroll={false}
       toolbar={

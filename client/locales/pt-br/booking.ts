@@ -89,7 +89,7 @@ export const booking = {
   },
   deadline: {
     until: 'Cancele ou remarque até {{day}}, às {{time}}.',
-    passed: 'A menos de 2 horas, só a barbearia cancela.',
+    passed: 'Faltam menos de 2h: só a barbearia pode cancelar.',
   },
   reschedule: {
     title: 'Remarcar horário',

@@ -22,7 +22,7 @@ export const clients = {
   },
   history: 'Histórico',
   empty: 'Nenhum cliente ainda',
-  emptyHint: 'Quem agendar pelo app ou no balcão aparece aqui sozinho.',
+  emptyHint: 'Quem agendar pelo app ou no balcão aparece aqui automaticamente.',
   noMatch: 'Nenhum cliente encontrado',
   noMatchHint: 'Confira o nome ou tente parte do telefone.',
   clearSearch: 'Limpar busca',
