@@ -77,6 +77,12 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // No test runs these scripts, so a renamed export would otherwise go unnoticed.
+    files: ['test/{bench,fixtures}/**/*.ts'],
+    extends: [expo],
+    rules: { 'import/named': 'error' },
+  },
   mayNotImport('domain', ['server', 'client', 'web', 'dev', 'test']),
   mayNotImport('server', ['client', 'web', 'dev', 'test']),
   mayNotImport('client', ['server', 'web', 'dev', 'test']),
