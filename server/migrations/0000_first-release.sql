@@ -374,6 +374,7 @@ CREATE UNIQUE INDEX "barbers_one_active_per_user" ON "barbers" USING btree ("use
 CREATE INDEX "barbers_user" ON "barbers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "time_off_barber" ON "time_off" USING btree ("barber_id","end");--> statement-breakpoint
 CREATE INDEX "deductions_open" ON "deductions" USING btree ("shop_id") WHERE open_cents > 0 and not voided;--> statement-breakpoint
+CREATE INDEX "deductions_barber" ON "deductions" USING btree ("barber_id");--> statement-breakpoint
 CREATE INDEX "deductions_payout" ON "deductions" USING btree ("payout_id");--> statement-breakpoint
 CREATE INDEX "expense_repeats_shop" ON "expense_repeats" USING btree ("shop_id");--> statement-breakpoint
 CREATE INDEX "expense_repeats_due" ON "expense_repeats" USING btree ("next_date");--> statement-breakpoint
@@ -393,6 +394,7 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE UNIQUE INDEX "closures_shop_date" ON "closures" USING btree ("shop_id","date");--> statement-breakpoint
 CREATE INDEX "shop_search_names_trigrams" ON "shop_search_names" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "shops_one_open_per_owner" ON "shops" USING btree ("owner_id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "shops_owner" ON "shops" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "shops_city" ON "shops" USING btree ("city_id") WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_point" ON "shops" USING gist ("point") WHERE published;--> statement-breakpoint
 CREATE INDEX "shops_folded_name" ON "shops" USING gin ("folded_name" gin_trgm_ops) WHERE published;--> statement-breakpoint

@@ -39,6 +39,7 @@ export const deductions = pgTable(
     index('deductions_open')
       .on(table.shopId)
       .where(sql`open_cents > 0 and not voided`),
+    index('deductions_barber').on(table.barberId),
     index('deductions_payout').on(table.payoutId),
     check('deductions_open_part', sql`open_cents between 0 and amount_cents`),
   ],

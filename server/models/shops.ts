@@ -55,6 +55,7 @@ export const shops = pgTable(
     uniqueIndex('shops_one_open_per_owner')
       .on(table.ownerId)
       .where(sql`closed_at is null`),
+    index('shops_owner').on(table.ownerId),
     index('shops_city')
       .on(table.cityId)
       .where(sql`published`),
