@@ -18,6 +18,7 @@ import { IconButton } from './icon-button';
 import { CanFocusContext } from './input';
 import { Layer } from './layer';
 import { Row, Stack } from './layout';
+import { getAnimationDuration } from './reduced-motion';
 import { frame } from './screen-styles';
 import { Text } from './text';
 import { useConfirmDiscard } from './use-confirm';
@@ -43,7 +44,7 @@ function createSlideAnimation(
 ): Animated.CompositeAnimation {
   return Animated.timing(progress, {
     toValue,
-    duration: toValue ? 240 : 160,
+    duration: getAnimationDuration(toValue ? 240 : 160),
     easing: Easing.bezier(0.2, 0, 0, 1),
     useNativeDriver: Platform.OS !== 'web',
   });

@@ -78,6 +78,8 @@ export const test = base.extend<Fixtures, { workerServer: Server }>({
       const { origin, href } = new URL(path, server.url);
       const context = await browser.newContext({
         baseURL: origin,
+        // Playwright can start a click on a sliding sheet, and release it elsewhere.
+        reducedMotion: 'reduce',
         storageState: {
           cookies: [],
           origins: as ? [createSessionStorage(origin, as.token)] : [],
