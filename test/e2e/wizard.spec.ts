@@ -152,4 +152,11 @@ test('the wizard validates each step, and resumes from its draft on another phon
     expectedHours,
     { opens: '09:00' },
   ]);
+  const { items: allServices } = await owner.must.get(
+    `/shops/${shop.id}/services`,
+  );
+  const archivedNames = allServices
+    .filter(({ archived }) => archived)
+    .map(({ name }) => name);
+  expect(archivedNames).toEqual([]);
 });

@@ -52,8 +52,12 @@ export function ServicesStep({
   const [ownerIsBarber, setOwnerIsBarber] = useState(!isBarberElsewhere);
   const [editing, setEditing] = useState<ServiceEdit | null>(null);
   const save = useSaveDraftServices(shop.id, () => setEditing(null));
-  const services: ServiceTerms[] =
-    shop.services.length > 0 ? shop.services : defaultServices;
+  const hasSavedServices = shop.services.length > 0;
+  const services: ServiceTerms[] = hasSavedServices
+    ? shop.services
+    : defaultServices;
+  // Publishing with `services` would archive the saved ones and create duplicates.
+  const unsavedServices = hasSavedServices ? undefined : defaultServices;
   const publish = useApiMutation('POST /shops/:shopId/publish', {
     onSuccess() {
       toast.success(t('wizard.published'));
@@ -76,7 +80,7 @@ export function ServicesStep({
         onPress={() =>
           publish.mutate({
             params: { shopId: shop.id },
-            body: { services, ownerIsBarber },
+            body: { services: unsavedServices, ownerIsBarber },
           })
         }
       />
