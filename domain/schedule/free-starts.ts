@@ -1,8 +1,8 @@
 import type { AgendaColumn } from '../api/agenda';
 import type { Appointment } from '../api/appointments';
 import { DAY_MIN } from '../days';
-import { limits } from '../limits';
 import { columnObstacle } from './day-grid';
+import { listGridStarts } from './slots';
 
 /**
  * The grid starts at which `durationMin` fits in `column`, from `notBefore` on.
@@ -14,11 +14,8 @@ export function listFreeStarts(
   durationMin: number,
   notBefore: number,
 ): number[] {
-  const starts: number[] = [];
-  for (let start = 0; start < DAY_MIN; start += limits.slotStepMin) {
+  return listGridStarts([{ start: 0, end: DAY_MIN }]).filter((start) => {
     const span = { start, end: start + durationMin };
-    if (start >= notBefore && !columnObstacle(column, visits, span, []))
-      starts.push(start);
-  }
-  return starts;
+    return start >= notBefore && !columnObstacle(column, visits, span, []);
+  });
 }

@@ -56,7 +56,7 @@ export interface DaySlots {
 }
 
 /** The starts on the 15-minute grid that lie inside `spans`. */
-function listGridStarts(spans: Span[]): WallMinute[] {
+export function listGridStarts(spans: Span[]): WallMinute[] {
   const step = limits.slotStepMin;
   const starts: WallMinute[] = [];
   for (const span of spans) {
