@@ -39,7 +39,7 @@ export function createApp(
   app.use(requestLog(runtime.log));
   before?.(app, runtime);
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
-  // Phones poll the agenda on mobile data, and gzip makes it ten times smaller.
+  // Phones poll the agenda on mobile data, and its reply can exceed 100 kB.
   app.use(compression());
 
   app.use('/api/v1', createApiRouter(runtime));

@@ -1,5 +1,5 @@
 // A day's visits are read as one JSON array of tuples. For 150 visits, that
-// parses several times faster than result rows or JSON objects.
+// parses faster than result rows or JSON objects.
 import { MINUTE_MS, type Day } from '@aprumo/domain/days';
 import { sql } from 'drizzle-orm';
 import type { Visit } from '../../models/appointments';
